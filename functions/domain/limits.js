@@ -1,0 +1,17 @@
+export const LIMITS = {
+  nameLength: 120,
+  messageLength: 4000,
+  instructionsLength: 4000,
+  noteSectionLength: 10000,
+  addendumCount: 50,
+  planItemCount: 30,
+  logsPerUpload: 50,
+  imageBytes: 10 * 1024 * 1024,
+  imagePixels: 64_000_000,
+  bookingDaysAhead: 120,
+  futureVisitCount: 40,
+  messagesPerMinute: 60,
+  checkInsPerDay: 10,
+  ticketMinLength: 10,
+  ticketMaxLength: 2000,
+};

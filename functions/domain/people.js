@@ -1,0 +1,3 @@
+export const DISCIPLINES = ['PT', 'OT', 'SLP'];
+
+export const LANGUAGES = ['en', 'es'];
