@@ -1,0 +1,57 @@
+// Availability is wall-clock time in the therapist's zone:
+// `{ windows: [{ weekday, start: 'HH:mm', end: 'HH:mm' }], blockedDates: ['YYYY-MM-DD'] }`.
+import { addDays, getWeekday, toZonedMoment } from '../time.js';
+import { mergeIntervals } from './intervals.js';
+
+export const MAX_WINDOWS_PER_DAY = 6;
+export const MAX_BLOCKED_DATES = 366;
+export const END_OF_DAY = '24:00';
+
+const QUARTER_HOUR_PATTERN = /^(([01]\d|2[0-3]):(00|15|30|45)|24:00)$/;
+
+const isQuarterHour = time => typeof time === 'string' && QUARTER_HOUR_PATTERN.test(time);
+
+/** Returns the reason why `start` to `end` cannot join the same day's `otherWindows`, or null. */
+export const getWindowErrorReason = ({ start, end }, otherWindows = []) => {
+  if (!isQuarterHour(start) || !isQuarterHour(end)) return 'windowNotQuarterHour';
+  if (end <= start) return 'windowEndBeforeStart';
+  if (otherWindows.some(other => start < other.end && other.start < end)) return 'windowsOverlap';
+  return null;
+};
+
+/** Reads a client-written availability document, or null, and drops its malformed windows. */
+export const parseAvailability = stored => ({
+  windows: (stored?.windows ?? []).filter(entry => entry && !getWindowErrorReason(entry)),
+  blockedDates: stored?.blockedDates ?? [],
+});
+
+/** Every date from `fromDate` to `toDate`, inclusive. */
+export const listDatesBetween = (fromDate, toDate) => {
+  const dates = [];
+  for (let date = fromDate; date <= toDate; date = addDays(date, 1)) dates.push(date);
+  return dates;
+};
+
+const toInstant = (date, time, timeZone) => {
+  const [year, month, day] = date.split('-').map(Number);
+  const [hour, minute] = time.split(':').map(Number);
+  const zoned = toZonedMoment([year, month - 1, day, hour, minute], timeZone);
+  // moment reads a skipped 02:30 as 03:30, but the window's boundary is the clock change at 03:00.
+  const isSkipped = zoned.hour() !== hour % 24;
+  return (isSkipped ? zoned.startOf('hour') : zoned).valueOf();
+};
+
+/** The therapist's working intervals on the dates `fromDate` to `toDate` of `timeZone`. */
+export const listWorkingIntervals = ({ windows, blockedDates }, { fromDate, toDate, timeZone }) => {
+  const listIntervalsOnDate = date => {
+    const weekday = getWeekday(date);
+    return windows
+      .filter(entry => entry.weekday === weekday)
+      .map(({ start, end }) => ({
+        startAt: toInstant(date, start, timeZone),
+        endAt: toInstant(date, end, timeZone),
+      }));
+  };
+  const dates = listDatesBetween(fromDate, toDate).filter(date => !blockedDates.includes(date));
+  return mergeIntervals(dates.flatMap(listIntervalsOnDate));
+};
