@@ -1,1 +1,4 @@
-export const actions = {};
+import { getImage } from './getImage.js';
+import { uploadExercisePhoto } from './uploadExercisePhoto.js';
+
+export const actions = { getImage, uploadExercisePhoto };
