@@ -1,0 +1,126 @@
+import { defineBothSides, defineDiagnosis } from './entries.js';
+
+export const NEUROLOGY_AND_SPEECH_DIAGNOSES = [
+  defineDiagnosis(
+    'I69.351',
+    'Hemiparesis after ischemic stroke, right dominant side',
+    'Hemiparesia tras un infarto cerebral, lado derecho dominante',
+  ),
+  defineDiagnosis(
+    'I69.352',
+    'Hemiparesis after ischemic stroke, left dominant side',
+    'Hemiparesia tras un infarto cerebral, lado izquierdo dominante',
+  ),
+  defineDiagnosis(
+    'I69.353',
+    'Hemiparesis after ischemic stroke, right non-dominant side',
+    'Hemiparesia tras un infarto cerebral, lado derecho no dominante',
+  ),
+  defineDiagnosis(
+    'I69.354',
+    'Hemiparesis after ischemic stroke, left non-dominant side',
+    'Hemiparesia tras un infarto cerebral, lado izquierdo no dominante',
+  ),
+  defineDiagnosis(
+    'I69.311',
+    'Memory deficit after ischemic stroke',
+    'Déficit de memoria tras un infarto cerebral',
+  ),
+  defineDiagnosis('I69.320', 'Aphasia after ischemic stroke', 'Afasia tras un infarto cerebral'),
+  defineDiagnosis(
+    'I69.322',
+    'Dysarthria after ischemic stroke',
+    'Disartria tras un infarto cerebral',
+  ),
+  defineDiagnosis('I69.390', 'Apraxia after ischemic stroke', 'Apraxia tras un infarto cerebral'),
+  defineDiagnosis(
+    'I69.391',
+    'Dysphagia after ischemic stroke',
+    'Disfagia tras un infarto cerebral',
+  ),
+  defineDiagnosis('I69.393', 'Ataxia after ischemic stroke', 'Ataxia tras un infarto cerebral'),
+  defineDiagnosis(
+    'G20.A1',
+    'Parkinson’s disease without dyskinesia or fluctuations',
+    'Enfermedad de Parkinson sin discinesia ni fluctuaciones',
+  ),
+  defineDiagnosis(
+    'G20.A2',
+    'Parkinson’s disease without dyskinesia, with fluctuations',
+    'Enfermedad de Parkinson sin discinesia, con fluctuaciones',
+  ),
+  defineDiagnosis(
+    'G20.B1',
+    'Parkinson’s disease with dyskinesia, without fluctuations',
+    'Enfermedad de Parkinson con discinesia, sin fluctuaciones',
+  ),
+  defineDiagnosis(
+    'G20.B2',
+    'Parkinson’s disease with dyskinesia and fluctuations',
+    'Enfermedad de Parkinson con discinesia y fluctuaciones',
+  ),
+  defineDiagnosis('G20.C', 'Parkinsonism, unspecified', 'Parkinsonismo, no especificado'),
+  defineDiagnosis(
+    'G35.A',
+    'Relapsing-remitting multiple sclerosis (MS)',
+    'Esclerosis múltiple remitente-recurrente',
+  ),
+  defineDiagnosis(
+    'G35.D',
+    'Multiple sclerosis (MS), unspecified',
+    'Esclerosis múltiple, no especificada',
+  ),
+  defineDiagnosis('G62.9', 'Polyneuropathy, unspecified', 'Polineuropatía, no especificada'),
+  defineDiagnosis('G51.0', 'Bell’s palsy', 'Parálisis de Bell'),
+  defineDiagnosis('G31.84', 'Mild cognitive impairment', 'Deterioro cognitivo leve'),
+  defineDiagnosis('G80.9', 'Cerebral palsy, unspecified', 'Parálisis cerebral, no especificada'),
+  defineDiagnosis('F07.81', 'Postconcussional syndrome', 'Síndrome posconmocional'),
+  defineDiagnosis(
+    'S06.0X0D',
+    'Concussion without loss of consciousness, subsequent encounter',
+    'Conmoción cerebral sin pérdida del conocimiento, seguimiento',
+  ),
+  ...defineBothSides(
+    'H81.1#',
+    'Benign positional vertigo (BPPV)',
+    'Vértigo posicional benigno (VPPB)',
+  ),
+  defineDiagnosis('R42', 'Dizziness', 'Mareo'),
+  defineDiagnosis('R27.8', 'Other lack of coordination', 'Otra falta de coordinación'),
+  defineDiagnosis(
+    'F82',
+    'Developmental coordination disorder',
+    'Trastorno del desarrollo de la coordinación',
+  ),
+  defineDiagnosis('R47.01', 'Aphasia', 'Afasia'),
+  defineDiagnosis('R47.1', 'Dysarthria and anarthria', 'Disartria y anartria'),
+  defineDiagnosis('R48.2', 'Apraxia', 'Apraxia'),
+  defineDiagnosis(
+    'R41.841',
+    'Cognitive communication deficit',
+    'Déficit cognitivo de la comunicación',
+  ),
+  defineDiagnosis('R49.0', 'Dysphonia (hoarse voice)', 'Disfonía (voz ronca)'),
+  defineDiagnosis('J38.01', 'Vocal fold paralysis, one side', 'Parálisis de una cuerda vocal'),
+  defineDiagnosis('J38.2', 'Vocal fold nodules', 'Nódulos de las cuerdas vocales'),
+  defineDiagnosis(
+    'R13.10',
+    'Dysphagia (swallowing difficulty), unspecified',
+    'Disfagia (dificultad para tragar), no especificada',
+  ),
+  defineDiagnosis('R13.11', 'Dysphagia, oral phase', 'Disfagia, fase oral'),
+  defineDiagnosis('R13.12', 'Dysphagia, oropharyngeal phase', 'Disfagia, fase orofaríngea'),
+  defineDiagnosis('R13.13', 'Dysphagia, pharyngeal phase', 'Disfagia, fase faríngea'),
+  defineDiagnosis('F80.0', 'Phonological disorder', 'Trastorno fonológico'),
+  defineDiagnosis('F80.1', 'Expressive language disorder', 'Trastorno del lenguaje expresivo'),
+  defineDiagnosis(
+    'F80.2',
+    'Mixed receptive-expressive language disorder',
+    'Trastorno mixto del lenguaje receptivo y expresivo',
+  ),
+  defineDiagnosis(
+    'F80.81',
+    'Childhood-onset fluency disorder (stuttering)',
+    'Trastorno de la fluidez de inicio en la infancia (tartamudez)',
+  ),
+];

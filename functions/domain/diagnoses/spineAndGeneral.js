@@ -1,0 +1,90 @@
+import { defineBothSides, defineDiagnosis } from './entries.js';
+
+export const SPINE_AND_GENERAL_DIAGNOSES = [
+  defineDiagnosis('M54.50', 'Low back pain, unspecified', 'Dolor lumbar, no especificado'),
+  defineDiagnosis('M54.51', 'Vertebrogenic low back pain', 'Dolor lumbar vertebrogénico'),
+  defineDiagnosis('M54.59', 'Other low back pain', 'Otro dolor lumbar'),
+  ...defineBothSides('M54.3#', 'Sciatica', 'Ciática'),
+  ...defineBothSides('M54.4#', 'Low back pain with sciatica', 'Dolor lumbar con ciática'),
+  defineDiagnosis('M54.16', 'Lumbar radiculopathy', 'Radiculopatía lumbar'),
+  defineDiagnosis(
+    'M51.16',
+    'Lumbar disc disorder with radiculopathy',
+    'Trastorno de disco lumbar con radiculopatía',
+  ),
+  defineDiagnosis(
+    'M47.816',
+    'Lumbar spondylosis without myelopathy or radiculopathy',
+    'Espondilosis lumbar sin mielopatía ni radiculopatía',
+  ),
+  defineDiagnosis(
+    'M48.061',
+    'Lumbar spinal stenosis without neurogenic claudication',
+    'Estenosis lumbar sin claudicación neurógena',
+  ),
+  defineDiagnosis(
+    'M48.062',
+    'Lumbar spinal stenosis with neurogenic claudication',
+    'Estenosis lumbar con claudicación neurógena',
+  ),
+  defineDiagnosis(
+    'S39.012D',
+    'Lower back strain, subsequent encounter',
+    'Distensión lumbar, seguimiento',
+  ),
+  defineDiagnosis('M54.2', 'Neck pain (cervicalgia)', 'Dolor de cuello (cervicalgia)'),
+  defineDiagnosis('M54.12', 'Cervical radiculopathy', 'Radiculopatía cervical'),
+  defineDiagnosis(
+    'M47.812',
+    'Cervical spondylosis without myelopathy or radiculopathy',
+    'Espondilosis cervical sin mielopatía ni radiculopatía',
+  ),
+  defineDiagnosis(
+    'S13.4XXD',
+    'Neck sprain (whiplash), subsequent encounter',
+    'Esguince cervical (latigazo), seguimiento',
+  ),
+  defineDiagnosis('M54.6', 'Thoracic spine pain', 'Dolor de la columna torácica'),
+  defineDiagnosis(
+    'M81.0',
+    'Age-related osteoporosis without current fracture',
+    'Osteoporosis por la edad, sin fractura actual',
+  ),
+  defineDiagnosis(
+    'M06.9',
+    'Rheumatoid arthritis, unspecified',
+    'Artritis reumatoide, no especificada',
+  ),
+  defineDiagnosis('M79.7', 'Fibromyalgia', 'Fibromialgia'),
+  defineDiagnosis('G89.29', 'Other chronic pain', 'Otro dolor crónico'),
+  defineDiagnosis('G89.4', 'Chronic pain syndrome', 'Síndrome de dolor crónico'),
+  defineDiagnosis('M62.81', 'Generalized muscle weakness', 'Debilidad muscular generalizada'),
+  defineDiagnosis('M62.84', 'Sarcopenia', 'Sarcopenia'),
+  defineDiagnosis('R53.1', 'Weakness', 'Debilidad'),
+  defineDiagnosis('R26.2', 'Difficulty walking', 'Dificultad para caminar'),
+  defineDiagnosis(
+    'R26.81',
+    'Unsteadiness on feet (balance)',
+    'Inestabilidad al estar de pie (equilibrio)',
+  ),
+  defineDiagnosis(
+    'R26.89',
+    'Other gait and mobility abnormalities',
+    'Otras alteraciones de la marcha y la movilidad',
+  ),
+  defineDiagnosis('R29.6', 'Repeated falls', 'Caídas repetidas'),
+  defineDiagnosis('Z91.81', 'History of falling', 'Antecedentes de caídas'),
+  defineDiagnosis(
+    'Z74.1',
+    'Need for help with personal care',
+    'Necesidad de ayuda con el cuidado personal',
+  ),
+  defineDiagnosis('I89.0', 'Lymphedema', 'Linfedema'),
+  defineDiagnosis('N39.3', 'Stress incontinence', 'Incontinencia de esfuerzo'),
+  defineDiagnosis(
+    'J44.9',
+    'Chronic obstructive pulmonary disease (COPD), unspecified',
+    'Enfermedad pulmonar obstructiva crónica (EPOC), no especificada',
+  ),
+  defineDiagnosis('U09.9', 'Post COVID-19 condition', 'Afección posterior al COVID-19'),
+];
