@@ -1,5 +1,6 @@
 import { Refusal } from '../Refusal.js';
 import { HOUR_MS, MINUTE_MS } from '../time.js';
+import { VISIT_DURATIONS } from './slots.js';
 
 const NO_SHOW_DELAY_MS = 15 * MINUTE_MS;
 const AUTO_COMPLETE_DELAY_MS = HOUR_MS;
@@ -40,6 +41,10 @@ const EVENT_FIELDS = {
 export const OPEN_STATUSES = Object.keys(TRANSITIONS);
 
 export const FINAL_STATUSES = ['completed', 'cancelled', 'no_show'];
+
+/** No visit can be joined later than this after its start. */
+export const MAX_OPEN_DURATION_MS =
+  Math.max(...VISIT_DURATIONS) * MINUTE_MS + AUTO_COMPLETE_DELAY_MS;
 
 export const isVisitOpen = visit => OPEN_STATUSES.includes(visit.status);
 
