@@ -1,0 +1,15 @@
+export const EXERCISE_AREAS = {
+  knee: { en: 'Knee', es: 'Rodilla' },
+  ankle: { en: 'Ankle and calf', es: 'Tobillo y pantorrilla' },
+  hip: { en: 'Hip and thigh', es: 'Cadera y muslo' },
+  back: { en: 'Back', es: 'Espalda' },
+  shoulder: { en: 'Shoulder', es: 'Hombro' },
+  balance: { en: 'Balance', es: 'Equilibrio' },
+  hand: { en: 'Hand', es: 'Mano' },
+  wrist: { en: 'Wrist and elbow', es: 'Muñeca y codo' },
+  'daily-living': { en: 'Daily living', es: 'Vida diaria' },
+  mouth: { en: 'Lips and tongue', es: 'Labios y lengua' },
+  voice: { en: 'Voice', es: 'Voz' },
+  language: { en: 'Finding words', es: 'Encontrar palabras' },
+  clarity: { en: 'Clear speech', es: 'Habla clara' },
+};
