@@ -17,7 +17,15 @@ module.exports = {
   extends: ['@react-native'],
   plugins: ['import'],
   env: { es2022: true },
-  ignorePatterns: ['out/', 'coverage/', 'admin/dist/', 'android/', 'ios/', '!.*.js'],
+  ignorePatterns: [
+    'out/',
+    'coverage/',
+    'admin/dist/',
+    'dev/functions/watched-*',
+    'android/',
+    'ios/',
+    '!.*.js',
+  ],
   settings: { 'import/ignore': ['node_modules'] },
   rules: {
     curly: 'off',

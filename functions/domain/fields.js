@@ -7,6 +7,8 @@ import { collapseWhitespace } from './text.js';
 import { isValidDate, isValidTimeZone, parseTypedDate } from './time.js';
 
 const MAX_EMAIL_LENGTH = 254;
+// Half of an emoji is not valid UTF-8, and Firestore rejects it.
+const LONE_SURROGATES = /[\ud800-\udfff]/gu;
 const MAX_INSTANT = Date.UTC(2200, 0, 1);
 
 /** Builds a yup message: `.test('order', createMessage('endBeforeStart'), isOrdered)`. */
@@ -38,7 +40,9 @@ setLocale({
 });
 
 const createCleanString = clean =>
-  string().transform(value => (typeof value === 'string' ? clean(value) : value));
+  string().transform(value =>
+    typeof value === 'string' ? clean(value.replace(LONE_SURROGATES, '')) : value,
+  );
 
 const parsePhone = text => parsePhoneNumberFromString(text, 'US');
 

@@ -1,1 +1,3 @@
-export const actions = {};
+import { getProfile } from './getProfile.js';
+
+export const actions = { getProfile };

@@ -1,0 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
+/** Buffers the audit event of the current action. Events point at records and copy none. */
+export const recordAuditEvent = ({ store, now, login, actor, audit }, outcome, reason = null) =>
+  store.create('auditEvents', randomUUID(), {
+    actorId: login?.uid ?? null,
+    actorRole: actor?.role ?? null,
+    ...audit,
+    outcome,
+    reason,
+    at: now,
+  });

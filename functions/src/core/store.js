@@ -1,0 +1,52 @@
+const toRecord = snapshot => (snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null);
+
+// Firestore allows no read after a write in a transaction. Buffering the writes lets handlers call
+// each other in any order.
+const createStore = (db, reader) => {
+  const writes = [];
+  const getReference = (collection, id) => db.collection(collection).doc(id);
+  const bufferWrite = applyWrite => (collection, id, data) => {
+    writes.push(writer => applyWrite(writer, getReference(collection, id), data));
+  };
+  const getAll = async keys => {
+    if (keys.length === 0) return [];
+    const snapshots = await reader.getAll(...keys.map(key => getReference(...key)));
+    return snapshots.map(toRecord);
+  };
+  const store = {
+    /** Reads `[collection, id]` pairs in one round trip. */
+    getAll,
+    getMany: (collection, ids) => getAll(ids.map(id => [collection, id])),
+    get: async (collection, id) => (await getAll([[collection, id]]))[0],
+    query: async query => (await reader.get(query)).docs.map(toRecord),
+    count: async query => (await reader.get(query.count())).data().count,
+    create: bufferWrite((writer, reference, data) => writer.create(reference, data)),
+    set: bufferWrite((writer, reference, data) => writer.set(reference, data)),
+    merge: bufferWrite((writer, reference, data) => writer.set(reference, data, { merge: true })),
+    update: bufferWrite((writer, reference, data) => writer.update(reference, data)),
+    delete: bufferWrite((writer, reference) => writer.delete(reference)),
+  };
+  return { store, flushWrites: writer => writes.forEach(write => write(writer)) };
+};
+
+/** Runs `work(store)` in a transaction. Firestore repeats `work` after a conflict. */
+export const runInTransaction = (db, work) =>
+  db.runTransaction(async transaction => {
+    const { store, flushWrites } = createStore(db, transaction);
+    const result = await work(store);
+    flushWrites(transaction);
+    return result;
+  });
+
+/** Runs `work(store)` without locks, then commits its writes atomically. */
+export const runInBatch = async (db, work) => {
+  const { store, flushWrites } = createStore(db, {
+    getAll: (...references) => db.getAll(...references),
+    get: query => query.get(),
+  });
+  const result = await work(store);
+  const batch = db.batch();
+  flushWrites(batch);
+  await batch.commit();
+  return result;
+};

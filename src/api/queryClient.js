@@ -1,0 +1,25 @@
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MINUTE_MS } from '../../functions/domain/time';
+
+/**
+ * Marks every query stale, except those with `staleTime: 'static'`. Only the focused screen
+ * refetches now; the others refetch when shown.
+ */
+export const invalidateAllQueries = () => queryClient.invalidateQueries();
+
+export const queryClient = new QueryClient({
+  mutationCache: new MutationCache({
+    onSuccess: (_data, _variables, _mutateResult, mutation) => {
+      if (!mutation.meta?.skipInvalidation) invalidateAllQueries();
+    },
+  }),
+  defaultOptions: {
+    queries: {
+      staleTime: MINUTE_MS / 2,
+      gcTime: Infinity,
+      retry: (failureCount, error) => failureCount < 1 && error.reason === 'unreachable',
+    },
+    // By default an offline mutation would wait, then book or send long after the user gave up.
+    mutations: { networkMode: 'always' },
+  },
+});

@@ -1,0 +1,3 @@
+import { closeTestClinics } from './testClinic.js';
+
+afterAll(closeTestClinics);
