@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { describeError } from '../../utils/describeError';
+import Button from './Button';
+import Notice from './Notice';
+
+/** Renders nothing while `error` is null, so pass `mutation.error` directly. */
+const ErrorNotice = ({ error, onRetry }) => {
+  const { t } = useTranslation();
+  const message = describeError(error);
+  useAnnouncement(message);
+  if (!error) return null;
+  return (
+    <Notice role="alert" tone="danger" message={message}>
+      {onRetry && <Button variant="danger" label={t('common.retry')} onPress={() => onRetry()} />}
+    </Notice>
+  );
+};
+
+export default ErrorNotice;

@@ -1,0 +1,97 @@
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { useContext, useEffect, useEffectEvent, useId, useLayoutEffect, useState } from 'react';
+import {
+  Animated,
+  BackHandler,
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  StyleSheet,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { removeOverlay, setOverlay } from '../../store/overlayStore';
+import { COLORS, SPACING } from '../../theme';
+
+const ENTRY_DURATION_MS = 180;
+
+const OverlayPanel = ({ label, role, position, onClose, style, children }) => {
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const [translateY] = useState(() => new Animated.Value(SPACING.max));
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    const timing = { toValue: 0, duration: ENTRY_DURATION_MS, useNativeDriver: true };
+    Animated.timing(translateY, timing).start();
+  }, [translateY]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.scrim, { justifyContent: position, paddingTop: insets.top + SPACING.xxl }]}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => onClose()}
+        style={StyleSheet.absoluteFill}
+      />
+      <Animated.View
+        role={role}
+        aria-label={label}
+        aria-modal
+        onAccessibilityEscape={onClose}
+        style={[styles.panel, !isMotionReduced && { transform: [{ translateY }] }, style]}
+      >
+        {children}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+};
+
+/**
+ * Renders a modal panel in OverlayHost for as long as it is mounted. React Native's Modal is
+ * avoided because iOS cannot present two at once, and one would cover the app lock and toasts.
+ * Of the contexts between OverlayHost and the caller, only navigation's reach the children.
+ */
+const Overlay = props => {
+  const id = useId();
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return () => removeOverlay(id);
+  }, [id]);
+
+  useLayoutEffect(() => {
+    setOverlay(
+      id,
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>
+          <OverlayPanel {...props} />
+        </NavigationRouteContext>
+      </NavigationContext>,
+    );
+  });
+
+  return null;
+};
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, alignItems: 'center', backgroundColor: COLORS.scrim },
+  panel: { flexShrink: 1, backgroundColor: COLORS.card },
+});
+
+export default Overlay;

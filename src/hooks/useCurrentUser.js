@@ -1,0 +1,3 @@
+import { useSessionStore } from '../store/sessionStore';
+
+export const useCurrentUser = () => useSessionStore(state => state.user);
