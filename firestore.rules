@@ -114,7 +114,7 @@ service cloud.firestore {
           && isTherapist(data.ownerTherapistId)
           && isText(data.title, 1, 120) && isText(data.instructions, 1, 4000)
           && isDiscipline(data.discipline) && isOptionalId(data.area)
-          && isText(data.stopWhen, 0, 4000) && isList(data.words, 100)
+          && isText(data.stopWhen, 0, 4000) && isText(data.words, 0, 2000)
           && isOptionalId(data.drawingId) && isOptionalId(data.imageId)
           && isOptionalInteger(data.sets, 1, 100) && isOptionalInteger(data.reps, 1, 1000)
           && isOptionalInteger(data.holdSec, 1, 3600)

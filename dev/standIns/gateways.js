@@ -1,1 +1,3 @@
-export const createStandInGateways = () => ({});
+import { ModelStandIn } from './model.js';
+
+export const createStandInGateways = db => ({ model: new ModelStandIn(db) });

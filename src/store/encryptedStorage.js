@@ -1,5 +1,5 @@
 // JSON values in AsyncStorage, encrypted under one key that is kept in the phone's secure storage.
-// Stored form: "1:" + hex(nonce, ciphertext, tag), XChaCha20-Poly1305.
+// Stored form: "1:" + base64(nonce, ciphertext, tag), XChaCha20-Poly1305.
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import {
   bytesToHex,
@@ -10,6 +10,7 @@ import {
   utf8ToBytes,
 } from '@noble/ciphers/utils.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fromByteArray, toByteArray } from 'base64-js';
 import { getDevice } from '../config/runtime';
 
 const FORMAT_PREFIX = '1:';
@@ -39,7 +40,7 @@ const createCipher = async () => {
 export const writeEncrypted = async (key, value) => {
   const cipher = await createCipher();
   const ciphertext = cipher.encrypt(utf8ToBytes(JSON.stringify(value)));
-  await AsyncStorage.setItem(key, FORMAT_PREFIX + bytesToHex(ciphertext));
+  await AsyncStorage.setItem(key, FORMAT_PREFIX + fromByteArray(ciphertext));
 };
 
 /** Resolves to null when `key` is absent. */
@@ -47,7 +48,7 @@ export const readEncrypted = async key => {
   const storedText = await AsyncStorage.getItem(key);
   if (storedText === null) return null;
   const cipher = await createCipher();
-  const plaintext = cipher.decrypt(hexToBytes(storedText.slice(FORMAT_PREFIX.length)));
+  const plaintext = cipher.decrypt(toByteArray(storedText.slice(FORMAT_PREFIX.length)));
   return JSON.parse(bytesToUtf8(plaintext));
 };
 

@@ -13,12 +13,22 @@ export const signIn = async (page, { email, password }) => {
   await expect(page.getByLabel('Password', { exact: true })).toBeHidden();
 };
 
+export const openPage = async (context, user, path = '/') => {
+  const page = await context.newPage();
+  if (user) {
+    await page.goto('/');
+    await signIn(page, user);
+  }
+  if (!user || path !== '/') await page.goto(path);
+  return page;
+};
+
 const testWithApp = base.extend({
   /** `openApp(user, { path, ...contextOptions })` opens a new phone; a null user is signed out. */
   openApp: async ({ browser }, provide) => {
     const contexts = [];
     const errors = [];
-    await provide(async (user, { path = '/', ...options } = {}) => {
+    await provide(async (user, { path, ...options } = {}) => {
       const context = await browser.newContext({ ...CONTEXT_OPTIONS, ...options });
       contexts.push(context);
       context.on('weberror', webError => errors.push(webError.error().stack));
@@ -26,13 +36,7 @@ const testWithApp = base.extend({
         const text = message.text();
         if (message.type() === 'error' && !EXPECTED_ERRORS.test(text)) errors.push(text);
       });
-      const page = await context.newPage();
-      if (user) {
-        await page.goto('/');
-        await signIn(page, user);
-      }
-      if (!user || path !== '/') await page.goto(path);
-      return page;
+      return openPage(context, user, path);
     });
     await Promise.all(contexts.map(context => context.close()));
     expect(errors, 'unexpected console errors').toEqual([]);

@@ -1,0 +1,27 @@
+import { callAction } from '../api/client';
+import { updateCachedRecentLogs } from '../api/homeCache';
+import { invalidateAllQueries } from '../api/queryClient';
+import {
+  listEncryptedKeys,
+  readEncrypted,
+  removeEncrypted,
+  writeEncrypted,
+} from './encryptedStorage';
+import { createLogQueue } from './logQueue';
+
+export const useLogQueueStore = createLogQueue({
+  storage: {
+    listKeys: listEncryptedKeys,
+    read: readEncrypted,
+    write: writeEncrypted,
+    remove: removeEncrypted,
+  },
+  callAction,
+  onSynced: changes => {
+    updateCachedRecentLogs(changes);
+    invalidateAllQueries();
+  },
+});
+
+export const useQueuedLogCount = () =>
+  useLogQueueStore(state => state.entries.filter(entry => entry.status === 'queued').length);
