@@ -15,6 +15,7 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['test', 'functions/domain'],
   testMatch: ['<rootDir>/test/{unit,screens}/**/*.test.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/jest/setup.js'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
   collectCoverageFrom: ['functions/domain/**/*.js'],

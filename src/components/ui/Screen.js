@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { COLORS, SIZES, SPACING } from '../../theme';
 import { ContentPaddingContext } from './contentLayout';
+import OfflineBanner from './OfflineBanner';
 import ScreenHeader from './ScreenHeader';
 
 /**
@@ -66,6 +67,7 @@ const Screen = ({
       ) : (
         <View style={{ height: insets.top }} />
       )}
+      <OfflineBanner />
       {isScrollable ? (
         <ScrollView
           ref={scrollRef}

@@ -1,0 +1,51 @@
+@font-face {
+  font-family: Figtree-Regular;
+  src: url('../../src/assets/fonts/Figtree-Regular.ttf');
+}
+
+@font-face {
+  font-family: Figtree-Medium;
+  src: url('../../src/assets/fonts/Figtree-Medium.ttf');
+}
+
+@font-face {
+  font-family: Figtree-SemiBold;
+  src: url('../../src/assets/fonts/Figtree-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: Figtree-Bold;
+  src: url('../../src/assets/fonts/Figtree-Bold.ttf');
+}
+
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
+/* The kit's fields draw their own focus ring. */
+input,
+textarea {
+  outline: none;
+}
+
+/*
+ * The navigators hide a covered screen with `display: none`. FlashList then measures its rows as
+ * zero high and mounts all of them.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -1,0 +1,11 @@
+import { useLogUploads } from '../../hooks/useLogUploads';
+import { usePushMessages } from '../../hooks/usePushMessages';
+
+/** Background work that runs for as long as `user` is signed in. */
+const SessionEffects = ({ user }) => {
+  useLogUploads(user.id);
+  usePushMessages(user);
+  return null;
+};
+
+export default SessionEffects;

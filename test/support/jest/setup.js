@@ -1,0 +1,14 @@
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-localize', () => ({
+  findBestLanguageTag: jest.fn(() => ({ languageTag: 'en' })),
+  getTimeZone: jest.fn(() => 'America/New_York'),
+}));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('firebase/auth', () => require('./firebaseDoubles').auth);
+jest.mock('firebase/firestore', () => require('./firebaseDoubles').firestore);
+require('@shopify/flash-list/jestSetup');
