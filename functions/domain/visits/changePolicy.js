@@ -1,5 +1,5 @@
 import { DAY_MS } from '../time.js';
-import { haveBothJoined, isVisitOpen, isVisitOverdue } from './states.js';
+import { isVisitOpen, isVisitOverdue } from './states.js';
 
 /** True when less than 24 hours remain, so that only the therapist can change the visit. */
 export const isInsideNoticePeriod = (startAt, now) => startAt - now < DAY_MS;
@@ -7,7 +7,6 @@ export const isInsideNoticePeriod = (startAt, now) => startAt - now < DAY_MS;
 /** Returns the reason why a user with `role` cannot cancel `visit`, or null if they can. */
 export const getCancelRefusalReason = (visit, role, now) => {
   if (!isVisitOpen(visit) || isVisitOverdue(visit, now)) return 'visitClosed';
-  if (haveBothJoined(visit)) return 'visitStarted';
   if (role === 'patient' && isInsideNoticePeriod(visit.startAt, now)) return 'visitTooSoonToChange';
   return null;
 };

@@ -30,12 +30,12 @@ const EVENT_FIELDS = {
   patientJoined: (visit, { now }) => ({ patientJoinedAt: visit.patientJoinedAt ?? now }),
   therapistJoined: (visit, { now }) => ({ therapistJoinedAt: visit.therapistJoinedAt ?? now }),
   rescheduled: visit => ({ rescheduleCount: visit.rescheduleCount + 1 }),
-  ended: (visit, { now }) => ({ endedAt: now }),
+  ended: (visit, { now }) => ({ endedAt: now, isNoteDue: true }),
   cancelled: (visit, { actorId }) => ({ cancelledBy: actorId }),
   patientAbsent: () => ({}),
   therapistAbsent: visit => ({ cancelledBy: visit.therapistId }),
   // The actual end is unknown, so the scheduled end is recorded.
-  timedOut: visit => ({ endedAt: visit.endAt }),
+  timedOut: visit => ({ endedAt: visit.endAt, isNoteDue: true }),
 };
 
 export const OPEN_STATUSES = Object.keys(TRANSITIONS);

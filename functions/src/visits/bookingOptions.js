@@ -1,0 +1,101 @@
+// Both actions return `{ discipline, therapist, patient, freeIntervals }`. The client
+// derives the starts for each duration from `freeIntervals` without another call.
+import { bookingOptionsSchema, visitIdSchema } from '../../domain/visits/schema.js';
+import { listFreeIntervals } from '../../domain/visits/slots.js';
+import { listUpcomingReservations } from './bookingDays.js';
+import { assertActorIsParty, VISIT_SCOPE } from './parties.js';
+import { assertActorCanReschedule } from './rescheduleVisit.js';
+import { assertPatientBookable, getAvailability } from './slotChecks.js';
+import {
+  buildBookableTherapistsQuery,
+  isBookableTherapist,
+  toTherapistView,
+} from './therapists.js';
+
+const SUGGESTION_COUNT = 3;
+
+/** The time that `therapist` and the patient both have free, counting `ignoredVisitId` as free. */
+const getFreeIntervals = async (context, therapist, ignoredVisitId) => {
+  const [availability, ...reservations] = await Promise.all([
+    getAvailability(context, therapist.id),
+    listUpcomingReservations(context, therapist.id),
+    listUpcomingReservations(context, context.patient.id),
+  ]);
+  return listFreeIntervals({
+    availability,
+    timeZone: therapist.timezone,
+    busyIntervals: reservations.flat().filter(({ visitId }) => visitId !== ignoredVisitId),
+    now: context.now,
+  });
+};
+
+/** The care team first, then `requestedId`, then other therapists by name. */
+const listCandidateTherapists = async (context, discipline, requestedId) => {
+  const { actor, patient, store } = context;
+  const isBookable = user => isBookableTherapist(user, discipline);
+  if (actor.role === 'therapist') return [actor].filter(isBookable);
+
+  const preferredIds = [...new Set([...patient.therapistIds, requestedId])].filter(Boolean);
+  const othersQuery = buildBookableTherapistsQuery(context, discipline)
+    .orderBy('searchName')
+    .limit(SUGGESTION_COUNT + 1);
+  const [preferred, others] = await Promise.all([
+    store.getMany('users', preferredIds),
+    store.query(othersQuery),
+  ]);
+  return [
+    ...preferred.filter(isBookable),
+    ...others.filter(({ id }) => !preferredIds.includes(id)),
+  ];
+};
+
+const toPatientView = ({ id, name, timezone }) => ({ id, name, timezone });
+
+const getDefaultDiscipline = ({ actor, patient }) =>
+  actor.disciplines.find(discipline => patient.disciplines.includes(discipline)) ??
+  actor.disciplines[0];
+
+export const getBookingOptions = {
+  roles: ['patient', 'therapist'],
+  scope: 'input',
+  audit: { verb: 'read', recordType: 'availability' },
+  schema: bookingOptionsSchema,
+  run: async (context, input) => {
+    const { patient } = context;
+    assertPatientBookable(patient);
+    const discipline = input.discipline ?? getDefaultDiscipline(context);
+    const candidates = await listCandidateTherapists(context, discipline, input.therapistId);
+    const therapist = candidates.find(({ id }) => id === input.therapistId) ?? candidates[0];
+    const suggestions = candidates.filter(
+      (candidate, index) => index < SUGGESTION_COUNT || candidate === therapist,
+    );
+    return {
+      discipline,
+      therapists: suggestions.map(suggestion => toTherapistView(suggestion, patient)),
+      hasMoreTherapists: candidates.length > SUGGESTION_COUNT,
+      therapist: therapist ? toTherapistView(therapist, patient) : null,
+      patient: toPatientView(patient),
+      freeIntervals: therapist ? await getFreeIntervals(context, therapist) : [],
+    };
+  },
+};
+
+export const getRescheduleOptions = {
+  roles: ['patient', 'therapist'],
+  scope: VISIT_SCOPE,
+  audit: { verb: 'read', recordType: 'appointment' },
+  schema: visitIdSchema,
+  run: async context => {
+    const { patient, record: visit } = context;
+    assertActorIsParty(context, visit);
+    assertActorCanReschedule(context, visit);
+    const therapist = await context.store.get('users', visit.therapistId);
+    return {
+      visit,
+      discipline: visit.discipline,
+      therapist: toTherapistView(therapist, patient),
+      patient: toPatientView(patient),
+      freeIntervals: await getFreeIntervals(context, therapist, visit.id),
+    };
+  },
+};
