@@ -1,1 +1,18 @@
-export const actions = {};
+import { deleteLog } from './deleteLog.js';
+import { getPatientDetail } from './getPatientDetail.js';
+import { getProgress } from './getProgress.js';
+import { listLogs } from './listLogs.js';
+import { reviewAlert } from './reviewAlert.js';
+import { sweepAdherence } from './sweepAdherence.js';
+import { uploadLogs } from './uploadLogs.js';
+
+export const actions = {
+  uploadLogs,
+  deleteLog,
+  listLogs,
+  getProgress,
+  getPatientDetail,
+  reviewAlert,
+};
+
+export const sweeps = { sweepAdherence };

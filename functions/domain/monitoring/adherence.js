@@ -1,0 +1,84 @@
+// `activity` is any value with a history's `days` and `periods`.
+import { DISCIPLINES } from '../people.js';
+import { isPlanInForce } from '../plans/schedule.js';
+import { DAYS_PER_WEEK } from './dates.js';
+import { calculateMean, calculateSum, roundToTenth } from './statistics.js';
+
+export const LOW_ADHERENCE_PERCENT = 50;
+
+export const isLowAdherence = percent => percent !== null && percent < LOW_ADHERENCE_PERCENT;
+
+export const getPeriodsInForce = (activity, date) =>
+  activity.periods.filter(period => isPlanInForce(period, date));
+
+const listDisciplines = periods =>
+  DISCIPLINES.filter(discipline => periods.some(period => period.discipline === discipline));
+
+/** Narrows `activity` to the disciplines of `periods`, with all versions of their plans. */
+export const selectPlans = (activity, periods) => {
+  const disciplines = listDisciplines(periods);
+  return {
+    ...activity,
+    periods: activity.periods.filter(period => disciplines.includes(period.discipline)),
+  };
+};
+
+/** Narrows `activity` to the disciplines whose plan on `date` is the therapist's. */
+export const selectOwnPlans = (activity, therapistId, date) =>
+  selectPlans(
+    activity,
+    getPeriodsInForce(activity, date).filter(period => period.therapistId === therapistId),
+  );
+
+/** Totals over `dates`, for the disciplines that `activity.periods` cover. */
+export const getLogTotals = (activity, dates) => {
+  let logCount = 0;
+  let painSum = 0;
+  for (const discipline of listDisciplines(activity.periods)) {
+    for (const date of dates) {
+      const totals = activity.days[date]?.[discipline];
+      logCount += totals?.count ?? 0;
+      painSum += totals?.painSum ?? 0;
+    }
+  }
+  return { logCount, meanPain: logCount === 0 ? null : roundToTenth(painSum / logCount) };
+};
+
+const toPercent = (doneCount, dueCount) => {
+  const exactPercent = (100 * doneCount) / dueCount;
+  // 49.6 raises an alert, so it must not round up to 50.
+  const maxPercent = isLowAdherence(exactPercent) ? LOW_ADHERENCE_PERCENT - 1 : 100;
+  return Math.min(maxPercent, Math.round(exactPercent));
+};
+
+/**
+ * Adherence over the seven `dates`: logs divided by the sum of `timesPerWeek`, where that sum is
+ * averaged over the days that had a plan. `percent` is null when no day had one.
+ */
+export const calculateAdherence = (activity, dates) => {
+  const periodsByDay = dates
+    .map(date => getPeriodsInForce(activity, date))
+    .filter(periods => periods.length > 0);
+  const planDayCount = periodsByDay.length;
+  if (planDayCount === 0) return { percent: null, doneCount: 0, dueCount: 0, planDayCount };
+
+  const dueCount = calculateMean(
+    periodsByDay.map(periods => calculateSum(periods.map(period => period.weeklyCount))),
+  );
+  const doneCount = getLogTotals(selectPlans(activity, periodsByDay.flat()), dates).logCount;
+  return {
+    percent: toPercent(doneCount, dueCount),
+    doneCount,
+    dueCount: Math.round(dueCount),
+    planDayCount,
+  };
+};
+
+/** 1 to 7 during the first week of unbroken plan coverage, otherwise null. */
+export const getNewPlanDay = (activity, { dates, previousDates }) => {
+  const newestFirst = [previousDates[DAYS_PER_WEEK - 1], ...dates].reverse();
+  const coveredDayCount = newestFirst.findIndex(
+    date => getPeriodsInForce(activity, date).length === 0,
+  );
+  return coveredDayCount > 0 ? coveredDayCount : null;
+};

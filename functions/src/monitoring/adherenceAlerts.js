@@ -1,0 +1,53 @@
+// Screens derive adherence alerts from the summary, so a badge always agrees with its figure.
+// The records kept here hold the evidence at the time of raising, and make the push happen once.
+import { findAdherenceAlerts, isMonitored } from '../../domain/monitoring/alerts.js';
+import { DISCIPLINES } from '../../domain/people.js';
+import { queuePush } from '../core/outbox.js';
+
+const toState = alert =>
+  alert ? { therapistId: alert.therapistId, isNewPlan: alert.newPlanDay !== null } : null;
+
+const isSameState = (first, second) =>
+  first?.therapistId === second?.therapistId && first?.isNewPlan === second?.isNewPlan;
+
+/** `{ discipline, alert }` for each stored alert that is out of date; no `alert` means cleared. */
+export const listAdherenceChanges = (summary, rollingWindow) => {
+  const alerts = isMonitored(summary) ? findAdherenceAlerts(summary.activity, rollingWindow) : [];
+  return DISCIPLINES.map(discipline => ({
+    discipline,
+    alert: alerts.find(alert => alert.discipline === discipline),
+  })).filter(
+    ({ discipline, alert }) => !isSameState(toState(alert), summary.adherenceAlerts?.[discipline]),
+  );
+};
+
+const applyChange = async (context, patientId, { discipline, alert }) => {
+  const { store, now } = context;
+  const alertId = `${patientId}_adherence_${discipline}`;
+  store.merge('summaries', patientId, { adherenceAlerts: { [discipline]: toState(alert) } });
+  if (!alert) {
+    store.update('alerts', alertId, { status: 'cleared', updatedAt: now });
+    return;
+  }
+  const { therapistId, percent, doneCount, dueCount, newPlanDay } = alert;
+  store.set('alerts', alertId, {
+    patientId,
+    kind: 'adherence',
+    discipline,
+    therapistId,
+    status: 'open',
+    evidence: [{ at: now, percent, doneCount, dueCount, newPlanDay }],
+    raisedAt: now,
+    updatedAt: now,
+  });
+  if (newPlanDay === null) {
+    await queuePush(context, { userId: therapistId, kind: 'alert', targetId: patientId });
+  }
+};
+
+export const syncAdherenceAlerts = (context, summary, rollingWindow) =>
+  Promise.all(
+    listAdherenceChanges(summary, rollingWindow).map(change =>
+      applyChange(context, summary.id, change),
+    ),
+  );

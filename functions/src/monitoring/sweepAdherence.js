@@ -1,0 +1,20 @@
+import { forEachRecord } from '../core/paging.js';
+import { listAdherenceChanges, syncAdherenceAlerts } from './adherenceAlerts.js';
+import { getRollingWindow, parseSummary } from './summary.js';
+
+const syncPatient = async (context, patientId) => {
+  const summary = parseSummary(await context.store.get('summaries', patientId));
+  await syncAdherenceAlerts(context, summary, getRollingWindow(context, summary));
+};
+
+/** Catches the patient who has stopped logging, and so causes no write. */
+export const sweepAdherence = {
+  // UTC: morning in the continental US, when a push can be acted on.
+  schedule: 'every day 15:00',
+  run: context =>
+    forEachRecord(context, context.db.collection('summaries'), {}, async record => {
+      const summary = parseSummary(record);
+      if (listAdherenceChanges(summary, getRollingWindow(context, summary)).length === 0) return;
+      await context.transact(transactionContext => syncPatient(transactionContext, summary.id));
+    }),
+};
