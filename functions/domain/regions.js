@@ -1,4 +1,5 @@
 import { string } from 'yup';
+import { matchesSearch, toSearchText } from './text.js';
 
 /** US states, DC and territories by postal code. 'fips' is the id of the Census outline. */
 export const US_STATES = {
@@ -73,5 +74,17 @@ const REGION_NAMES = {
 };
 
 export const getRegionName = (region, language) => REGION_NAMES[region][language];
+
+/** Matches `query` against the postal code and both names. States are sorted by name. */
+export const searchRegions = (query, language) => {
+  const getSortKey = state => toSearchText(getRegionName(state, language));
+  const sortedStates = [...STATE_CODES].sort((first, second) =>
+    getSortKey(first) < getSortKey(second) ? -1 : 1,
+  );
+  return [...sortedStates, OUTSIDE_US].filter(region => {
+    const { en, es } = REGION_NAMES[region];
+    return matchesSearch(`${region} ${en} ${es}`, query.replace(/\./g, ''));
+  });
+};
 
 export const regionField = string().oneOf(REGIONS);

@@ -1,0 +1,31 @@
+const EMPTY_PRESENCE = {
+  sessionIds: { patient: null, therapist: null },
+  isPatientHeld: false,
+  startedAt: null,
+  revision: 0,
+};
+
+export const getOtherRole = role => (role === 'patient' ? 'therapist' : 'patient');
+
+export const getPartyId = (visit, role) =>
+  role === 'patient' ? visit.patientId : visit.therapistId;
+
+/** Who is in the room. It is stored on the appointment, which both parties listen to. */
+export const getPresence = visit => visit.presence ?? EMPTY_PRESENCE;
+
+export const areBothPresent = ({ sessionIds }) =>
+  Boolean(sessionIds.patient && sessionIds.therapist);
+
+/** `revision` lets a client discard a snapshot that is older than its join reply. */
+export const changePresence = (presence, changes, now) => {
+  const sessionIds = { ...presence.sessionIds, ...changes.sessionIds };
+  return {
+    sessionIds,
+    isPatientHeld: changes.isPatientHeld ?? presence.isPatientHeld,
+    startedAt: presence.startedAt ?? (areBothPresent({ sessionIds }) ? now : null),
+    revision: presence.revision + 1,
+  };
+};
+
+export const getAdmittedIds = (visit, { sessionIds }) =>
+  ['patient', 'therapist'].filter(role => sessionIds[role]).map(role => getPartyId(visit, role));

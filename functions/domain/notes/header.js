@@ -1,0 +1,54 @@
+import { getPresence } from '../calls/presence.js';
+import { MINUTE_MS } from '../time.js';
+import { isVisitOpen } from '../visits/states.js';
+
+/** The latest score on each measure. `baselineScore` is null if that score is the baseline. */
+export const summarizeOutcomes = outcomeSeries =>
+  outcomeSeries.map(({ name, unit, latest, baseline, change }) => ({
+    name,
+    unit,
+    score: latest.score,
+    date: latest.date,
+    baselineScore: change ? baseline.score : null,
+  }));
+
+/** The time from when both parties were first in the room until one of them last left it. */
+const getTiming = (visit, call) => {
+  const { startedAt } = getPresence(visit);
+  const lastInstant = call.interruptedAt ?? visit.endedAt;
+  if (!startedAt || !lastInstant || isVisitOpen(visit)) {
+    return { startedAt, endedAt: null, minutes: null };
+  }
+  const endedAt = Math.max(startedAt, lastInstant);
+  return { startedAt, endedAt, minutes: Math.round((endedAt - startedAt) / MINUTE_MS) };
+};
+
+const getModality = ({ hasSentVideo }) =>
+  hasSentVideo.patient && hasSentVideo.therapist ? 'video' : 'audioOnly';
+
+const getApplicableLicenseState = (therapist, location) =>
+  therapist.otherLicenseStates.find(state => state === location?.region) ?? therapist.licenseState;
+
+/** The facts that the app records beside the SOAP sections. Signing stores this value. */
+export const buildNoteHeader = ({ visit, call, patient, therapist, outcomeSeries }) => {
+  const timing = getTiming(visit, call);
+  return {
+    patientName: patient.name,
+    patientDob: patient.dob,
+    timeZone: patient.timezone,
+    scheduledAt: visit.startAt,
+    visitStatus: visit.status,
+    ...timing,
+    modality: timing.startedAt && getModality(call),
+    location: call.location,
+    confirmations: call.confirmations,
+    consentAt: call.consentAt ?? patient.consentTelehealth,
+    diagnosisCodes: patient.diagnosisCodes,
+    outcomes: summarizeOutcomes(outcomeSeries),
+    signer: {
+      name: therapist.name,
+      discipline: visit.discipline,
+      licenseState: getApplicableLicenseState(therapist, call.location),
+    },
+  };
+};
