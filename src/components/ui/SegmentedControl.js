@@ -1,51 +1,51 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SHADOWS, SIZES, SPACING } from '../../theme';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** `options` is [{ value, label }]. Scrolls horizontally when the labels do not fit. */
+const TRACK_PADDING = 3;
+const MAX_FULL_SIZE_COUNT = 3;
+
+/** `options` is [{ value, label }]. Segments wrap rather than scroll, so that none is hidden. */
 const SegmentedControl = ({ label, options, value, onChange }) => (
-  <ScrollView
-    horizontal
-    alwaysBounceHorizontal={false}
-    showsHorizontalScrollIndicator={false}
-    keyboardShouldPersistTaps="handled"
-    style={styles.track}
-    contentContainerStyle={styles.content}
-  >
-    <View role="tablist" aria-label={label} style={styles.segments}>
-      {options.map(option => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+  <View role="tablist" aria-label={label} style={styles.track}>
+    {options.map(option => {
+      const isSelected = option.value === value;
+      return (
+        <Touchable
+          key={option.value}
+          role="tab"
+          aria-selected={isSelected}
+          onPress={() => onChange(option.value)}
+          style={[styles.segment, isSelected && styles.selected]}
+        >
+          <Text
+            variant={options.length > MAX_FULL_SIZE_COUNT ? 'smallStrong' : 'bodyStrong'}
+            align="center"
+            color={isSelected ? COLORS.action : COLORS.text}
           >
-            <Text variant="bodyStrong" color={isSelected ? COLORS.action : COLORS.text}>
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
-  </ScrollView>
+            {option.label}
+          </Text>
+        </Touchable>
+      );
+    })}
+  </View>
 );
 
-const TRACK_PADDING = 3;
-
 const styles = StyleSheet.create({
-  track: { flexGrow: 0, flexShrink: 0, borderRadius: RADII.control, backgroundColor: COLORS.track },
-  content: { flexGrow: 1 },
-  segments: { flexGrow: 1, flexDirection: 'row', padding: TRACK_PADDING },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: TRACK_PADDING,
+    borderRadius: RADII.control,
+    backgroundColor: COLORS.track,
+  },
   segment: {
     flexGrow: 1,
-    alignItems: 'center',
     justifyContent: 'center',
+    maxWidth: '100%',
     minHeight: SIZES.touchTarget,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADII.control - TRACK_PADDING,
   },
   selected: { ...SHADOWS.card, backgroundColor: COLORS.card },
