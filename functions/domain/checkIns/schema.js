@@ -1,5 +1,6 @@
 import { array, object, string } from 'yup';
 import { createIntegerField, createTextField, idField } from '../fields.js';
+import { DISCIPLINES } from '../people.js';
 import { QUESTIONS, SCALE_MAX } from './questions.js';
 import { WARNING_SIGNS } from './warningSigns.js';
 
@@ -18,9 +19,15 @@ const createAnswerField = question => {
   return createOptionField(question.options);
 };
 
-/** Every answer is optional here, because the required ones depend on the patient's disciplines. */
+// Only the questions that every patient gets are required.
 const answersSchema = object(
-  Object.fromEntries(QUESTIONS.map(question => [question.id, createAnswerField(question)])),
+  Object.fromEntries(
+    QUESTIONS.map(question => {
+      const field = createAnswerField(question);
+      const isRequired = question.disciplines.length === DISCIPLINES.length;
+      return [question.id, isRequired ? field.required() : field];
+    }),
+  ),
 );
 
 export const checkInSchema = object({

@@ -49,3 +49,10 @@ export const describeSeries = series => {
     change: hasFollowUp ? assessChange(measure, baseline.score, latest.score) : null,
   };
 };
+
+/** The change from the baseline of `series`, or null for an outcome that does not follow it. */
+export const assessOutcome = (series, outcome) => {
+  const { baseline } = series;
+  const isFollowUp = outcome.id !== baseline.outcomeId && outcome.date >= baseline.date;
+  return isFollowUp ? assessChange(getMeasure(series), baseline.score, outcome.score) : null;
+};
