@@ -36,25 +36,78 @@ const OUTCOMES = [
 ];
 
 const CHECK_INS = [
-  { patient: 'ruth', daysAgo: 16, reviewer: 'pt',
-    answers: { pain: 5, symptoms: ['swelling', 'poorSleep'], functionChange: 'same', mobility: 'veryHard' } },
-  { patient: 'walter', daysAgo: 5, reviewer: 'slp',
-    answers: { pain: 0, symptoms: ['tiredness'], mobility: 'slightlyHard', selfCare: 'veryHard', speechRating: 5 } },
-  { patient: 'jose', daysAgo: 3,
-    answers: { pain: 4, symptoms: ['stiffness'], functionChange: 'same', mobility: 'slightlyHard', barriers: ['noTime'] } },
-  { patient: 'ruth', daysAgo: 2, reviewer: 'pt', note: 'I walked to the mailbox without my cane.',
-    answers: { pain: 3, symptoms: ['stiffness', 'swelling'], mobility: 'slightlyHard' } },
-  { patient: 'gloria', daysAgo: 1, note: 'The knee keeps me awake since we added the step-ups.',
-    answers: { pain: 8, symptoms: ['swelling', 'poorSleep'], functionChange: 'worse', mobility: 'veryHard', barriers: ['painful'] } },
-  { patient: 'henry', daysAgo: 1, note: 'I slipped in the bathroom. Nothing hurts, but it shook me.',
-    answers: { urgentSigns: ['fall'], symptoms: ['dizziness'], functionChange: 'worse', mobility: 'veryHard' } },
+  {
+    patient: 'ruth',
+    daysAgo: 16,
+    reviewer: 'pt',
+    answers: {
+      pain: 5,
+      symptoms: ['swelling', 'poorSleep'],
+      functionChange: 'same',
+      mobility: 'veryHard',
+    },
+  },
+  {
+    patient: 'walter',
+    daysAgo: 5,
+    reviewer: 'slp',
+    answers: {
+      pain: 0,
+      symptoms: ['tiredness'],
+      mobility: 'slightlyHard',
+      selfCare: 'veryHard',
+      speechRating: 5,
+    },
+  },
+  {
+    patient: 'jose',
+    daysAgo: 3,
+    answers: {
+      pain: 4,
+      symptoms: ['stiffness'],
+      functionChange: 'same',
+      mobility: 'slightlyHard',
+      barriers: ['noTime'],
+    },
+  },
+  {
+    patient: 'ruth',
+    daysAgo: 2,
+    reviewer: 'pt',
+    note: 'I walked to the mailbox without my cane.',
+    answers: { pain: 3, symptoms: ['stiffness', 'swelling'], mobility: 'slightlyHard' },
+  },
+  {
+    patient: 'gloria',
+    daysAgo: 1,
+    note: 'The knee keeps me awake since we added the step-ups.',
+    answers: {
+      pain: 8,
+      symptoms: ['swelling', 'poorSleep'],
+      functionChange: 'worse',
+      mobility: 'veryHard',
+      barriers: ['painful'],
+    },
+  },
+  {
+    patient: 'henry',
+    daysAgo: 1,
+    note: 'I slipped in the bathroom. Nothing hurts, but it shook me.',
+    answers: {
+      urgentSigns: ['fall'],
+      symptoms: ['dizziness'],
+      functionChange: 'worse',
+      mobility: 'veryHard',
+    },
+  },
 ];
 
 const seedDiagnoses = (clinic, { patients }) =>
   Promise.all(
     Object.entries(DIAGNOSIS_CODES).map(async ([patientKey, codes]) => {
       const patient = patients[patientKey];
-      for (const code of codes) await addDiagnosis(clinic, patient.programs[0].therapist, patient, code);
+      for (const code of codes)
+        await addDiagnosis(clinic, patient.programs[0].therapist, patient, code);
     }),
   );
 
@@ -63,7 +116,10 @@ const seedOutcomes = async (clinic, { patients, therapists, now }) => {
     clinic.setNow(now - daysAgo * DAY_MS);
     for (const [patientKey, therapistKey, measure, scores] of OUTCOMES) {
       if (scores[index] === null) continue;
-      await recordOutcome(clinic, therapists[therapistKey], patients[patientKey], { ...measure, score: scores[index] });
+      await recordOutcome(clinic, therapists[therapistKey], patients[patientKey], {
+        ...measure,
+        score: scores[index],
+      });
     }
   }
 };

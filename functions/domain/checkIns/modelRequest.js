@@ -33,10 +33,10 @@ const selectOutcomes = (outcomeSeries, today) =>
     }));
 
 export const buildModelRequest = ({ patient, checkIn, metrics, outcomeSeries, today }) => ({
-  instructions: buildInstructions(patient.language),
+  instructions: buildInstructions(checkIn.language),
   replySchema: REPLY_JSON_SCHEMA,
   input: {
-    language: patient.language,
+    language: checkIn.language,
     disciplines: patient.disciplines,
     answers: selectAnswers(checkIn.answers),
     minimumRisk: checkIn.minimumRisk,

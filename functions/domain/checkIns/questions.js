@@ -10,7 +10,6 @@ const defineOption = (id, en, es) => ({ id, label: { en, es } });
 
 const defineQuestion = properties => ({
   disciplines: DISCIPLINES,
-  isWarningSign: false,
   ...properties,
 });
 
@@ -26,7 +25,6 @@ export const QUESTIONS = [
   defineQuestion({
     id: 'emergencySigns',
     type: 'multiple',
-    isWarningSign: true,
     text: {
       en: 'Is any of this new, or suddenly worse?',
       es: '¿Algo de esto es nuevo o empeoró de repente?',
@@ -36,7 +34,6 @@ export const QUESTIONS = [
   defineQuestion({
     id: 'urgentSigns',
     type: 'multiple',
-    isWarningSign: true,
     text: {
       en: 'And is any of this new, or suddenly worse?',
       es: '¿Y algo de esto es nuevo o empeoró de repente?',
@@ -46,7 +43,6 @@ export const QUESTIONS = [
   defineQuestion({
     id: 'selfHarm',
     type: 'single',
-    isWarningSign: true,
     text: {
       en: 'Have you had thoughts of suicide, or of hurting yourself?',
       es: '¿Ha tenido pensamientos de suicidio o de hacerse daño?',

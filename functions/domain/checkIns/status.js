@@ -6,8 +6,7 @@ export const MODEL_TIMEOUT_MS = 30 * SECOND_MS;
 /** How long a check-in may stay `pending`: the model timeout, plus time to store the result. */
 export const PENDING_TIMEOUT_MS = MODEL_TIMEOUT_MS + 15 * SECOND_MS;
 
-const isOverdue = (checkIn, now) =>
-  checkIn.status === 'pending' && now >= checkIn.deadlineAt;
+const isOverdue = (checkIn, now) => checkIn.status === 'pending' && now >= checkIn.deadlineAt;
 
 export const failCheckIn = (checkIn, failureReason) => ({
   ...checkIn,

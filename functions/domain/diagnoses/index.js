@@ -17,6 +17,11 @@ export const DIAGNOSES = [
 export const getDiagnosisName = (code, language) =>
   DIAGNOSES.find(diagnosis => diagnosis.code === code)?.name[language] ?? null;
 
+export const formatDiagnosis = (code, language) => {
+  const name = getDiagnosisName(code, language);
+  return name ? `${name} (${code})` : code;
+};
+
 /** A billable code is never the prefix of another, so a prefix of a listed code is a category. */
 export const isKnownCategory = code =>
   DIAGNOSES.some(diagnosis => diagnosis.code !== code && diagnosis.code.startsWith(code));

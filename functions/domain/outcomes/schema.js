@@ -36,6 +36,10 @@ const createScoreField = instrumentId => {
   return range.isInteger ? field.integer() : field;
 };
 
+/** Null while `text` is not a score in the instrument's range. */
+export const parseValidScore = (instrumentId, text) =>
+  createScoreField(instrumentId).isValidSync(text) ? parseTypedScore(text) : null;
+
 const ignoredField = mixed().nullable().strip();
 
 const customMeasureSchema = object({

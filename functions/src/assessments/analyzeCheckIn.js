@@ -1,6 +1,12 @@
 import { buildModelRequest } from '../../domain/checkIns/modelRequest.js';
 import { checkInIdSchema } from '../../domain/checkIns/schema.js';
-import { canStartAttempt, completeCheckIn, failCheckIn, isCurrentAttempt, startAttempt } from '../../domain/checkIns/status.js';
+import {
+  canStartAttempt,
+  completeCheckIn,
+  failCheckIn,
+  isCurrentAttempt,
+  startAttempt,
+} from '../../domain/checkIns/status.js';
 import { getDateInZone, HOUR_MS } from '../../domain/time.js';
 import { consumeRateLimit } from '../core/rateLimit.js';
 import { raiseAlerts } from '../monitoring/alerts.js';
@@ -16,7 +22,9 @@ const storeResult = async (context, patient, attempt, { reply, failureReason }) 
   const checkIn = await context.store.get('checkIns', attempt.id);
   if (!isCurrentAttempt(checkIn, attempt.attemptCount, context.now)) return checkIn;
 
-  const finishedCheckIn = reply ? completeCheckIn(checkIn, reply) : failCheckIn(checkIn, failureReason);
+  const finishedCheckIn = reply
+    ? completeCheckIn(checkIn, reply)
+    : failCheckIn(checkIn, failureReason);
   await saveCheckIn(context, finishedCheckIn);
   if (reply?.risk === 'high') {
     const evidence = { at: context.now, checkInId: checkIn.id };
@@ -36,7 +44,11 @@ export const analyzeCheckIn = {
     if (!canStartAttempt(record, now)) return { checkIn: record, request: null };
 
     assertCanSelfReport(patient);
-    await consumeRateLimit(context, { key: `modelAttempts:${patient.id}`, limit: ATTEMPTS_PER_HOUR, windowMs: HOUR_MS });
+    await consumeRateLimit(context, {
+      key: `modelAttempts:${patient.id}`,
+      limit: ATTEMPTS_PER_HOUR,
+      windowMs: HOUR_MS,
+    });
     const checkIn = startAttempt(record, now);
     const [metrics, outcomeSeries] = await Promise.all([
       getModelMetrics(context, patient),
@@ -44,11 +56,16 @@ export const analyzeCheckIn = {
       saveCheckIn(context, checkIn),
     ]);
     const today = getDateInZone(now, patient.timezone);
-    return { checkIn, request: buildModelRequest({ patient, checkIn, metrics, outcomeSeries, today }) };
+    return {
+      checkIn,
+      request: buildModelRequest({ patient, checkIn, metrics, outcomeSeries, today }),
+    };
   },
   afterCommit: async (context, { checkIn, request }) => {
     if (!request) return checkIn;
     const result = await callModel(context.gateways.model, request);
-    return context.transact(transaction => storeResult(transaction, context.patient, checkIn, result));
+    return context.transact(transaction =>
+      storeResult(transaction, context.patient, checkIn, result),
+    );
   },
 };

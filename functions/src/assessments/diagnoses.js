@@ -1,5 +1,6 @@
 import { object } from 'yup';
 import { Refusal } from '../../domain/Refusal.js';
+import { REPLACED_CODES } from '../../domain/diagnoses/codes.js';
 import { isKnownCategory } from '../../domain/diagnoses/index.js';
 import { diagnosisSchema, MAX_DIAGNOSIS_COUNT } from '../../domain/diagnoses/schema.js';
 import { idField } from '../../domain/fields.js';
@@ -28,7 +29,9 @@ export const addDiagnosis = {
     const codes = context.patient.diagnosisCodes;
     if (codes.includes(code)) return { codes };
     if (isKnownCategory(code)) throw new Refusal('diagnosisIsCategory', { code });
-    if (codes.length >= MAX_DIAGNOSIS_COUNT) throw new Refusal('tooManyDiagnoses', { max: MAX_DIAGNOSIS_COUNT });
+    if (code in REPLACED_CODES) throw new Refusal('diagnosisReplaced', { code });
+    if (codes.length >= MAX_DIAGNOSIS_COUNT)
+      throw new Refusal('tooManyDiagnoses', { max: MAX_DIAGNOSIS_COUNT });
     return saveCodes(context, [...codes, code]);
   },
 };
@@ -38,5 +41,9 @@ export const removeDiagnosis = {
   scope: 'input',
   audit: { verb: 'delete', recordType: 'diagnosis' },
   schema: diagnosisSchema,
-  run: (context, { code }) => saveCodes(context, context.patient.diagnosisCodes.filter(other => other !== code)),
+  run: (context, { code }) =>
+    saveCodes(
+      context,
+      context.patient.diagnosisCodes.filter(other => other !== code),
+    ),
 };

@@ -10,9 +10,20 @@ import { submitCheckIn } from './submitCheckIn.js';
 import { reportWarningSigns } from './warningSignReports.js';
 
 export const actions = {
-  reportWarningSigns, submitCheckIn, analyzeCheckIn, getCheckIn, listCheckIns, reviewCheckIn,
-  recordOutcome, selfReportOutcome, markOutcomeError, listOutcomes, getOutcomeMeasures,
-  getDiagnoses, addDiagnosis, removeDiagnosis,
+  reportWarningSigns,
+  submitCheckIn,
+  analyzeCheckIn,
+  getCheckIn,
+  listCheckIns,
+  reviewCheckIn,
+  recordOutcome,
+  selfReportOutcome,
+  markOutcomeError,
+  listOutcomes,
+  getOutcomeMeasures,
+  getDiagnoses,
+  addDiagnosis,
+  removeDiagnosis,
 };
 
 export const sweeps = { failOverdueCheckIns };

@@ -8,7 +8,8 @@ import { readStoredSeries, writeStoredSeries } from './outcomeSeries.js';
 /** Recounts the measure of `outcome` without it. Undefined when no other score remains. */
 const rebuildSeriesWithout = async ({ db, store }, outcome) => {
   const outcomes = await store.query(
-    db.collection('outcomes')
+    db
+      .collection('outcomes')
       .where('patientId', '==', outcome.patientId)
       .where('measureId', '==', outcome.measureId)
       .where('isError', '==', false),
@@ -30,14 +31,23 @@ export const markOutcomeError = {
       readStoredSeries(context, patient.id),
       rebuildSeriesWithout(context, outcome),
     ]);
-    const changes = { isError: true, isBaseline: false, errorMarkedBy: actor.id, errorMarkedAt: now };
+    const changes = {
+      isError: true,
+      isBaseline: false,
+      errorMarkedBy: actor.id,
+      errorMarkedAt: now,
+    };
     store.update('outcomes', outcome.id, changes);
     if (outcome.isBaseline && rebuiltSeries) {
       store.update('outcomes', rebuiltSeries.baseline.outcomeId, { isBaseline: true });
     }
     const previousSeries = findSeries(seriesList, outcome.measureId);
     const otherSeries = seriesList.filter(series => series !== previousSeries);
-    writeStoredSeries(context, patient.id, rebuiltSeries ? [rebuiltSeries, ...otherSeries] : otherSeries);
+    writeStoredSeries(
+      context,
+      patient.id,
+      rebuiltSeries ? [rebuiltSeries, ...otherSeries] : otherSeries,
+    );
     return { ...outcome, ...changes };
   },
 };

@@ -8,7 +8,10 @@ export const callModel = async (gateway, request, timeoutMs = MODEL_TIMEOUT_MS) 
   if (!gateway) return { failureReason: 'unavailable' };
   const signal = AbortSignal.timeout(timeoutMs);
   try {
-    const rawReply = await Promise.race([once(signal, 'abort'), gateway.generateReply(request, signal)]);
+    const rawReply = await Promise.race([
+      once(signal, 'abort'),
+      gateway.generateReply(request, signal),
+    ]);
     signal.throwIfAborted();
     const reply = parseModelReply(rawReply);
     return reply ? { reply } : { failureReason: 'malformedReply' };

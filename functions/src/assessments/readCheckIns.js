@@ -13,7 +13,11 @@ export const getCheckIn = {
   schema: checkInIdSchema,
   run: async ({ store, patient, record, now }) => {
     const reviewer = record.reviewedBy ? await store.get('users', record.reviewedBy) : null;
-    return { ...applyDeadline(record, now), patientName: patient.name, reviewerName: reviewer?.name ?? null };
+    return {
+      ...applyDeadline(record, now),
+      patientName: patient.name,
+      reviewerName: reviewer?.name ?? null,
+    };
   },
 };
 
@@ -24,7 +28,12 @@ export const listCheckIns = {
   schema: object({ patientId: idField.required(), cursor: cursorField }),
   run: async (context, { patientId, cursor }) => {
     const query = context.db.collection('checkIns').where('patientId', '==', patientId);
-    const page = await queryPage(context, query, { orderBy: 'createdAt', direction: 'desc', cursor, pageSize: PAGE_SIZE });
+    const page = await queryPage(context, query, {
+      orderBy: 'createdAt',
+      direction: 'desc',
+      cursor,
+      pageSize: PAGE_SIZE,
+    });
     return { ...page, items: page.items.map(checkIn => applyDeadline(checkIn, context.now)) };
   },
 };

@@ -5,6 +5,7 @@ import { getDateInZone } from '../../domain/time.js';
 import { queryPage } from '../core/paging.js';
 import { getOutcomeSeries, readStoredSeries } from './outcomeSeries.js';
 
+/** `activityNames` are those of the patient's last PSFS report, which prefill the next one. */
 export const listOutcomes = {
   roles: ['patient', 'therapist'],
   scope: 'input',
@@ -18,15 +19,18 @@ export const listOutcomes = {
     ]);
     const items = page.items.map(outcome => {
       const series = findSeries(seriesList, outcome.measureId);
-      return { ...outcome, change: series && !outcome.isError ? assessOutcome(series, outcome) : null };
+      return {
+        ...outcome,
+        change: series && !outcome.isError ? assessOutcome(series, outcome) : null,
+      };
     });
-    return { ...page, items };
+    return { ...page, items, activityNames: findSeries(seriesList, 'psfs')?.activityNames ?? [] };
   },
 };
 
-/** What the forms for a new score need: the measures in use, and the patient's date today. */
+/** What Record Outcome needs: the measures in use, and the patient's date today. */
 export const getOutcomeMeasures = {
-  roles: ['patient', 'therapist'],
+  roles: ['therapist'],
   scope: 'input',
   audit: { verb: 'read', recordType: 'outcome' },
   schema: object({ patientId: idField.required() }),

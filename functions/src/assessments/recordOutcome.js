@@ -9,7 +9,9 @@ import { findCreatedRecord } from './repeatedRequest.js';
 
 /** A score entered for an earlier `date` has no time of day, so it is recorded at noon. */
 const getRecordedAt = ({ now, patient }, date) =>
-  date === getDateInZone(now, patient.timezone) ? now : toZonedMoment(`${date} 12:00`, patient.timezone).valueOf();
+  date === getDateInZone(now, patient.timezone)
+    ? now
+    : toZonedMoment(`${date} 12:00`, patient.timezone).valueOf();
 
 const createOutcome = async (context, input) => {
   const { store, actor, patient, now } = context;
@@ -41,7 +43,8 @@ const createOutcome = async (context, input) => {
   };
   const outcome = { id: input.clientId, ...fields };
   store.create('outcomes', outcome.id, fields);
-  if (series && outcome.isBaseline) store.update('outcomes', series.baseline.outcomeId, { isBaseline: false });
+  if (series && outcome.isBaseline)
+    store.update('outcomes', series.baseline.outcomeId, { isBaseline: false });
   const otherSeries = seriesList.filter(other => other !== series);
   writeStoredSeries(context, patient.id, [addToSeries(series, outcome), ...otherSeries]);
   return outcome;

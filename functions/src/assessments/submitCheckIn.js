@@ -27,13 +27,19 @@ export const submitCheckIn = {
     ]);
     if (existingCheckIn) return existingCheckIn;
 
-    await consumeRateLimit(context, { key: `checkIns:${patient.id}`, limit: LIMITS.checkInsPerDay, windowMs: DAY_MS, reason: 'tooManyCheckIns' });
+    await consumeRateLimit(context, {
+      key: `checkIns:${patient.id}`,
+      limit: LIMITS.checkInsPerDay,
+      windowMs: DAY_MS,
+      reason: 'tooManyCheckIns',
+    });
     const { minimumRisk, riskRuleIds } = assessMinimumRisk(answers, metrics);
     const checkIn = {
       id: clientId,
       patientId: patient.id,
       answers,
       note,
+      language: patient.language,
       minimumRisk,
       riskRuleIds,
       risk: minimumRisk,
@@ -49,7 +55,8 @@ export const submitCheckIn = {
     };
     await saveCheckIn(context, checkIn);
     const signIds = listWarningSignIds(answers);
-    if (signIds.length > 0) await raiseWarningSignAlert(context, { clientId, signIds, checkInId: checkIn.id });
+    if (signIds.length > 0)
+      await raiseWarningSignAlert(context, { clientId, signIds, checkInId: checkIn.id });
     return checkIn;
   },
 };

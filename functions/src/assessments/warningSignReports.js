@@ -16,7 +16,11 @@ export const raiseWarningSignAlert = async (context, { clientId, signIds, checkI
   const newSignIds = signIds.filter(signId => !reportedIds.includes(signId));
   if (newSignIds.length === 0) return;
 
-  store.set('warningSignReports', patient.id, { patientId: patient.id, clientId, signIds: [...reportedIds, ...newSignIds] });
+  store.set('warningSignReports', patient.id, {
+    patientId: patient.id,
+    clientId,
+    signIds: [...reportedIds, ...newSignIds],
+  });
   const evidence = { id: randomUUID(), at: now, signIds: newSignIds, checkInId };
   await raiseAlerts(context, patient, [{ kind: 'warningSign', evidence }]);
 };
@@ -29,7 +33,11 @@ export const reportWarningSigns = {
   schema: warningSignReportSchema,
   run: async (context, input) => {
     assertCanSelfReport(context.patient);
-    await consumeRateLimit(context, { key: `warningSigns:${context.patient.id}`, limit: REPORTS_PER_HOUR, windowMs: HOUR_MS });
+    await consumeRateLimit(context, {
+      key: `warningSigns:${context.patient.id}`,
+      limit: REPORTS_PER_HOUR,
+      windowMs: HOUR_MS,
+    });
     await raiseWarningSignAlert(context, { ...input, checkInId: null });
     return { signIds: input.signIds };
   },

@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { LOW_RISK_ANSWERS, selfReportOutcome, submitCheckIn } from '../../../dev/clinic/assessments.js';
+import {
+  LOW_RISK_ANSWERS,
+  selfReportOutcome,
+  submitCheckIn,
+} from '../../../dev/clinic/assessments.js';
 import { getDateInZone } from '../../../functions/domain/time.js';
 
 const buildPatientInput = ({ patient }) => ({ patientId: patient.id });
@@ -25,7 +29,11 @@ export default {
     score: 40,
     date: getDateInZone(clinic.getNow(), patient.timezone),
   }),
-  selfReportOutcome: () => ({ clientId: randomUUID(), instrument: 'psfs', activities: [{ name: 'Stairs', score: 4 }] }),
+  selfReportOutcome: () => ({
+    clientId: randomUUID(),
+    instrument: 'psfs',
+    activities: [{ name: 'Stairs', score: 4 }],
+  }),
   markOutcomeError: async ({ clinic, patient }) => {
     const outcome = await selfReportOutcome(clinic, patient, { instrument: 'nprs', score: 4 });
     return { outcomeId: outcome.id };

@@ -1,0 +1,79 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { selfReportSchema } from '../../../functions/domain/outcomes/schema';
+import { useSelfReportOutcome } from '../../api/services/Outcome.Service';
+import { showToast } from '../../store/noticeStore';
+import { createClientId } from '../../utils/clientId';
+import { confirmDiscard } from '../../utils/confirmDiscard';
+import { Button, ErrorNotice, FormNumberScale, Sheet, Text } from '../ui';
+import ActivityFields from './ActivityFields';
+
+/** Repeats the activities of the last report, so that the scores stay comparable. */
+const listDefaultActivities = activityNames => {
+  const names = activityNames.length > 0 ? activityNames : [''];
+  return names.map(name => ({ name, score: null }));
+};
+
+const SelfReportSheet = ({ instrument, activityNames, onClose }) => {
+  const { t } = useTranslation();
+  const selfReport = useSelfReportOutcome();
+  const [clientId] = useState(createClientId);
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({
+    resolver: yupResolver(selfReportSchema),
+    defaultValues: {
+      clientId,
+      instrument,
+      score: null,
+      activities: listDefaultActivities(activityNames),
+    },
+  });
+
+  const closeSheet = async () => {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  };
+
+  const saveReport = handleSubmit(input =>
+    selfReport.mutate(input, {
+      onSuccess: () => {
+        showToast(t('outcome.saved'));
+        onClose();
+      },
+    }),
+  );
+
+  return (
+    <Sheet
+      title={t(`selfReport.${instrument}.title`)}
+      onClose={closeSheet}
+      footer={
+        <>
+          <ErrorNotice error={selfReport.error} />
+          <Button label={t('common.save')} isLoading={selfReport.isPending} onPress={saveReport} />
+        </>
+      }
+    >
+      <Text>{t(`selfReport.${instrument}.instructions`)}</Text>
+      {instrument === 'psfs' ? (
+        <ActivityFields control={control} />
+      ) : (
+        <FormNumberScale
+          control={control}
+          name="score"
+          label={t('selfReport.nprs.scale')}
+          min={0}
+          max={10}
+          minLabel={t('selfReport.nprs.minLabel')}
+          maxLabel={t('selfReport.nprs.maxLabel')}
+        />
+      )}
+    </Sheet>
+  );
+};
+
+export default SelfReportSheet;
