@@ -38,7 +38,7 @@ export const cancelVisit = {
     const reason = getCancelRefusalReason(visit, context.actor.role, context.now);
     if (reason) throw new Refusal(reason);
 
-    if (await shouldUndoAssignment(context, visit)) {
+    if (visit.status === 'booked' && (await shouldUndoAssignment(context, visit))) {
       // Removal cancels the pair's open visits, and `visit` is the only one.
       await removeFromCareTeam(context, context.patient, visit.therapistId);
       return;
