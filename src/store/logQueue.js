@@ -60,7 +60,9 @@ export const createLogQueue = ({ storage, callAction, onSynced }) =>
       for (const { clientId, status, reason } of results) {
         await changeEntry(userId, clientId, entry => {
           if (entry?.status !== 'queued') return entry;
-          return status === 'saved' ? null : { ...entry, status: 'refused', reason };
+          return status === 'saved' || reason === 'logDeleted'
+            ? null
+            : { ...entry, status: 'refused', reason };
         });
       }
     };
@@ -70,7 +72,7 @@ export const createLogQueue = ({ storage, callAction, onSynced }) =>
         await callAction('monitoring.deleteLog', { clientId });
         if (get().userId === userId) onSynced({ deletedIds: [clientId] });
       } catch (error) {
-        if (error.reason !== 'logTooOld') throw error;
+        if (error.reason !== 'logTooOldToDelete') throw error;
       }
       await changeEntry(userId, clientId, () => null);
     };
