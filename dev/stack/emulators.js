@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
+import { startStunServer } from '../standIns/stunServer.js';
 import { PORTS, PORT_OFFSET } from './environment.js';
 import { HOST, PROJECT_ID } from './ports.js';
 
@@ -37,6 +38,7 @@ const waitUntilReady = child =>
 
 /** Starts Auth, Firestore and Functions. `stop` may be called before `ready` settles. */
 export const startEmulators = () => {
+  startStunServer();
   writeConfig();
   const child = spawn(
     'firebase',
