@@ -6,7 +6,7 @@ const getTemplateFields = (templateId, language) => {
   return { discipline, precautions: precautions[language], items };
 };
 
-const addUsualDose = item => ({
+export const addUsualDose = item => ({
   ...STARTER_EXERCISES.find(({ id }) => id === item.exerciseId)?.dose,
   ...item,
 });
