@@ -60,18 +60,18 @@ export const DAILY_LIVING_EXERCISES = defineExercises(GROUP, [
     en: {
       title: 'Brushing your hair',
       steps: [
-        'Sit tall and hold a hairbrush.',
+        'Sit or stand tall and hold a hairbrush.',
         'Lift the brush to the top of your head.',
-        'Brush slowly from front to back.',
+        'Brush slowly down the side of your head.',
         'Lower your arm and rest.',
       ],
     },
     es: {
       title: 'Cepillarse el cabello',
       steps: [
-        'Siéntese con la espalda recta y tome un cepillo.',
+        'De pie o en una silla, tome un cepillo.',
         'Suba el cepillo hasta arriba de la cabeza.',
-        'Cepille despacio de adelante hacia atrás.',
+        'Cepille despacio hacia abajo, por un lado de la cabeza.',
         'Baje el brazo y descanse.',
       ],
     },

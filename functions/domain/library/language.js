@@ -111,7 +111,7 @@ export const LANGUAGE_EXERCISES = defineExercises(GROUP, [
       words: [
         'Por favor',
         'Me duele aquí',
-        'Ya voy',
+        'Te quiero',
         'Quiero agua',
         'Más despacio',
         'Hasta mañana',

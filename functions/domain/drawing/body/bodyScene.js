@@ -1,0 +1,46 @@
+import { PALETTE } from '../palette.js';
+import { traceEllipse } from '../paths.js';
+import { drawSilhouette, fillPath } from '../shapes.js';
+import { drawEquipment } from './equipment.js';
+import { getFigureColors } from './figureColors.js';
+import { drawFootCloseUp } from './footCloseUp.js';
+import { drawFrontFigure } from './frontFigure.js';
+import { drawFurniture } from './furniture.js';
+import { drawSideFigure } from './sideFigure.js';
+import { solveFrontSkeleton, solveSideSkeleton } from './skeleton.js';
+import { FRAME } from '../frame.js';
+
+const VIEWS = {
+  side: { solveSkeleton: solveSideSkeleton, drawLayers: drawSideFigure },
+  front: { solveSkeleton: solveFrontSkeleton, drawLayers: drawFrontFigure },
+};
+
+export const buildFigure = (drawing, pose) => {
+  const { solveSkeleton, drawLayers } = VIEWS[drawing.view];
+  const skeleton = solveSkeleton(pose);
+  const colors = getFigureColors(drawing);
+  return { skeleton, colors, layers: drawLayers(skeleton, drawing.character, colors) };
+};
+
+const drawFloorShadow = ({ origin, scale }) =>
+  fillPath(traceEllipse([(FRAME.width / 2 - origin[0]) / scale, 0], 82, 5.5), PALETTE.shadow);
+
+export const drawBodyScene = (drawing, { pose, silhouettePose }) => {
+  const { camera, furniture = [], equipment = [], closeUp } = drawing;
+  const { skeleton, colors, layers } = buildFigure(drawing, pose);
+  const silhouette = silhouettePose && buildFigure(drawing, silhouettePose);
+  return [
+    drawFloorShadow(camera),
+    ...furniture.flatMap(drawFurniture),
+    ...(silhouette
+      ? drawSilhouette(Object.values(silhouette.layers).flat(), PALETTE.startPose)
+      : []),
+    ...layers.farLimbs,
+    ...layers.body,
+    ...equipment.flatMap(item => drawEquipment(item, skeleton)),
+    ...layers.nearArm,
+    ...(closeUp
+      ? drawFootCloseUp(closeUp, { skeleton, silhouetteSkeleton: silhouette?.skeleton, colors })
+      : []),
+  ];
+};
