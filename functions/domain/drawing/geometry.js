@@ -4,6 +4,8 @@ export const toRadians = degrees => (degrees * Math.PI) / 180;
 
 export const toDegrees = radians => (radians * 180) / Math.PI;
 
+export const clampNumber = (value, min, max) => Math.min(Math.max(value, min), max);
+
 export const addVectors = (first, second) => first.map((value, axis) => value + second[axis]);
 
 export const getDistance = (from, to) => Math.hypot(to[0] - from[0], to[1] - from[1]);

@@ -1,5 +1,6 @@
 import { drawArrow } from './arrow.js';
 import { drawBodyScene } from './body/bodyScene.js';
+import { drawRoom } from './body/room.js';
 import { createCameraTransform, FRAME } from './frame.js';
 import { drawHandScene } from './hand/handScene.js';
 import { getPose } from './keyPoses.js';
@@ -9,23 +10,16 @@ import { fillPath, transformShapes } from './shapes.js';
 import { drawSpeechScene } from './speech/speechScene.js';
 
 const SCENE_RENDERERS = { body: drawBodyScene, hand: drawHandScene, speech: drawSpeechScene };
-const FLOOR_DEPTH = 20;
+const SPOTLIGHT_RADIUS = 138;
 
-const drawBackground = ({ kind, camera }) => {
-  const corner = [FRAME.width, FRAME.height];
-  const wall = [
-    fillPath(traceRectangle([0, 0], corner), PALETTE.background),
-    fillPath(traceEllipse([FRAME.width / 2, FRAME.height / 2], 138), PALETTE.spotlight),
-  ];
-  if (kind !== 'body') return wall;
-  return [
-    ...wall,
-    fillPath(traceRectangle([0, camera.origin[1] - FLOOR_DEPTH], corner), PALETTE.floor),
-  ];
-};
+export const drawBackground = drawing => [
+  fillPath(traceRectangle([0, 0], [FRAME.width, FRAME.height]), PALETTE.background),
+  fillPath(traceEllipse([FRAME.width / 2, FRAME.height / 2], SPOTLIGHT_RADIUS), PALETTE.spotlight),
+  ...(drawing.kind === 'body' ? drawRoom(drawing) : []),
+];
 
 /** Returns shapes in frame units, back to front. Without `progress`, draws the still. */
-export const drawScene = (drawing, { progress, language }) => {
+export const drawForeground = (drawing, { progress, language }) => {
   const { kind, camera, arrows = [], stillProgress = 1 } = drawing;
   const toFrame = createCameraTransform(camera);
   const isStill = progress === undefined;
@@ -35,7 +29,6 @@ export const drawScene = (drawing, { progress, language }) => {
     language,
   });
   return [
-    ...drawBackground(drawing),
     ...transformShapes(subject, toFrame, camera.scale),
     ...arrows.flatMap(arrow => drawArrow(arrow, toFrame)),
   ];

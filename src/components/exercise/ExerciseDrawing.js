@@ -1,14 +1,38 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { hasDrawing } from '../../../functions/domain/drawing';
+import { FRAME } from '../../../functions/domain/drawing/frame';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { COLORS } from '../../theme';
+import DrawingPosePair from './DrawingPosePair';
+import LoopingDrawing from './LoopingDrawing';
+import StillDrawing from './StillDrawing';
 
-const ExerciseDrawing = ({ style }) => (
-  <View aria-hidden style={[styles.frame, style]}>
-    <Svg width="100%" height="100%" viewBox="0 0 400 300">
-      <Path d="M0 0H400V300H0Z" fill="#E8F7FA" />
-    </Svg>
-  </View>
-);
+const AnimatedDrawing = props =>
+  useReducedMotion() ? (
+    <DrawingPosePair {...props} />
+  ) : (
+    <LoopingDrawing key={props.drawingId} {...props} />
+  );
 
-const styles = StyleSheet.create({ frame: { aspectRatio: 4 / 3, overflow: 'hidden' } });
+/** Hidden from screen readers: the exercise's written steps describe the same movement. */
+const ExerciseDrawing = ({ drawingId, isAnimated = false, style }) => {
+  const { i18n } = useTranslation();
+  const Drawing = isAnimated ? AnimatedDrawing : StillDrawing;
+  return (
+    <View aria-hidden style={[styles.frame, style]}>
+      {hasDrawing(drawingId) && <Drawing drawingId={drawingId} language={i18n.language} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  frame: {
+    aspectRatio: FRAME.width / FRAME.height,
+    overflow: 'hidden',
+    backgroundColor: COLORS.tint,
+    pointerEvents: 'none',
+  },
+});
 
 export default ExerciseDrawing;

@@ -1,6 +1,5 @@
 import { PALETTE } from '../palette.js';
-import { traceEllipse } from '../paths.js';
-import { drawSilhouette, fillPath } from '../shapes.js';
+import { drawSilhouette } from '../shapes.js';
 import { drawEquipment } from './equipment.js';
 import { getFigureColors } from './figureColors.js';
 import { drawFootCloseUp } from './footCloseUp.js';
@@ -8,7 +7,6 @@ import { drawFrontFigure } from './frontFigure.js';
 import { drawFurniture } from './furniture.js';
 import { drawSideFigure } from './sideFigure.js';
 import { solveFrontSkeleton, solveSideSkeleton } from './skeleton.js';
-import { FRAME } from '../frame.js';
 
 const VIEWS = {
   side: { solveSkeleton: solveSideSkeleton, drawLayers: drawSideFigure },
@@ -22,15 +20,11 @@ export const buildFigure = (drawing, pose) => {
   return { skeleton, colors, layers: drawLayers(skeleton, drawing.character, colors) };
 };
 
-const drawFloorShadow = ({ origin, scale }) =>
-  fillPath(traceEllipse([(FRAME.width / 2 - origin[0]) / scale, 0], 82, 5.5), PALETTE.shadow);
-
 export const drawBodyScene = (drawing, { pose, silhouettePose }) => {
-  const { camera, furniture = [], equipment = [], closeUp } = drawing;
+  const { furniture = [], equipment = [], closeUp } = drawing;
   const { skeleton, colors, layers } = buildFigure(drawing, pose);
   const silhouette = silhouettePose && buildFigure(drawing, silhouettePose);
   return [
-    drawFloorShadow(camera),
     ...furniture.flatMap(drawFurniture),
     ...(silhouette
       ? drawSilhouette(Object.values(silhouette.layers).flat(), PALETTE.startPose)

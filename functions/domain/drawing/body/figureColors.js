@@ -18,6 +18,8 @@ export const getFigureColors = ({ character, highlight, view }) => {
     shoe: tones.shoe,
     thigh: getColor(tones, `${side}Thigh`, 'trousers'),
     shin: getColor(tones, `${side}Shin`, 'trousers'),
+    thighShade: getColor(shaded, `${side}Thigh`, 'trousers'),
+    shinShade: getColor(shaded, `${side}Shin`, 'trousers'),
     sleeve: getColor(tones, `${side}Arm`, 'shirt'),
     sleeveOutline: getColor(shaded, `${side}Arm`, 'shirt'),
   });

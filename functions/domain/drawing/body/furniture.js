@@ -1,10 +1,11 @@
 import { createTransform } from '../geometry.js';
 import { PALETTE } from '../palette.js';
-import { parsePath, traceLine, traceRectangle, transformPath } from '../paths.js';
+import { parsePath, traceEllipse, traceLine, traceRectangle, transformPath } from '../paths.js';
 import { fillPath, outlinePath, strokePath } from '../shapes.js';
 
 const CHAIR_FRAME = parsePath('M-4,88 L1,42 L-2,1.8 M40,40 L42,1.8 M0,20 L41,20');
 const CHAIR_BACK = parsePath('M-1.4,86 L1,64');
+const TABLE_FEET = parsePath('M-18,2.5 Q0,20 18,2.5');
 
 const drawPanel = (bottomLeft, topRight, radius) =>
   outlinePath(
@@ -16,14 +17,6 @@ const drawPanel = (bottomLeft, topRight, radius) =>
 
 const drawBoard = ({ left, right, top }) =>
   fillPath(traceRectangle([left, top - 4.5], [right, top], 2), PALETTE.wood);
-
-const traceLegs = ({ left, right, top }, inset) =>
-  [left + inset, right - inset].flatMap(x =>
-    traceLine([
-      [x, 1.8],
-      [x, top - 3],
-    ]),
-  );
 
 const drawMat = ({ left, right }) => [
   fillPath(traceRectangle([left, -10], [right, 4], 5), PALETTE.matShade),
@@ -41,10 +34,17 @@ const drawChair = chair => {
   ];
 };
 
-const drawTable = table => [
-  strokePath(traceLegs(table, 7), PALETTE.woodShade, 4),
-  drawBoard(table),
-];
+const drawTable = table => {
+  const pedestal = [
+    ...TABLE_FEET,
+    ...traceLine([
+      [0, 12],
+      [0, table.top - 3],
+    ]),
+  ];
+  const toTable = createTransform([(table.left + table.right) / 2, 0]);
+  return [strokePath(transformPath(pedestal, toTable), PALETTE.woodShade, 5), drawBoard(table)];
+};
 
 const drawCounter = ({ left, right, top }) => [
   fillPath(traceRectangle([left + 8, 0], [right - 5, 9]), PALETTE.surfaceEdge),
@@ -55,17 +55,25 @@ const drawCounter = ({ left, right, top }) => [
   drawBoard({ left, right, top }),
 ];
 
-const drawWall = ({ left, right, top }) => [
-  fillPath(traceRectangle([left, 0], [right, top], 1), PALETTE.mat),
-  fillPath(traceRectangle([left, 0], [left + 3, top]), PALETTE.matShade),
-];
-
 const drawStep = step => [
   fillPath(traceRectangle([step.left + 1, 0], [step.right - 1, step.top - 2]), PALETTE.woodShade),
   drawBoard(step),
 ];
 
-const drawRail = rail => [strokePath(traceLegs(rail, 6), PALETTE.surfaceEdge, 3), drawBoard(rail)];
+const drawRail = rail => [
+  ...[rail.left + 8, rail.right - 8].flatMap(x => [
+    fillPath(traceEllipse([x, rail.top - 13], 4.5), PALETTE.surfaceEdge),
+    strokePath(
+      traceLine([
+        [x, rail.top - 13],
+        [x, rail.top - 3],
+      ]),
+      PALETTE.metal,
+      2.4,
+    ),
+  ]),
+  drawBoard(rail),
+];
 
 const drawShelf = shelf => [
   strokePath(
@@ -88,7 +96,6 @@ const FURNITURE_RENDERERS = {
   shelf: drawShelf,
   step: drawStep,
   table: drawTable,
-  wall: drawWall,
 };
 
 /** `item` is { type, left, right, top }, where `top` is the height of its supporting surface. */

@@ -5,6 +5,12 @@ import { fillPath, inflatePath, outlinePath } from '../shapes.js';
 import { BALL_OFFSET } from './skeleton.js';
 
 const OUTLINE_WIDTH = 0.55;
+const THIGH_RADII = { front: [9.2, 9.2, 7.8, 6.2], back: [10, 9, 7.6, 6.4], lit: [7.6, 6, 5, 4.4] };
+const SHIN_RADII = {
+  front: [6.2, 5.5, 4.8, 4.2],
+  back: [6.4, 7.2, 5.8, 4.2],
+  lit: [4.4, 4.4, 3.6, 2.6],
+};
 
 // The origin is the ankle.
 const SHOES = {
@@ -25,7 +31,7 @@ const SHOES = {
 // The origin is the wrist, and the fingers point along +x.
 const HANDS = {
   open: parsePath(
-    'M-1,-2.6 C3,-3 6,-4.2 9.5,-3.8 L15,-2.8 C18,-2 18,1.2 15.4,1.7 L8.6,2.8 L11,5 C12,6.4 10.4,7.6 9,6.8 C6,5.6 3,4 -1,2.6 Z',
+    'M-1,-2.6 C3,-3 5,-3.8 8,-3.5 L13.4,-2.5 C16.2,-1.8 16.2,0.9 13.8,1.4 L7.6,2.4 L9.8,4 C10.8,5.2 9.4,6.4 8.2,5.8 C5,5 3,3.6 -1,2.6 Z',
   ),
   flat: parsePath('M-1,-2.7 Q2,-3.2 5,-3 L16,-3 C18,-3 18,-0.8 16,-0.3 Q12,1.4 9,2 Q4,3 -1,2.7 Z'),
   grip: parsePath(
@@ -64,18 +70,20 @@ export const drawShoe = (leg, color, view = 'side') => {
   ];
 };
 
-export const drawLeg = (leg, colors, view = 'side') => [
-  fillPath(
-    traceCapsule(interpolatePoint(leg.joint, leg.end, 0.7), leg.end, [3.9, 3.4]),
-    colors.skin,
-  ),
-  ...drawShoe(leg, colors.shoe, view),
-  fillPath(traceCuff(leg, 0.86, [6.2, 5.5, 4.8, 4.2], [6.2, 7.2, 5.8, 4.2]), colors.shin),
-  fillPath(
-    traceCapsule(leg.root, leg.joint, [9.2, 9.2, 7.8, 6.2], [9.2, 8.6, 7.3, 6.2]),
-    colors.thigh,
-  ),
-];
+/** Each segment is drawn in its shade, then narrower in its color, which leaves a shadow behind. */
+export const drawLeg = (leg, colors, view = 'side') => {
+  const traceShin = backRadii => traceCuff(leg, 0.86, SHIN_RADII.front, backRadii);
+  const traceThigh = backRadii => traceCapsule(leg.root, leg.joint, THIGH_RADII.front, backRadii);
+  const ankle = traceCapsule(interpolatePoint(leg.joint, leg.end, 0.7), leg.end, [3.9, 3.4]);
+  return [
+    fillPath(ankle, colors.skin),
+    ...drawShoe(leg, colors.shoe, view),
+    fillPath(traceShin(SHIN_RADII.back), colors.shinShade),
+    fillPath(traceThigh(THIGH_RADII.back), colors.thighShade),
+    fillPath(traceShin(SHIN_RADII.lit), colors.shin),
+    fillPath(traceThigh(THIGH_RADII.lit), colors.thigh),
+  ];
+};
 
 export const drawArm = (arm, colors) => {
   const skin = [
@@ -83,7 +91,7 @@ export const drawArm = (arm, colors) => {
     ...transformPath(HANDS[arm.hand ?? 'open'], createTransform(arm.end, arm.tipAngle)),
   ];
   const sleeve = [
-    ...traceCapsule(arm.root, arm.joint, [5.8, 5.4, 4.5]),
+    ...traceCapsule(interpolatePoint(arm.root, arm.joint, 0.06), arm.joint, [5.6, 5.3, 4.5]),
     ...traceCuff(arm, 0.55, [4.5, 4.6, 4.1], [4.5, 4.6, 4.1]),
   ];
   return [

@@ -10,13 +10,18 @@ const SHIRT_SECTIONS = [
   { level: 0.38, front: 11, back: 9.6 },
   { level: 0.7, front: 12.4, back: 10.6 },
   { level: 0.96, front: 9.2, back: 9.8 },
-  { level: 1.1, front: 5, back: 6.2 },
+  { level: 1.12, front: 5.4, back: 6 },
 ];
 const PELVIS_SECTIONS = [
   { level: -0.19, front: 3, back: 5 },
   { level: -0.02, front: 9.6, back: 11 },
   { level: 0.24, front: 9.6, back: 9 },
 ];
+
+const LIT_PELVIS_SECTIONS = PELVIS_SECTIONS.map(section => ({
+  ...section,
+  back: section.back - 3,
+}));
 
 /** The spine is a parabola from hip to shoulder, whose middle is `spineCurve` behind the chord. */
 const getSpinePoint = ({ hip, shoulder, trunkAngle, spineCurve }, level) =>
@@ -41,7 +46,7 @@ const getTrunkOutline = (skeleton, sections) => {
 const drawNeckAndHead = (skeleton, character) => {
   const neckBase = getSpinePoint(skeleton, 1.08);
   const spineAngle = getSpineAngle(skeleton, 1);
-  const neckTop = movePoint(neckBase, spineAngle - skeleton.neckFlexion / 2, 8);
+  const neckTop = movePoint(neckBase, spineAngle - skeleton.neckFlexion / 2, 7.5);
   const headAngle = spineAngle - 90 - skeleton.neckFlexion;
   const headCenter = createTransform(neckTop, headAngle)([1.8, 8.5]);
   return [
@@ -55,7 +60,8 @@ export const drawSideFigure = (skeleton, character, colors) => ({
   farLimbs: [...drawArm(skeleton.farArm, colors.far), ...drawLeg(skeleton.farLeg, colors.far)],
   body: [
     ...drawNeckAndHead(skeleton, character),
-    fillPath(traceClosedCurve(getTrunkOutline(skeleton, PELVIS_SECTIONS)), colors.near.thigh),
+    fillPath(traceClosedCurve(getTrunkOutline(skeleton, PELVIS_SECTIONS)), colors.near.thighShade),
+    fillPath(traceClosedCurve(getTrunkOutline(skeleton, LIT_PELVIS_SECTIONS)), colors.near.thigh),
     ...drawLeg(skeleton.nearLeg, colors.near),
     outlinePath(
       traceCurve(getTrunkOutline(skeleton, SHIRT_SECTIONS)),

@@ -41,7 +41,8 @@ export const ANKLE_DRAWINGS = {
     ...STANDING,
     character: CHARACTERS.sam,
     highlight: ['nearShin'],
-    furniture: [{ type: 'wall', left: 62, right: 76, top: 180 }],
+    camera: { origin: [185, 276], scale: 1.6 },
+    wallX: 62,
     basePose: {
       ...STANDING.basePose,
       nearLeg: plantFoot(-32),

@@ -18,7 +18,7 @@ export const DAILY_LIVING_DRAWINGS = {
     ...SEATED,
     character: CHARACTERS.walter,
     highlight: ['nearArm'],
-    camera: { ...SEATED.camera, origin: [115, 274] },
+    camera: { ...SEATED.camera, origin: [100, 274] },
     furniture: [TABLE, CHAIR],
     equipment: [{ type: 'heldItem', name: 'cup' }],
     keyPoses: [
@@ -32,12 +32,9 @@ export const DAILY_LIVING_DRAWINGS = {
     ...STANDING_AT_COUNTER,
     character: CHARACTERS.ruth,
     highlight: ['nearArm'],
-    camera: { ...STANDING.camera, origin: [150, 276] },
-    furniture: [
-      { type: 'shelf', left: 52, right: 88, top: 146 },
-      { type: 'wall', left: 87, right: 99, top: 180 },
-      COUNTER,
-    ],
+    camera: { ...STANDING.camera, origin: [175, 276] },
+    furniture: [{ type: 'shelf', left: 52, right: 88, top: 146 }, COUNTER],
+    wallX: 88,
     equipment: [{ type: 'heldItem', name: 'can' }],
     keyPoses: [
       { nearArm: closeHand([36, 103]) },
@@ -58,7 +55,7 @@ export const DAILY_LIVING_DRAWINGS = {
       { nearArm: closeHand([33, 139], 132) },
     ],
     stillProgress: 0.3,
-    arrows: [{ path: 'M-10,182 Q-26,178 -26,160' }],
+    arrows: [{ path: 'M36,184 Q56,178 60,158' }],
   },
   'table-wiping': {
     ...STANDING,

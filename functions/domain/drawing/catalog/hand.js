@@ -4,14 +4,14 @@ import { SEATED } from './positions.js';
 // A thumb pose gives the 3D direction of each of its three bones.
 const THUMB_OUT = { base: [0.8, 0.6, 0.1], middle: [0.7, 0.7, 0], tip: [0.8, 0.6, 0] };
 const THUMB_CLOSED = { base: [0.6, 0.8, 0.1], middle: [0.3, 1, 0], tip: [0.2, 1, 0] };
-const THUMB_FORWARD = { base: [0.3, 0.7, 0.6], middle: [0.1, 0.7, 0.7], tip: [0.1, 0.6, 0.8] };
+const THUMB_FORWARD = { base: [0.4, 0.55, 0.7], middle: [0.2, 0.5, 0.85], tip: [0.2, 0.5, 0.85] };
 
 const PALM_VIEW = {
   kind: 'hand',
   yaw: 0,
   camera: { origin: [205, 228], scale: 1.125 },
   forearmLength: 64,
-  highlight: ['fingers'],
+  highlight: ['fingers', 'index'],
   basePose: {
     fingerFlexions: [0, 0, 0],
     spread: 0,
@@ -23,39 +23,37 @@ const PALM_VIEW = {
 
 const THUMB_SIDE_VIEW = {
   ...PALM_VIEW,
-  yaw: 66,
+  yaw: 62,
   camera: { ...PALM_VIEW.camera, origin: [170, 228] },
   basePose: { ...PALM_VIEW.basePose, fingerFlexions: [2, 2, 2], thumb: THUMB_FORWARD },
 };
 
 export const HAND_DRAWINGS = {
   'full-fist': {
-    ...THUMB_SIDE_VIEW,
+    ...PALM_VIEW,
     character: CHARACTERS.elena,
+    yaw: 22,
     keyPoses: [
-      {},
-      { fingerFlexions: [38, 62, 36] },
+      { spread: 6, thumb: THUMB_OUT },
+      { fingerFlexions: [40, 66, 36], spread: 2, thumb: THUMB_CLOSED },
       {
-        fingerFlexions: [82, 100, 60],
-        thumb: { base: [0.4, 0.7, 0.55], middle: [0, 0.7, 0.7], tip: [-0.7, 0.6, 0.2] },
+        fingerFlexions: [76, 100, 50],
+        thumb: { base: [0.5, 0.7, 0.5], middle: [-0.5, 0.5, 0.6], tip: [-1, 0.1, 0] },
       },
     ],
-    arrows: [{ path: 'M42,166 Q84,152 86,106' }],
+    arrows: [{ path: 'M60,160 Q90,140 76,102' }],
   },
   'hook-fist': {
     ...THUMB_SIDE_VIEW,
     character: CHARACTERS.ruth,
-    keyPoses: [{}, { fingerFlexions: [0, 92, 72] }],
+    keyPoses: [{}, { fingerFlexions: [-6, 80, 72] }],
     arrows: [{ path: 'M40,174 Q72,164 72,130' }],
   },
   'knuckle-bends': {
     ...THUMB_SIDE_VIEW,
     character: CHARACTERS.walter,
-    basePose: {
-      ...THUMB_SIDE_VIEW.basePose,
-      thumb: { base: [0.4, 0.5, 0.7], middle: [0.2, 0.3, 0.9], tip: [0.2, 0.1, 1] },
-    },
-    keyPoses: [{}, { fingerFlexions: [84, 2, 2] }],
+
+    keyPoses: [{}, { fingerFlexions: [80, 2, 2] }],
     arrows: [{ path: 'M42,172 Q86,162 96,122' }],
   },
   'finger-spread': {
@@ -80,7 +78,7 @@ export const HAND_DRAWINGS = {
     ...THUMB_SIDE_VIEW,
     character: CHARACTERS.joy,
     highlight: ['index', 'thumb'],
-    basePose: { ...THUMB_SIDE_VIEW.basePose, fingerFlexions: [6, 10, 6] },
+    basePose: { ...THUMB_SIDE_VIEW.basePose, fingerFlexions: [-4, 6, 4], spread: 16 },
     keyPoses: [
       { indexFlexions: [4, 6, 4] },
       {
@@ -100,9 +98,9 @@ export const HAND_DRAWINGS = {
         thumb: { base: [0.4, 0.3, 0.85], middle: [0.1, 0.4, 0.9], tip: [0, 0.7, 0.7] },
       },
       {
-        fingerFlexions: [52, 56, 36],
-        ball: { center: [36, 70], radii: [37, 27] },
-        thumb: { base: [0.4, 0.4, 0.8], middle: [0.1, 0.55, 0.8], tip: [0, 0.9, 0.45] },
+        fingerFlexions: [44, 52, 30],
+        ball: { center: [34, 74], radii: [39, 28] },
+        thumb: { base: [0.4, 0.35, 0.8], middle: [0.1, 0.45, 0.85], tip: [0, 0.8, 0.55] },
       },
     ],
     arrows: [{ path: 'M104,142 L86,120' }, { path: 'M100,10 L82,32' }],
@@ -110,7 +108,7 @@ export const HAND_DRAWINGS = {
   'wrist-bends': {
     ...THUMB_SIDE_VIEW,
     character: CHARACTERS.ken,
-    highlight: ['fingers', 'palm', 'thumb'],
+    highlight: ['wrist'],
     yaw: 74,
     rotation: -90,
     hasTable: true,
@@ -127,9 +125,9 @@ export const HAND_DRAWINGS = {
   'wrist-side-bends': {
     ...PALM_VIEW,
     character: CHARACTERS.walter,
-    highlight: ['fingers', 'palm', 'thumb'],
+    highlight: ['wrist'],
     keyPoses: [{ wristDeviation: 16 }, { wristDeviation: -28 }],
-    arrows: [{ path: 'M-76,130 Q-92,120 -102,104' }, { path: 'M104,112 Q116,100 122,84' }],
+    arrows: [{ path: 'M-84,124 Q-98,114 -108,98' }, { path: 'M110,108 Q122,96 128,80' }],
   },
   'elbow-curls': {
     ...SEATED,

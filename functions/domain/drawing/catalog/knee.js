@@ -50,10 +50,10 @@ export const KNEE_DRAWINGS = {
     ...SUPINE,
     character: CHARACTERS.ken,
     highlight: NEAR_LEG,
-    equipment: [{ type: 'towelRoll', center: [40, 9], radius: 9.5 }],
+    equipment: [{ type: 'towelRoll', center: [41, 9], radius: 9.4 }],
     basePose: { ...SUPINE.basePose, farLeg: STRAIGHT_LEG },
     keyPoses: [{ nearLeg: { angle: 20, flexion: 44 } }, { nearLeg: { angle: 20, flexion: 0 } }],
-    arrows: [{ path: 'M97,18 Q99,30 94,42' }],
+    arrows: [{ path: 'M99,26 Q100,38 95,49' }],
   },
   'seated-knee-extension': {
     ...SEATED,
@@ -61,7 +61,7 @@ export const KNEE_DRAWINGS = {
     highlight: NEAR_LEG,
     camera: { ...SEATED.camera, origin: [130, 274] },
     keyPoses: [{ nearLeg: { angle: -4, flexion: 88 } }, { nearLeg: { angle: -2, flexion: 2 } }],
-    arrows: [{ path: 'M74,10 Q90,18 95,36' }],
+    arrows: [{ path: 'M76,10 Q96,16 102,38' }],
   },
   'standing-knee-bend': {
     ...STANDING_AT_COUNTER,
@@ -73,7 +73,7 @@ export const KNEE_DRAWINGS = {
       { nearLeg: { angle: -93, flexion: 52, tipFlexion: 6 } },
       { nearLeg: { angle: -95, flexion: 90, tipFlexion: -8 } },
     ],
-    arrows: [{ path: 'M-24,6 Q-56,10 -64,40' }],
+    arrows: [{ path: 'M-26,6 Q-62,10 -68,42' }],
   },
   'mini-squats': {
     ...STANDING_AT_COUNTER,

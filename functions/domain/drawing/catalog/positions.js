@@ -19,7 +19,7 @@ export const closeHand = (target, tipAngle = 0) => ({ target, tipAngle, hand: 'g
 export const CHAIR = { type: 'chair', left: -15, right: 29, top: 43 };
 export const CHAIR_FOR_EDGE_SITTING = { ...CHAIR, left: -30, right: 14 };
 export const COUNTER = { type: 'counter', left: 32, right: 88, top: 96 };
-export const TABLE = { type: 'table', left: 28, right: 112, top: 72 };
+export const TABLE = { type: 'table', left: 28, right: 132, top: 72 };
 
 const SIDE_VIEW = { kind: 'body', view: 'side' };
 const UPRIGHT = { trunkAngle: 90, spineCurve: 0, neckFlexion: 0 };

@@ -11,8 +11,6 @@ import {
   TABLE,
 } from './positions.js';
 
-const createWall = (left, top = 180) => ({ type: 'wall', left, right: left + 14, top });
-
 export const SHOULDER_DRAWINGS = {
   pendulum: {
     ...STANDING,
@@ -36,7 +34,7 @@ export const SHOULDER_DRAWINGS = {
     ...SEATED,
     character: CHARACTERS.ruth,
     highlight: ['nearArm'],
-    camera: { ...SEATED.camera, origin: [115, 274] },
+    camera: { ...SEATED.camera, origin: [100, 274] },
     furniture: [TABLE, CHAIR],
     equipment: [{ type: 'heldItem', name: 'cloth' }],
     keyPoses: [
@@ -49,20 +47,20 @@ export const SHOULDER_DRAWINGS = {
     ...STANDING,
     character: CHARACTERS.elena,
     highlight: ['farArm'],
-    camera: { origin: [175, 282], scale: 1.35 },
-    furniture: [createWall(38, 203)],
+    camera: { origin: [215, 282], scale: 1.35 },
+    wallX: 38,
     keyPoses: [
       { farArm: plantHand([33, 128], 82) },
       { hip: [3, 91.2], farArm: plantHand([33, 180], 82) },
     ],
-    arrows: [{ path: 'M66,136 L66,184' }],
+    arrows: [{ path: 'M54,136 L54,184' }],
   },
   'band-rows': {
     ...STANDING,
     character: CHARACTERS.joy,
     highlight: BOTH_ARMS,
-    camera: { ...STANDING.camera, origin: [145, 276] },
-    furniture: [createWall(98)],
+    camera: { ...STANDING.camera, origin: [165, 276] },
+    wallX: 98,
     equipment: [{ type: 'band', anchor: [97, 108] }],
     basePose: { ...STANDING.basePose, nearLeg: plantFoot(-8), farLeg: plantFoot(10) },
     keyPoses: [
@@ -82,8 +80,8 @@ export const SHOULDER_DRAWINGS = {
     ...STANDING,
     character: CHARACTERS.sam,
     highlight: BOTH_ARMS,
-    camera: { ...STANDING.camera, origin: [150, 276] },
-    furniture: [createWall(72)],
+    camera: { ...STANDING.camera, origin: [175, 276] },
+    wallX: 72,
     basePose: {
       ...STANDING.basePose,
       nearLeg: plantFoot(0),

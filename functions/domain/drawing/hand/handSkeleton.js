@@ -9,7 +9,8 @@ const FINGERS = [
   { knuckle: [8.5, 88, 0], lengths: [39, 25, 18], radius: 10.3, spreadRatio: 0.1 },
   { knuckle: [27.5, 85, 0], lengths: [36, 23, 17], radius: 10.3, spreadRatio: 0.8, isIndex: true },
 ];
-const THUMB = { base: [15, 20, 5], lengths: [39, 28, 20] };
+const FINGER_TAPER = [1.05, 0.97, 0.88, 0.8];
+const THUMB = { base: [15, 20, 5], lengths: [39, 28, 20], radii: [19, 13, 11, 9.4] };
 const PALM_SPHERES = [
   { center: [-10, 2, 0], radius: 17 },
   { center: [-21, 32, 2], radius: 18 },
@@ -79,11 +80,11 @@ export const solveHandSkeleton = (pose, yaw) => {
     fingers: FINGERS.map(finger => {
       const flexions = (finger.isIndex && pose.indexFlexions) || pose.fingerFlexions;
       return {
-        radius: finger.radius,
+        radii: FINGER_TAPER.map(ratio => ratio * finger.radius),
         joints: getFingerJoints(finger, flexions, pose.spread).map(project),
       };
     }),
-    thumb: getThumbJoints(pose.thumb).map(project),
+    thumb: { radii: THUMB.radii, joints: getThumbJoints(pose.thumb).map(project) },
     palm: PALM_SPHERES.map(({ center, radius }) => ({ center: project(center), radius })),
     creases: PALM_CREASES.map(crease => crease.map(project)),
   };

@@ -23,7 +23,9 @@ export const RESTING_FACE = {
 
 const MOUTH_CENTER = [0, -44];
 const EARS = addMirrorImage(traceEllipse([62, -2], 9, 15));
-const EYES = addMirrorImage(traceEllipse([24, 9], 5, 6));
+const EYE_WHITES = addMirrorImage(parsePath('M14,7 C18,17 31,17 35,7 C30,2 19,2 14,7 Z'));
+const EYELIDS = addMirrorImage(parsePath('M14,7 C18,17 31,17 35,7'));
+const EYES = addMirrorImage(traceEllipse([24.2, 9.2], 5.6));
 const EYE_GLINTS = [...traceEllipse([25.6, 11.2], 1.6), ...traceEllipse([-22.4, 11.2], 1.6)];
 const BROWS = addMirrorImage(parsePath('M14,28 Q25,33 37,27'));
 const NOSE = parsePath('M-8,-15 Q-11,-21 -5,-22 Q0,-25 5,-22 Q11,-21 8,-15');
@@ -69,9 +71,10 @@ const HAIR = {
 const traceHead = ({ opening, cheekPuff }) => {
   const jawDrop = opening * 0.4;
   const rightSide = [
-    [30 + cheekPuff * 10, -71 - jawDrop],
-    [54 + cheekPuff * 19, -40 - jawDrop / 2],
-    [61 + cheekPuff * 2, -4],
+    [31 + cheekPuff * 6, -73 - jawDrop],
+    [50 + cheekPuff * 15, -51 - cheekPuff * 6 - jawDrop * 0.7],
+    [59 + cheekPuff * 13, -26 - cheekPuff * 5],
+    [62 + cheekPuff, 0],
     [60, 36],
     [40, 71],
   ];
@@ -98,7 +101,9 @@ export const drawFace = (pose, character) => [
   outlinePath(traceHead(pose), character.skin, character.skinLine, 1),
   fillPath(HAIR[character.hairStyle].front, character.hair),
   fillPath(traceCheeks(pose), character.cheeks),
+  fillPath(EYE_WHITES, PALETTE.white),
   fillPath(EYES, PALETTE.ink),
+  strokePath(EYELIDS, PALETTE.ink, 2),
   fillPath(EYE_GLINTS, PALETTE.white),
   strokePath(BROWS, character.hair, 4),
   strokePath(NOSE, character.skinLine, 2),

@@ -2,7 +2,7 @@
 import { addVectors, createTransform } from '../geometry.js';
 import { PALETTE } from '../palette.js';
 import { parsePath, traceEllipse, traceLine, traceRectangle } from '../paths.js';
-import { drawText, fillPath, outlinePath, strokePath, transformShapes } from '../shapes.js';
+import { drawText, fillPath, outlinePath, transformShapes } from '../shapes.js';
 import { PICTOGRAMS } from './pictograms.js';
 
 const BUBBLE = parsePath(

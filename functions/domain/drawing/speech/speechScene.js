@@ -8,9 +8,9 @@ import { drawSpeechBubble } from './speechBubble.js';
 
 const BUBBLE_CENTER = [190, 14];
 const CLOSE_UP_CENTER = [-134, -30];
-const NECK = parsePath('M-26,-50 L-28,-98 L-40,-126 L40,-126 L28,-98 L26,-50 Z');
+const NECK = parsePath('M-28,-50 Q-26,-92 -34,-98 L-40,-126 L40,-126 L34,-98 Q26,-92 28,-50 Z');
 const SHOULDERS = parsePath(
-  'M-88,-136 C-84,-108 -56,-104 -30,-95 C-24,-122 24,-122 30,-95 C56,-104 84,-108 88,-136 Z',
+  'M-96,-136 C-90,-106 -58,-104 -31,-93 C-26,-122 26,-122 31,-93 C58,-104 90,-106 96,-136 Z',
 );
 const GLASS = parsePath('M104,-52 L110,-134 L158,-134 L164,-52 Z');
 const WATER = parsePath('M109,-90 L112,-132 L156,-132 L159,-90 Z');
