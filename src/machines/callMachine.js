@@ -118,7 +118,7 @@ export const createCallMachine = ({ role, room, webrtc }) => {
   /** Turns an audio-only call into a video call. */
   const addCamera = async () => {
     const stream = await captureStream({ hasVideo: true, requiredKind: 'video' });
-    if (!stream) throw new Refusal('cameraUnavailable');
+    if (!stream) throw new Refusal('videoUnavailable');
     const previousStream = getState().localStream;
     applyEvent('connectionLost');
     joinWithStream(stream);

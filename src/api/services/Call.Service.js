@@ -18,6 +18,8 @@ export const useReportRegion = () => useActionMutation('calls.reportRegion', SKI
 
 export const useConfirmLicensure = () => useActionMutation('calls.confirmLicensure');
 
+export const useDeclineLicensure = () => useActionMutation('visits.cancelVisit');
+
 export const useEndVisit = () => useActionMutation('calls.endVisit');
 
 /** The server API of one appointment's call, in the shape that the call machine takes. */

@@ -1,0 +1,76 @@
+import { Refusal } from '../../domain/Refusal.js';
+import { getLicensureStatus } from '../../domain/calls/licensure.js';
+import {
+  areBothPresent,
+  getOtherRole,
+  getPartyId,
+  getPresence,
+} from '../../domain/calls/presence.js';
+import { joinRoomSchema } from '../../domain/calls/schema.js';
+import { HOUR_MS } from '../../domain/time.js';
+import { queuePush } from '../core/outbox.js';
+import { updateUser } from '../core/users.js';
+import { applyVisitEvent } from '../visits/transitions.js';
+import { assertCanJoin, getCallRecord, updateCallRecord, VISIT_SCOPE } from './callRecord.js';
+import { updatePresence } from './room.js';
+
+const TOKEN_LIFETIME_MS = 2 * HOUR_MS;
+
+/** Records where the patient joins from, and returns the licensure status for that region. */
+const recordPatientLocation = async context => {
+  const { record: visit, patient, store } = context;
+  const [call, therapist] = await Promise.all([
+    getCallRecord(context, visit),
+    store.get('users', visit.therapistId),
+  ]);
+  const location = call.reportedLocation;
+  if (!location) throw new Refusal('locationRequired');
+  updateCallRecord(context, visit, { location, consentAt: patient.consentTelehealth });
+  updateUser(context, patient, { lastLocationRegion: location.region });
+  return getLicensureStatus({
+    therapist,
+    region: location.region,
+    confirmations: call.confirmations,
+  });
+};
+
+/** Notifies the other party on arrival, but not on a reconnect or if they are already waiting. */
+const notifyAbsentParty = async context => {
+  const { record: visit, actor } = context;
+  const { sessionIds, isPatientHeld } = getPresence(visit);
+  if (sessionIds.patient || sessionIds.therapist || isPatientHeld) return;
+  const userId = getPartyId(visit, getOtherRole(actor.role));
+  await queuePush(context, { userId, kind: 'visitWaiting', targetId: visit.id });
+};
+
+const createRoomToken = ({ record: visit, gateways, now }, sessionId) => {
+  const expiresAt = now + TOKEN_LIFETIME_MS;
+  const iceServers = gateways.relay?.createIceServers({ sessionId, expiresAt }) ?? [];
+  return { roomId: visit.roomId, iceServers, expiresAt };
+};
+
+/** Admits the caller under `sessionId`. `token` is null while a patient is held for licensure. */
+export const joinRoom = {
+  roles: ['patient', 'therapist'],
+  scope: VISIT_SCOPE,
+  audit: { verb: 'update', recordType: 'room' },
+  schema: joinRoomSchema,
+  run: async (context, { sessionId, hasVideo }) => {
+    assertCanJoin(context);
+    const { record: visit, actor } = context;
+    const isPatient = actor.role === 'patient';
+    const isHeld = isPatient && (await recordPatientLocation(context)) === 'unconfirmed';
+
+    await notifyAbsentParty(context);
+    await applyVisitEvent(context, visit, isPatient ? 'patientJoined' : 'therapistJoined');
+    const presence = updatePresence(context, visit, {
+      sessionIds: { [actor.role]: isHeld ? null : sessionId },
+      ...(isPatient && { isPatientHeld: isHeld }),
+    });
+    if (isHeld) return { presence, token: null };
+
+    if (hasVideo) updateCallRecord(context, visit, { hasSentVideo: { [actor.role]: true } });
+    if (areBothPresent(presence)) updateCallRecord(context, visit, { interruptedAt: null });
+    return { presence, token: createRoomToken(context, sessionId) };
+  },
+};

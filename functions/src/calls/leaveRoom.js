@@ -1,0 +1,23 @@
+import { areBothPresent, getPresence } from '../../domain/calls/presence.js';
+import { leaveRoomSchema } from '../../domain/calls/schema.js';
+import { isVisitOpen } from '../../domain/visits/states.js';
+import { assertParty, updateCallRecord, VISIT_SCOPE } from './callRecord.js';
+import { updatePresence } from './room.js';
+
+/** Leaving does not end the visit. A request for a session that was replaced changes nothing. */
+export const leaveRoom = {
+  roles: ['patient', 'therapist'],
+  scope: VISIT_SCOPE,
+  audit: { verb: 'update', recordType: 'room' },
+  schema: leaveRoomSchema,
+  run: async (context, { sessionId }) => {
+    assertParty(context);
+    const { record: visit, actor, now } = context;
+    const presence = getPresence(visit);
+    if (!isVisitOpen(visit) || presence.sessionIds[actor.role] !== sessionId) return {};
+
+    if (areBothPresent(presence)) updateCallRecord(context, visit, { interruptedAt: now });
+    updatePresence(context, visit, { sessionIds: { [actor.role]: null } });
+    return {};
+  },
+};
