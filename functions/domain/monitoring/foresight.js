@@ -24,14 +24,16 @@ const createTrend = (previous, current, minChange) => {
   return { previous, current, direction: current > previous ? 'rising' : 'falling' };
 };
 
+export const createPainTrend = (previous, current) =>
+  createTrend(previous, current, TREND.minPainChange);
+
 /** The past seven days against the seven before. `direction` is null if either has no figure. */
 export const getTrends = (activity, { dates, previousDates }) => {
   const previousAdherence = calculateAdherence(activity, previousDates);
   return {
-    pain: createTrend(
+    pain: createPainTrend(
       getLogTotals(activity, previousDates).meanPain,
       getLogTotals(activity, dates).meanPain,
-      TREND.minPainChange,
     ),
     adherence: createTrend(
       previousAdherence.planDayCount === DAYS_PER_WEEK ? previousAdherence.percent : null,

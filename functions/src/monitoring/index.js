@@ -1,4 +1,5 @@
 import { deleteLog } from './deleteLog.js';
+import { getCaseload } from './getCaseload.js';
 import { getPatientDetail } from './getPatientDetail.js';
 import { getProgress } from './getProgress.js';
 import { listLogs } from './listLogs.js';
@@ -11,6 +12,7 @@ export const actions = {
   deleteLog,
   listLogs,
   getProgress,
+  getCaseload,
   getPatientDetail,
   reviewAlert,
 };

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePatientDetail } from '../../api/services/Monitoring.Service';
+import ChartSkeleton from '../../components/chart/ChartSkeleton';
+import CheckInList from '../../components/checkIn/CheckInList';
+import LogList from '../../components/log/LogList';
+import NoteList from '../../components/note/NoteList';
+import OutcomeList from '../../components/outcome/OutcomeList';
+import PatientOverview from '../../components/patient/PatientOverview';
+import SectionTabs from '../../components/patient/SectionTabs';
+import { EmptyState, IconButton, QueryState, Screen } from '../../components/ui';
+
+const PatientDetailScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const { patientId } = route.params;
+  const query = usePatientDetail(patientId);
+  const [section, setSection] = useState('overview');
+
+  // Checked before `data`, which stays cached after a therapist leaves the care team.
+  if (query.error?.reason === 'accessDenied') {
+    return (
+      <Screen title={t('roles.patient')}>
+        <EmptyState icon="lock-outline" title={t('patientDetail.deniedTitle')} message={t('patientDetail.deniedMessage')} actionLabel={t('patientDetail.goBack')} onAction={() => navigation.goBack()} />
+      </Screen>
+    );
+  }
+  if (!query.data) {
+    return (
+      <Screen title={t('roles.patient')}>
+        <QueryState query={query} skeleton={<ChartSkeleton />} />
+      </Screen>
+    );
+  }
+
+  const { patient } = query.data;
+  const bookButton = (
+    <IconButton icon="calendar-plus" variant="tinted" label={t('patientDetail.actions.bookVisit')} onPress={() => navigation.navigate('Booking', { patientId })} />
+  );
+  return (
+    <Screen title={patient.name} headerAction={bookButton} isScrollable={false}>
+      <SectionTabs value={section} onChange={setSection} />
+      {section === 'overview' && <PatientOverview detail={query.data} onRefresh={query.refetch} onOpenSection={setSection} />}
+      {section === 'logs' && <LogList patientId={patientId} timeZone={patient.timezone} />}
+      {section === 'checkIns' && <CheckInList patientId={patientId} />}
+      {section === 'outcomes' && <OutcomeList patientId={patientId} />}
+      {section === 'notes' && <NoteList patientId={patientId} />}
+    </Screen>
+  );
+};
+
+export default PatientDetailScreen;
