@@ -1,5 +1,6 @@
 import { object } from 'yup';
 import { compareByNeed, createCaseloadRow } from '../../domain/monitoring/caseload.js';
+import { getUnreadCount } from '../messages/unread.js';
 import { countUnsignedNotes } from '../notes/unsigned.js';
 import { getNextVisit } from '../visits/nextVisit.js';
 import { getRollingWindow, parseSummary } from './summary.js';
@@ -30,12 +31,13 @@ export const getCaseload = {
   audit: { verb: 'read', recordType: 'caseload' },
   schema: object(),
   run: async context => {
-    const [patients, nextVisit, unsignedNoteCount] = await Promise.all([
+    const [patients, nextVisit, unsignedNoteCount, unreadCount] = await Promise.all([
       listCaseloadRows(context),
       getNextVisit(context, context.actor),
       countUnsignedNotes(context, context.actor.id),
+      getUnreadCount(context, context.actor.id),
     ]);
     context.audit.patientIds = patients.map(patient => patient.id);
-    return { patients, nextVisit, unsignedNoteCount };
+    return { patients, nextVisit, unsignedNoteCount, unreadCount };
   },
 };

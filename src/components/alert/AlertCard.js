@@ -22,7 +22,10 @@ const AlertCard = ({ alert, onOpenSection }) => {
   const markReviewed = () =>
     review.mutate(
       { alertId: alert.id, revision: alert.revision },
-      { onSuccess: ({ hasNewEvidence }) => showToast(t(hasNewEvidence ? 'alerts.newEvidence' : 'alerts.reviewed')) },
+      {
+        onSuccess: ({ hasNewEvidence }) =>
+          showToast(t(hasNewEvidence ? 'alerts.newEvidence' : 'alerts.reviewed')),
+      },
     );
 
   return (
@@ -40,11 +43,27 @@ const AlertCard = ({ alert, onOpenSection }) => {
       })}
       {review.error && <ErrorNotice error={review.error} />}
       <Row gap="xs" canWrap>
-        <Button variant="outlined" label={t('alerts.markReviewed')} isLoading={review.isPending} isFlexible onPress={markReviewed} />
+        <Button
+          variant="outlined"
+          label={t('alerts.markReviewed')}
+          isLoading={review.isPending}
+          isFlexible
+          onPress={markReviewed}
+        />
         {hiddenCount > 0 ? (
-          <Button variant="text" label={t('alerts.showMore', { count: hiddenCount })} isFlexible onPress={() => setIsExpanded(true)} />
+          <Button
+            variant="text"
+            label={t('alerts.showMore', { count: hiddenCount })}
+            isFlexible
+            onPress={() => setIsExpanded(true)}
+          />
         ) : (
-          <Button variant="text" label={t(`alerts.open.${section}`)} isFlexible onPress={() => onOpenSection(section)} />
+          <Button
+            variant="text"
+            label={t(`alerts.open.${section}`)}
+            isFlexible
+            onPress={() => onOpenSection(section)}
+          />
         )}
       </Row>
     </Notice>

@@ -10,10 +10,19 @@ const CaseloadFilters = ({ patients, value, onChange }) => {
     .filter(({ filter, matchCount }) => matchCount > 0 || filter === value);
   if (options.length === 1) return null;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+    >
       <Row role="radiogroup" aria-label={t('caseload.filterLabel')} gap="sm">
         {options.map(({ filter, matchCount }) => (
-          <Chip key={filter} label={t(`caseload.filters.${filter}`, { matchCount })} isSelected={filter === value} onPress={() => onChange(filter)} />
+          <Chip
+            key={filter}
+            label={t(`caseload.filters.${filter}`, { matchCount })}
+            isSelected={filter === value}
+            onPress={() => onChange(filter)}
+          />
         ))}
       </Row>
     </ScrollView>

@@ -38,7 +38,9 @@ const CaseloadHero = ({ caseload, onShowAlerts }) => {
           <IconWell icon="check-circle-outline" size={48} />
           <Stack gap="none" isFlexible>
             <Text variant="subheading">{t('caseload.allClearTitle')}</Text>
-            <Text variant="small" isMuted>{t('caseload.allClearMessage')}</Text>
+            <Text variant="small" isMuted>
+              {t('caseload.allClearMessage')}
+            </Text>
           </Stack>
         </Row>
       </Card>
@@ -54,7 +56,12 @@ const CaseloadHero = ({ caseload, onShowAlerts }) => {
         {chips.map(({ key, icon, color, count, onPress }) => {
           const label = t(`caseload.counts.${key}`, { count });
           return (
-            <Touchable key={key} aria-label={`${count} ${label}`} onPress={onPress} style={styles.chip}>
+            <Touchable
+              key={key}
+              aria-label={`${count} ${label}`}
+              onPress={onPress}
+              style={styles.chip}
+            >
               <Row gap="xs">
                 <Icon name={icon} size={20} color={color} />
                 <Text variant="heading" color={color}>

@@ -11,14 +11,27 @@ const describeLastLog = (t, { formatDate }, { lastLogDate, daysSinceLastLog }) =
   if (lastLogDate === null) return t('caseload.lastLog.never');
   if (daysSinceLastLog <= 0) return t('caseload.lastLog.today');
   if (daysSinceLastLog === 1) return t('caseload.lastLog.yesterday');
-  return t('caseload.lastLog.earlier', { date: formatDate(lastLogDate, 'short'), dayCount: daysSinceLastLog });
+  return t('caseload.lastLog.earlier', {
+    date: formatDate(lastLogDate, 'short'),
+    dayCount: daysSinceLastLog,
+  });
 };
 
 const listPills = (t, patient) =>
   [
-    ...patient.alertKinds.map(kind => ({ ...ALERT_STYLES[kind], label: t(`alerts.kinds.${kind}`) })),
-    patient.hasDropoutSign && { tone: 'progress', icon: 'trending-down', label: t('caseload.dropoutSign') },
-    patient.newPlanDay && { tone: 'tint', label: t('caseload.newPlan', { day: patient.newPlanDay }) },
+    ...patient.alertKinds.map(kind => ({
+      ...ALERT_STYLES[kind],
+      label: t(`alerts.kinds.${kind}`),
+    })),
+    patient.hasDropoutSign && {
+      tone: 'progress',
+      icon: 'trending-down',
+      label: t('caseload.dropoutSign'),
+    },
+    patient.newPlanDay && {
+      tone: 'tint',
+      label: t('caseload.newPlan', { day: patient.newPlanDay }),
+    },
     patient.adherencePercent === null && { label: t('caseload.noPlan') },
     !patient.hasDataConsent && { label: t('patientDetail.consent.dataWithdrawn') },
     patient.status !== 'active' && { label: t(`patientDetail.account.${patient.status}`) },
@@ -35,7 +48,10 @@ const PatientCard = ({ patient }) => {
   const pills = listPills(t, patient);
   const labelParts = [name, ...pills.map(pill => pill.label), adherenceLabel, lastLog];
   return (
-    <Card aria-label={labelParts.filter(Boolean).join('. ')} onPress={() => navigation.navigate('PatientDetail', { patientId: patient.id })}>
+    <Card
+      aria-label={labelParts.filter(Boolean).join('. ')}
+      onPress={() => navigation.navigate('PatientDetail', { patientId: patient.id })}
+    >
       <Row>
         <Avatar name={name} />
         <Stack gap="none" isFlexible>

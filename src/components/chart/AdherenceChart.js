@@ -35,7 +35,12 @@ const AdherenceChart = ({ weeks, viewerRole }) => {
         },
       ]}
       renderPlot={width => (
-        <BarPlot bars={bars} width={width} referenceValue={hasThreshold ? LOW_ADHERENCE_PERCENT : undefined} referenceColor={COLORS.attention} />
+        <BarPlot
+          bars={bars}
+          width={width}
+          referenceValue={hasThreshold ? LOW_ADHERENCE_PERCENT : undefined}
+          referenceColor={COLORS.attention}
+        />
       )}
     />
   );

@@ -46,7 +46,10 @@ const BarPlot = ({ bars, width, referenceValue, referenceColor }) => {
         barBorderColor={COLORS.action}
         disablePress
       />
-      <DateAxis width={width} ticks={bars.map(({ date }, index) => ({ date, x: (index + 0.5) * columnWidth }))} />
+      <DateAxis
+        width={width}
+        ticks={bars.map(({ date }, index) => ({ date, x: (index + 0.5) * columnWidth }))}
+      />
     </>
   );
 };

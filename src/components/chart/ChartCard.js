@@ -19,7 +19,13 @@ const ChartCard = ({ icon, title, summary, badge, isEmpty, legend, renderPlot })
       {badge}
       {!isEmpty && (
         <Stack>
-          <View accessible role="img" aria-label={summary} onLayout={event => setWidth(event.nativeEvent.layout.width)} style={styles.plot}>
+          <View
+            accessible
+            role="img"
+            aria-label={summary}
+            onLayout={event => setWidth(event.nativeEvent.layout.width)}
+            style={styles.plot}
+          >
             {width > 0 && renderPlot(width)}
           </View>
           <ChartLegend entries={legend} />

@@ -24,7 +24,14 @@ const DateAxis = ({ ticks, width }) => {
   return (
     <View style={styles.axis}>
       {labels.map(({ date, left }) => (
-        <Text key={date} variant="caption" isMuted align="center" allowFontScaling={false} style={[styles.label, { left, width: labelWidth }]}>
+        <Text
+          key={date}
+          variant="caption"
+          isMuted
+          align="center"
+          allowFontScaling={false}
+          style={[styles.label, { left, width: labelWidth }]}
+        >
           {formatDate(date, dateStyle)}
         </Text>
       ))}

@@ -34,10 +34,14 @@ const LinePlot = ({ points, axis, width, referenceValue, referenceColor, markerD
   return (
     <>
       {markerDates.map(date => (
-          <View key={date} style={[styles.marker, { left: Y_AXIS_WIDTH + getX(date) }]} />
-        ))}
+        <View key={date} style={[styles.marker, { left: Y_AXIS_WIDTH + getX(date) }]} />
+      ))}
       <LineChart
-        {...createAxisProps({ plotWidth, referenceValue: referenceValue - axis.min, referenceColor })}
+        {...createAxisProps({
+          plotWidth,
+          referenceValue: referenceValue - axis.min,
+          referenceColor,
+        })}
         data={data}
         maxValue={axis.max - axis.min}
         yAxisLabelTexts={axisValues.map(value => String(roundScore(value)))}

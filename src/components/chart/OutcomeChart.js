@@ -30,10 +30,20 @@ const OutcomeChart = ({ series, fromDate = '' }) => {
       isEmpty={points.length === 0}
       legend={[
         { icon: 'minus-thick', label: t(`charts.outcome.${series.betterDirection}`) },
-        { icon: 'dots-horizontal', color: COLORS.textSecondary, label: t('charts.outcome.baseline') },
+        {
+          icon: 'dots-horizontal',
+          color: COLORS.textSecondary,
+          label: t('charts.outcome.baseline'),
+        },
       ]}
       renderPlot={width => (
-        <LinePlot points={points} axis={axis} width={width} referenceValue={baseline.score} referenceColor={COLORS.textSecondary} />
+        <LinePlot
+          points={points}
+          axis={axis}
+          width={width}
+          referenceValue={baseline.score}
+          referenceColor={COLORS.textSecondary}
+        />
       )}
     />
   );

@@ -34,10 +34,21 @@ const PainChart = ({ points, planChangeDates }) => {
           color: COLORS.danger,
           label: t('charts.pain.threshold', { pain: HIGH_PAIN_THRESHOLD }),
         },
-        markerDates.length > 0 && { icon: 'power-on', color: COLORS.progress, label: t('charts.planChanged') },
+        markerDates.length > 0 && {
+          icon: 'power-on',
+          color: COLORS.progress,
+          label: t('charts.planChanged'),
+        },
       ]}
       renderPlot={width => (
-        <LinePlot points={points} axis={PAIN_AXIS} width={width} referenceValue={HIGH_PAIN_THRESHOLD} referenceColor={COLORS.danger} markerDates={markerDates} />
+        <LinePlot
+          points={points}
+          axis={PAIN_AXIS}
+          width={width}
+          referenceValue={HIGH_PAIN_THRESHOLD}
+          referenceColor={COLORS.danger}
+          markerDates={markerDates}
+        />
       )}
     />
   );

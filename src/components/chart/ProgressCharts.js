@@ -23,7 +23,10 @@ const ProgressCharts = ({ figures }) => {
         onChange={setRange}
       />
       <AdherenceChart weeks={weeks.filter(week => week.weekStart >= fromDate)} viewerRole={role} />
-      <PainChart points={painPoints.filter(point => point.date >= fromDate)} planChangeDates={planChanges.map(change => change.date)} />
+      <PainChart
+        points={painPoints.filter(point => point.date >= fromDate)}
+        planChangeDates={planChanges.map(change => change.date)}
+      />
       {outcomes.map(series => (
         <OutcomeChart key={series.id} series={series} fromDate={fromDate} />
       ))}

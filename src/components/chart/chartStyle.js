@@ -24,5 +24,11 @@ export const createAxisProps = ({ plotWidth, referenceValue, referenceColor }) =
   showReferenceLine1: referenceValue !== undefined,
   referenceLinesOverChartContent: false,
   referenceLine1Position: referenceValue,
-  referenceLine1Config: { color: referenceColor, width: plotWidth, type: 'dashed', dashWidth: 5, dashGap: 4 },
+  referenceLine1Config: {
+    color: referenceColor,
+    width: plotWidth,
+    type: 'dashed',
+    dashWidth: 5,
+    dashGap: 4,
+  },
 });

@@ -8,8 +8,13 @@ import { Card, Row, Stack, StatusPill, Text } from '../ui';
 const LogRow = ({ log, timeZone, children }) => {
   const { t } = useTranslation();
   const { language, timeZone: viewerTimeZone } = useTimeFormat();
-  const { formatRelativeDay, formatTime } = createTimeFormat({ language, timeZone: timeZone ?? viewerTimeZone });
-  const painStyle = isHighPain(log.pain) ? { tone: 'danger', icon: 'alert-outline' } : { tone: 'tint' };
+  const { formatRelativeDay, formatTime } = createTimeFormat({
+    language,
+    timeZone: timeZone ?? viewerTimeZone,
+  });
+  const painStyle = isHighPain(log.pain)
+    ? { tone: 'danger', icon: 'alert-outline' }
+    : { tone: 'tint' };
   const setsLabel = log.dose
     ? t('logRow.setsOfDose', { done: log.setsDone, count: log.dose.sets })
     : t('logRow.sets', { count: log.setsDone });

@@ -17,9 +17,18 @@ const ExerciseTable = ({ exercises }) => {
             </Text>
             <Text variant="smallStrong">{t('patientDetail.doneOfDue', row)}</Text>
           </Row>
-          <ProgressBar label={row.title[i18n.language]} percent={Math.min(100, (100 * row.doneCount) / row.dueCount)} />
-          <Text variant="small" color={isHighPain(row.usualPain) ? COLORS.danger : COLORS.textSecondary}>
-            {t(row.usualPain === null ? 'patientDetail.noLogsAtDose' : 'patientDetail.usualFigures', row)}
+          <ProgressBar
+            label={row.title[i18n.language]}
+            percent={Math.min(100, (100 * row.doneCount) / row.dueCount)}
+          />
+          <Text
+            variant="small"
+            color={isHighPain(row.usualPain) ? COLORS.danger : COLORS.textSecondary}
+          >
+            {t(
+              row.usualPain === null ? 'patientDetail.noLogsAtDose' : 'patientDetail.usualFigures',
+              row,
+            )}
           </Text>
         </Stack>
       ))}

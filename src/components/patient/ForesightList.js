@@ -11,7 +11,11 @@ const describeSuggestion = (t, language, exercises, suggestion) => {
     .filter(row => row.suggestion === suggestion)
     .map(row => t('foresight.exerciseFigures', { ...row, title: row.title[language] }));
   if (lines.length === 0) return null;
-  return { ...SUGGESTION_STYLES[suggestion], title: t(`foresight.${suggestion}`), subtitle: lines.join('\n') };
+  return {
+    ...SUGGESTION_STYLES[suggestion],
+    title: t(`foresight.${suggestion}`),
+    subtitle: lines.join('\n'),
+  };
 };
 
 const listFindings = (t, language, { dropoutSign, trends, exercises, outcomes }) =>
@@ -49,7 +53,12 @@ const ForesightList = ({ overview, onEditPlan }) => {
       <SectionTitle title={t('foresight.title')} />
       <ListGroup>
         {findings.map(finding => (
-          <ListRow key={finding.subtitle} {...finding} accessibilityHint={t('foresight.opensEditor')} onPress={onEditPlan} />
+          <ListRow
+            key={finding.subtitle}
+            {...finding}
+            accessibilityHint={t('foresight.opensEditor')}
+            onPress={onEditPlan}
+          />
         ))}
       </ListGroup>
       <Text variant="small" isMuted>

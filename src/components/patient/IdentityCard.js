@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
-import DiagnosisSummary from '../diagnosis/DiagnosisSummary';
 import { Avatar, Card, Row, Stack, StatusPill, Text } from '../ui';
 import PatientActions from './PatientActions';
 
@@ -8,9 +7,21 @@ const WITHDRAWN_STYLE = { tone: 'attention', icon: 'shield-off-outline' };
 
 const listPills = (t, { status, consentTelehealth, consentData, language }, viewerLanguage) =>
   [
-    status !== 'active' && { tone: 'danger', icon: 'account-off-outline', label: t(`patientDetail.account.${status}`) },
-    consentTelehealth && consentData && { tone: 'success', icon: 'shield-check-outline', label: t('patientDetail.consent.onFile') },
-    !consentTelehealth && { ...WITHDRAWN_STYLE, label: t('patientDetail.consent.telehealthWithdrawn') },
+    status !== 'active' && {
+      tone: 'danger',
+      icon: 'account-off-outline',
+      label: t(`patientDetail.account.${status}`),
+    },
+    consentTelehealth &&
+      consentData && {
+        tone: 'success',
+        icon: 'shield-check-outline',
+        label: t('patientDetail.consent.onFile'),
+      },
+    !consentTelehealth && {
+      ...WITHDRAWN_STYLE,
+      label: t('patientDetail.consent.telehealthWithdrawn'),
+    },
     !consentData && { ...WITHDRAWN_STYLE, label: t('patientDetail.consent.dataWithdrawn') },
     language !== viewerLanguage && { icon: 'translate', label: t(`languages.${language}`) },
   ].filter(Boolean);
@@ -24,7 +35,10 @@ const IdentityCard = ({ patient }) => {
         <Avatar name={patient.name} size={52} />
         <Stack gap="xs" isFlexible>
           <Text variant="bodyStrong">
-            {t('patientDetail.ageAndBirthDate', { age: patient.age, date: formatDate(patient.dob) })}
+            {t('patientDetail.ageAndBirthDate', {
+              age: patient.age,
+              date: formatDate(patient.dob),
+            })}
           </Text>
           {Boolean(patient.guardianName) && (
             <Text variant="small" isMuted>
@@ -38,7 +52,6 @@ const IdentityCard = ({ patient }) => {
           </Row>
         </Stack>
       </Row>
-      <DiagnosisSummary patientId={patient.id} codes={patient.diagnosisCodes} />
       <PatientActions patientId={patient.id} />
     </Card>
   );

@@ -22,7 +22,12 @@ const PatientActions = ({ patientId }) => {
       {actions.map(({ key, icon, route, params }) => {
         const label = t(`patientDetail.actions.${key}`);
         return (
-          <Touchable key={key} aria-label={label} onPress={() => navigation.navigate(route, { patientId, ...params })} style={[styles.tile, { flexBasis }]}>
+          <Touchable
+            key={key}
+            aria-label={label}
+            onPress={() => navigation.navigate(route, { patientId, ...params })}
+            style={[styles.tile, { flexBasis }]}
+          >
             <Icon name={icon} color={TONES.tint.color} />
             <Text variant="label" align="center" color={TONES.tint.color}>
               {label}

@@ -7,6 +7,7 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import AdherenceAlertCard from '../alert/AdherenceAlertCard';
 import AlertCard from '../alert/AlertCard';
 import ProgressCharts from '../chart/ProgressCharts';
+import DiagnosisSummary from '../diagnosis/DiagnosisSummary';
 import { EmptyState, Notice, SectionTitle, Stack } from '../ui';
 import { ContentPaddingContext } from '../ui/contentLayout';
 import ExerciseTable from './ExerciseTable';
@@ -23,7 +24,11 @@ const PatientOverview = ({ detail, onRefresh, onOpenSection }) => {
   const { patient, alerts, adherenceAlerts, overview } = detail;
   const openPlanEditor = () => navigation.navigate('PlanEditor', { patientId: patient.id });
   return (
-    <ScrollView tabIndex={0} refreshControl={<RefreshControl {...refreshProps} />} contentContainerStyle={contentPadding}>
+    <ScrollView
+      tabIndex={0}
+      refreshControl={<RefreshControl {...refreshProps} />}
+      contentContainerStyle={contentPadding}
+    >
       <Stack>
         <IdentityCard patient={patient} />
         {alerts.map(alert => (
@@ -32,6 +37,7 @@ const PatientOverview = ({ detail, onRefresh, onOpenSection }) => {
         {adherenceAlerts.map(alert => (
           <AdherenceAlertCard key={alert.discipline} alert={alert} />
         ))}
+        <DiagnosisSummary patientId={patient.id} codes={patient.diagnosisCodes} />
         {overview.isColleaguePlan && <Notice message={t('patientDetail.colleaguePlan')} />}
         {overview.exercises.length > 0 ? (
           <>
@@ -39,7 +45,13 @@ const PatientOverview = ({ detail, onRefresh, onOpenSection }) => {
             <WeekFigures overview={overview} />
           </>
         ) : (
-          <EmptyState icon="playlist-plus" title={t('patientDetail.noPlanTitle')} message={t('patientDetail.noPlanMessage')} actionLabel={t('patientDetail.actions.prescribe')} onAction={openPlanEditor} />
+          <EmptyState
+            icon="playlist-plus"
+            title={t('patientDetail.noPlanTitle')}
+            message={t('patientDetail.noPlanMessage')}
+            actionLabel={t('patientDetail.actions.prescribe')}
+            onAction={openPlanEditor}
+          />
         )}
         <ForesightList overview={overview} onEditPlan={openPlanEditor} />
         {hasChartData(overview) && (

@@ -13,7 +13,11 @@ const PlanTimeline = ({ patientId, planChanges }) => {
   if (planChanges.length === 0) return null;
   return (
     <>
-      <SectionTitle title={t('patientDetail.planChanges')} actionLabel={t('patientDetail.actions.planHistory')} onAction={() => navigation.navigate('PlanHistory', { patientId })} />
+      <SectionTitle
+        title={t('patientDetail.planChanges')}
+        actionLabel={t('patientDetail.actions.planHistory')}
+        onAction={() => navigation.navigate('PlanHistory', { patientId })}
+      />
       <ListGroup>
         {planChanges
           .slice(-VISIBLE_CHANGE_COUNT)
@@ -24,7 +28,10 @@ const PlanTimeline = ({ patientId, planChanges }) => {
               icon="history"
               tone="progress"
               title={t('patientDetail.planVersion', { version, date: formatDate(date) })}
-              subtitle={t('patientDetail.planVolume', { discipline: t(`disciplines.${discipline}`), weeklyCount })}
+              subtitle={t('patientDetail.planVolume', {
+                discipline: t(`disciplines.${discipline}`),
+                weeklyCount,
+              })}
             />
           ))}
       </ListGroup>

@@ -15,14 +15,32 @@ const SECTION_ICONS = {
 const SectionTabs = ({ value, onChange }) => {
   const { t } = useTranslation();
   return (
-    <ScrollView horizontal alwaysBounceHorizontal={false} showsHorizontalScrollIndicator={false} style={styles.strip} contentContainerStyle={styles.content}>
-      <Row role="tablist" aria-label={t('patientDetail.sectionsLabel')} gap="none" style={styles.tabs}>
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+    >
+      <Row
+        role="tablist"
+        aria-label={t('patientDetail.sectionsLabel')}
+        gap="none"
+        style={styles.tabs}
+      >
         {Object.entries(SECTION_ICONS).map(([section, icon]) => {
           const isSelected = section === value;
           const color = isSelected ? COLORS.action : COLORS.textSecondary;
           const label = t(`patientDetail.sections.${section}`);
           return (
-            <Touchable key={section} role="tab" aria-label={label} aria-selected={isSelected} onPress={() => onChange(section)} style={[styles.tab, isSelected && styles.selected]}>
+            <Touchable
+              key={section}
+              role="tab"
+              aria-label={label}
+              aria-selected={isSelected}
+              onPress={() => onChange(section)}
+              style={[styles.tab, isSelected && styles.selected]}
+            >
               <Icon name={icon} size={22} color={color} />
               <Text variant="caption" color={color}>
                 {label}
@@ -36,7 +54,13 @@ const SectionTabs = ({ value, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderBottomColor: COLORS.border, backgroundColor: COLORS.card },
+  strip: {
+    flexGrow: 0,
+    flexShrink: 0,
+    borderBottomWidth: 1,
+    borderBottomColor: COLORS.border,
+    backgroundColor: COLORS.card,
+  },
   content: { flexGrow: 1, justifyContent: 'center' },
   tabs: { flexGrow: 1, maxWidth: SIZES.contentWidth },
   tab: {

@@ -16,7 +16,8 @@ const WeekFigures = ({ overview: { adherence, trends } }) => {
     {
       title: t('patientDetail.adherence'),
       value: formatPercent(adherence.percent),
-      caption: adherence.percent === null ? t('caseload.noPlan') : t('patientDetail.doneOfDue', adherence),
+      caption:
+        adherence.percent === null ? t('caseload.noPlan') : t('patientDetail.doneOfDue', adherence),
       direction: trends.adherence.direction,
       previous: formatPercent(trends.adherence.previous),
       tones: ADHERENCE_TONES,
@@ -24,7 +25,9 @@ const WeekFigures = ({ overview: { adherence, trends } }) => {
     {
       title: t('patientDetail.meanPain'),
       value: trends.pain.current ?? NO_FIGURE,
-      caption: t(trends.pain.current === null ? 'patientDetail.noRecentLogs' : 'patientDetail.outOfTen'),
+      caption: t(
+        trends.pain.current === null ? 'patientDetail.noRecentLogs' : 'patientDetail.outOfTen',
+      ),
       direction: trends.pain.direction,
       previous: trends.pain.previous,
       tones: PAIN_TONES,
@@ -34,11 +37,19 @@ const WeekFigures = ({ overview: { adherence, trends } }) => {
     <Row align="stretch" canWrap>
       {figures.map(({ title, value, caption, direction, previous, tones }) => (
         <Card key={title} gap="xs" style={[styles.card, { flexBasis }]}>
-          <Text variant="label" isMuted>{title}</Text>
+          <Text variant="label" isMuted>
+            {title}
+          </Text>
           <Text variant="display">{value}</Text>
-          <Text variant="small" isMuted>{caption}</Text>
+          <Text variant="small" isMuted>
+            {caption}
+          </Text>
           {direction && (
-            <StatusPill tone={tones[direction]} icon={TREND_ICONS[direction]} label={t('patientDetail.previousFigure', { previous })} />
+            <StatusPill
+              tone={tones[direction]}
+              icon={TREND_ICONS[direction]}
+              label={t('patientDetail.previousFigure', { previous })}
+            />
           )}
         </Card>
       ))}

@@ -31,15 +31,34 @@ const WeekCard = ({ figures: { adherence, newPlanDay, days, today } }) => {
       </Stack>
       <Row gap="none">
         {days.map(({ date, logCount }) => (
-          <Stack key={date} accessible role="img" aria-label={t('progress.dayLabel', { weekday: formatWeekday(date, 'dddd'), count: logCount })} gap="xs" align="center" isFlexible>
-            <Icon name={logCount > 0 ? 'check-circle' : 'circle-outline'} size={32} color={logCount > 0 ? COLORS.action : COLORS.inputBorder} />
+          <Stack
+            key={date}
+            accessible
+            role="img"
+            aria-label={t('progress.dayLabel', {
+              weekday: formatWeekday(date, 'dddd'),
+              count: logCount,
+            })}
+            gap="xs"
+            align="center"
+            isFlexible
+          >
+            <Icon
+              name={logCount > 0 ? 'check-circle' : 'circle-outline'}
+              size={32}
+              color={logCount > 0 ? COLORS.action : COLORS.inputBorder}
+            />
             <Text variant="label" isMuted={date !== today} maxFontSizeMultiplier={1.2}>
               {formatWeekday(date, 'ddd')}
             </Text>
           </Stack>
         ))}
       </Row>
-      <Text>{t(`progress.messages.${getMessageKey(adherence.percent, newPlanDay)}`, { day: newPlanDay })}</Text>
+      <Text>
+        {t(`progress.messages.${getMessageKey(adherence.percent, newPlanDay)}`, {
+          day: newPlanDay,
+        })}
+      </Text>
     </Card>
   );
 };

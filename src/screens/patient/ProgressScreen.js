@@ -20,9 +20,18 @@ const ProgressScreen = ({ navigation }) => {
             {hasChartData(figures) ? (
               <ProgressCharts figures={figures} />
             ) : (
-              <EmptyState icon="chart-line" title={t('progress.emptyTitle')} message={t('progress.emptyMessage')} />
+              <EmptyState
+                icon="chart-line"
+                title={t('progress.emptyTitle')}
+                message={t('progress.emptyMessage')}
+              />
             )}
-            <Button variant="tinted" icon="plus" label={t('progress.addScore')} onPress={() => navigation.navigate('RecordOutcome', { patientId: patient.id })} />
+            <Button
+              variant="tinted"
+              icon="plus"
+              label={t('progress.addScore')}
+              onPress={() => navigation.navigate('RecordOutcome', { patientId: patient.id })}
+            />
           </>
         )}
       </QueryState>

@@ -6,7 +6,6 @@ import CaseloadFilters from '../../components/caseload/CaseloadFilters';
 import CaseloadHero from '../../components/caseload/CaseloadHero';
 import PatientCard from '../../components/caseload/PatientCard';
 import { PagedList, Row, Screen, SearchBox, Text } from '../../components/ui';
-import NextVisitCard from '../../components/visit/NextVisitCard';
 
 const renderPatient = ({ item }) => <PatientCard patient={item} />;
 
@@ -31,16 +30,21 @@ const CaseloadScreen = ({ navigation }) => {
   const header = hasPatients && (
     <>
       {/* Hidden during a search, so that the results fit above the keyboard. */}
-      {searchText === '' && (<>
-      <CaseloadHero caseload={caseload} onShowAlerts={() => setFilter('alerts')} />
-      {caseload.nextVisit && <NextVisitCard visit={caseload.nextVisit} />}
-      </>)}
+      {searchText === '' && (
+        <>
+          <CaseloadHero caseload={caseload} onShowAlerts={() => setFilter('alerts')} />
+        </>
+      )}
       <SearchBox label={t('caseload.search')} value={searchText} onChangeText={setSearchText} />
       <CaseloadFilters patients={caseload.patients} value={filter} onChange={setFilter} />
       {matchingPatients.length > 0 && (
         <Row justify="space-between" gap="xs" canWrap>
-          <Text variant="label" isMuted>{t('caseload.sortOrder')}</Text>
-          <Text variant="label" isMuted>{t('caseload.adherenceColumn')}</Text>
+          <Text variant="label" isMuted>
+            {t('caseload.sortOrder')}
+          </Text>
+          <Text variant="label" isMuted>
+            {t('caseload.adherenceColumn')}
+          </Text>
         </Row>
       )}
     </>
@@ -61,7 +65,13 @@ const CaseloadScreen = ({ navigation }) => {
 
   return (
     <Screen title={t('tabs.Caseload')} isScrollable={false}>
-      <PagedList query={query} items={matchingPatients} renderItem={renderPatient} header={header} empty={hasPatients ? noMatchState : noPatientsState} />
+      <PagedList
+        query={query}
+        items={matchingPatients}
+        renderItem={renderPatient}
+        header={header}
+        empty={hasPatients ? noMatchState : noPatientsState}
+      />
     </Screen>
   );
 };

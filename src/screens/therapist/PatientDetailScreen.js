@@ -20,7 +20,13 @@ const PatientDetailScreen = ({ navigation, route }) => {
   if (query.error?.reason === 'accessDenied') {
     return (
       <Screen title={t('roles.patient')}>
-        <EmptyState icon="lock-outline" title={t('patientDetail.deniedTitle')} message={t('patientDetail.deniedMessage')} actionLabel={t('patientDetail.goBack')} onAction={() => navigation.goBack()} />
+        <EmptyState
+          icon="lock-outline"
+          title={t('patientDetail.deniedTitle')}
+          message={t('patientDetail.deniedMessage')}
+          actionLabel={t('patientDetail.goBack')}
+          onAction={() => navigation.goBack()}
+        />
       </Screen>
     );
   }
@@ -34,12 +40,19 @@ const PatientDetailScreen = ({ navigation, route }) => {
 
   const { patient } = query.data;
   const bookButton = (
-    <IconButton icon="calendar-plus" variant="tinted" label={t('patientDetail.actions.bookVisit')} onPress={() => navigation.navigate('Booking', { patientId })} />
+    <IconButton
+      icon="calendar-plus"
+      variant="tinted"
+      label={t('patientDetail.actions.bookVisit')}
+      onPress={() => navigation.navigate('Booking', { patientId })}
+    />
   );
   return (
     <Screen title={patient.name} headerAction={bookButton} isScrollable={false}>
       <SectionTabs value={section} onChange={setSection} />
-      {section === 'overview' && <PatientOverview detail={query.data} onRefresh={query.refetch} onOpenSection={setSection} />}
+      {section === 'overview' && (
+        <PatientOverview detail={query.data} onRefresh={query.refetch} onOpenSection={setSection} />
+      )}
       {section === 'logs' && <LogList patientId={patientId} timeZone={patient.timezone} />}
       {section === 'checkIns' && <CheckInList patientId={patientId} />}
       {section === 'outcomes' && <OutcomeList patientId={patientId} />}
