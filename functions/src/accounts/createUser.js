@@ -1,4 +1,5 @@
 import { updateUser } from '../core/users.js';
+import { getSignInTime } from './sessions.js';
 
 const ROLE_DEFAULTS = {
   patient: {
@@ -16,11 +17,13 @@ const ROLE_DEFAULTS = {
 export const createUser = (context, id, profile) => {
   const fields = {
     phone: null,
+    verifiedPhone: null,
     dob: null,
     ...ROLE_DEFAULTS[profile.role],
     ...profile,
     status: 'active',
-    sessionsValidFrom: 0,
+    // An earlier session may belong to someone else who registered the same address.
+    sessionsValidFrom: context.login?.uid === id ? getSignInTime(context.login) : 0,
     createdAt: context.now,
   };
   const user = { id, ...fields };

@@ -1,16 +1,25 @@
 import { object } from 'yup';
+import { updateUser } from '../core/users.js';
 import { setRoleClaim } from './createUser.js';
+
+// Firebase changes the address when its link is opened. The token may be stale, so Auth decides.
+const syncEmail = async (context, user) => {
+  const { email } = await context.auth.getUser(user.id);
+  await context.transact(async transaction => updateUser(transaction, user, { email }));
+  return { ...user, email };
+};
 
 export const getProfile = {
   roles: ['patient', 'therapist', 'support', 'roleless'],
   scope: 'self',
   audit: { verb: 'read', recordType: 'profile' },
   schema: object(),
-  run: ({ actor }) => ({ user: actor }),
-  // A sign-up can be interrupted between its commit and its claim.
-  afterCommit: async (context, result) => {
-    const { actor, login } = context;
-    if (actor && login.role !== actor.role) await setRoleClaim(context, actor);
-    return result;
+  run: ({ actor }) => actor,
+  afterCommit: async (context, user) => {
+    if (!user) return { user: null };
+    const { login } = context;
+    // A sign-up can be interrupted between its commit and its claim.
+    if (login.role !== user.role) await setRoleClaim(context, user);
+    return { user: login.email === user.email ? user : await syncEmail(context, user) };
   },
 };

@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getDevice } from '../../config/runtime';
+import { useIsInCall } from '../../store/callStore';
 import { showToast } from '../../store/noticeStore';
 import Button from './Button';
 
@@ -9,6 +10,7 @@ import Button from './Button';
 const ReadAloudButton = ({ text, language, ...props }) => {
   const { t, i18n } = useTranslation();
   const [isSpeaking, setIsSpeaking] = useState(false);
+  const isInCall = useIsInCall();
   const { speech } = getDevice();
 
   useFocusEffect(
@@ -29,6 +31,8 @@ const ReadAloudButton = ({ text, language, ...props }) => {
     }, [isSpeaking, speech, text, language, i18n]),
   );
 
+  // Speech would take the audio session from the call.
+  if (isInCall) return null;
   return (
     <Button
       variant="tinted"

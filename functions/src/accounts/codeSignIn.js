@@ -1,0 +1,62 @@
+import { Refusal } from '../../domain/Refusal.js';
+import { isEmailAddress } from '../../domain/accounts/codes.js';
+import { codeRequestSchema, codeSignInSchema } from '../../domain/accounts/schema.js';
+import { assertCanDeliver, deliverCode } from './codeDelivery.js';
+import { issueCode, redeemCode } from './codes.js';
+import { findLoginByEmail, findUserByVerifiedPhone, reclaimLogin } from './logins.js';
+
+const PURPOSE = 'signIn';
+
+/** `login` is the Auth record of `address` and `user` its profile. Either may be null. */
+const findAccount = async (context, address) => {
+  if (isEmailAddress(address)) {
+    const login = await findLoginByEmail(context, address);
+    const user = login && (await context.transact(({ store }) => store.get('users', login.uid)));
+    return { login, user };
+  }
+  const user = await context.transact(transaction => findUserByVerifiedPhone(transaction, address));
+  return { login: user && (await context.auth.getUser(user.id)), user };
+};
+
+/** A code is stored for every address, so no reply shows whether the address has an account. */
+export const requestSignInCode = {
+  roles: ['anonymous'],
+  scope: 'none',
+  audit: { verb: 'create', recordType: 'account' },
+  schema: codeRequestSchema,
+  run: (context, { address }) => {
+    assertCanDeliver(context, address);
+    return issueCode(context, { purpose: PURPOSE, address });
+  },
+  afterCommit: async (context, code, { address, language }) => {
+    const { user } = await findAccount(context, address);
+    const message = { address, code, language: user?.language ?? language };
+    if (isEmailAddress(address)) {
+      await deliverCode(context, message);
+    } else if (user) {
+      // Only a verified number gets an SMS, so a failure is logged but must not reach the caller.
+      await deliverCode(context, message).catch(() => {});
+    }
+    return {};
+  },
+};
+
+export const signInWithCode = {
+  roles: ['anonymous'],
+  scope: 'none',
+  audit: { verb: 'update', recordType: 'account' },
+  schema: codeSignInSchema,
+  run: (context, { address, code }) => redeemCode(context, { purpose: PURPOSE, address }, code),
+  afterCommit: async (context, _result, { address }) => {
+    const { auth } = context;
+    const { login, user } = await findAccount(context, address);
+    if (user && user.status !== 'active') throw new Refusal('accountInactive');
+    if (!login && !isEmailAddress(address)) throw new Refusal('codeExpired');
+
+    const { uid, emailVerified } =
+      login ?? (await auth.createUser({ email: address, emailVerified: true }));
+    const wasPasswordRemoved = isEmailAddress(address) && !emailVerified;
+    if (wasPasswordRemoved) await reclaimLogin(context, uid);
+    return { token: await auth.createCustomToken(uid), wasPasswordRemoved };
+  },
+};

@@ -1,0 +1,47 @@
+import { object } from 'yup';
+import { Refusal } from '../../domain/Refusal.js';
+import { codeSchema } from '../../domain/accounts/schema.js';
+import { updateUser } from '../core/users.js';
+import { assertCanDeliver, deliverCode } from './codeDelivery.js';
+import { consumeSendLimit, issueCode, redeemCode } from './codes.js';
+import { findUserByVerifiedPhone } from './logins.js';
+
+const getCodeTarget = user => {
+  if (!user.phone) throw new Refusal('phoneMissing');
+  return { purpose: `verifyPhone:${user.id}`, address: user.phone };
+};
+
+export const requestPhoneCode = {
+  roles: ['patient', 'therapist'],
+  scope: 'self',
+  audit: { verb: 'create', recordType: 'account' },
+  schema: object(),
+  run: async context => {
+    const target = getCodeTarget(context.actor);
+    assertCanDeliver(context, target.address);
+    // Limited per user as well, or one account could text any number of phones.
+    await consumeSendLimit(context, context.actor.id);
+    return issueCode(context, target);
+  },
+  afterCommit: async (context, code) => {
+    const { phone, language } = context.actor;
+    await deliverCode(context, { address: phone, code, language });
+    return {};
+  },
+};
+
+export const verifyPhone = {
+  roles: ['patient', 'therapist'],
+  scope: 'self',
+  audit: { verb: 'update', recordType: 'account' },
+  schema: codeSchema,
+  run: async (context, { code }) => {
+    const { actor } = context;
+    const target = getCodeTarget(actor);
+    if (actor.verifiedPhone === actor.phone) return {};
+    await redeemCode(context, target, code);
+    if (await findUserByVerifiedPhone(context, actor.phone)) throw new Refusal('phoneInUse');
+    updateUser(context, actor, { verifiedPhone: actor.phone });
+    return {};
+  },
+};
