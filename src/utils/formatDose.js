@@ -2,7 +2,7 @@ import i18n from '../config/i18n';
 
 const DAILY_FREQUENCY_KEYS = { 7: 'dose.daily', 14: 'dose.twiceDaily' };
 
-const formatAmount = ({ sets, reps, holdSec }) => {
+export const formatAmount = ({ sets, reps, holdSec }) => {
   const setsText = i18n.t('dose.sets', { count: sets });
   const duration = holdSec && i18n.t('dose.seconds', { count: holdSec });
   if (!reps) return `${setsText} × ${duration}`;

@@ -7,20 +7,20 @@ const findItem = (plan, { exerciseId }) => plan.items.find(item => item.exercise
 const serializeExercise = ({ text: { en }, drawingId, imageId }) =>
   JSON.stringify([en.title, en.steps, en.stopWhen, en.words, drawingId, imageId]);
 
+const pickSettings = item => ({ ...pickDose(item), side: item.side, note: item.note });
+
 const listItemChanges = (previousItem, item) => {
   const title = getExerciseTitles(item.exercise);
-  const to = pickDose(item);
+  const to = pickSettings(item);
   if (!previousItem) return [{ kind: 'added', title, to }];
-  const from = pickDose(previousItem);
-  const hasNewAmount = ['sets', 'reps', 'holdSec'].some(field => from[field] !== to[field]);
-  const hasNewText = serializeExercise(previousItem.exercise) !== serializeExercise(item.exercise);
-  return [
-    hasNewAmount && { kind: 'amount', title, from, to },
-    from.timesPerWeek !== to.timesPerWeek && { kind: 'frequency', title, from, to },
-    previousItem.side !== item.side && { kind: 'side', title, to: item.side },
-    previousItem.note !== item.note && { kind: 'note', title, to: item.note },
-    hasNewText && { kind: 'instructions', title },
+  const from = pickSettings(previousItem);
+  const hasChanged = field => from[field] !== to[field];
+  const fields = [
+    ['sets', 'reps', 'holdSec'].some(hasChanged) && 'amount',
+    ...['timesPerWeek', 'side', 'note'].filter(hasChanged),
+    serializeExercise(previousItem.exercise) !== serializeExercise(item.exercise) && 'exercise',
   ].filter(Boolean);
+  return fields.length > 0 ? [{ kind: 'edited', title, fields, from, to }] : [];
 };
 
 const hasNewOrder = (previousPlan, plan) => {
@@ -29,7 +29,7 @@ const hasNewOrder = (previousPlan, plan) => {
   return items.some((item, index) => item.exerciseId !== previousItems[index].exerciseId);
 };
 
-/** The differences between two versions, each as `{ kind, title?, from?, to? }`. */
+/** The differences between two versions, each as `{ kind, title?, fields?, from?, to? }`. */
 export const listPlanChanges = (previousPlan, plan) =>
   [
     ...plan.items.flatMap(item => listItemChanges(findItem(previousPlan, item), item)),

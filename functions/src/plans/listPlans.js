@@ -23,7 +23,12 @@ export const listActivePlans = {
   run: async context => {
     const { patient, now } = context;
     return {
-      patient: { id: patient.id, name: patient.name, language: patient.language },
+      patient: {
+        id: patient.id,
+        name: patient.name,
+        language: patient.language,
+        disciplines: patient.disciplines,
+      },
       today: getDateInZone(now, patient.timezone),
       plans: await addTherapistNames(context, await getActivePlans(context, patient.id)),
     };

@@ -82,20 +82,23 @@ describe('changes', () => {
     ['added', { items: ['lunge', 'bridge', 'squat'].map(id => createItem(id)) }],
     ['removed', { items: [createItem('squat')] }],
     ['order', { items: [createItem('squat'), createItem('bridge')] }],
-    ['amount', editBridge({ holdSec: 5 })],
-    ['frequency', editBridge({ timesPerWeek: 7 })],
-    ['side', editBridge({ side: 'left' })],
-    ['note', editBridge({ note: 'Slowly.' })],
     ['precautions', { precautions: 'No kneeling.' }],
     ['endDate', { endDate: '2027-04-01' }],
   ])('reports only "%s"', (expectedKind, fields) => {
     expect(buildEdit(fields).changes.map(change => change.kind)).toEqual([expectedKind]);
   });
 
-  test('reports rewritten steps', () => {
-    expect(buildEdit({ steps: ['Lower.'] }).changes).toContainEqual({
-      kind: 'instructions',
+  test.each([
+    ['amount', editBridge({ holdSec: 5 })],
+    ['timesPerWeek', editBridge({ timesPerWeek: 7 })],
+    ['side', editBridge({ side: 'left' })],
+    ['note', editBridge({ note: 'Slowly.' })],
+    ['exercise', { steps: ['Lower.'] }],
+  ])('reports the edited "%s" of an item', (expectedField, fields) => {
+    expect(buildEdit(fields).changes[0]).toMatchObject({
+      kind: 'edited',
       title: { en: 'bridge', es: 'bridge' },
+      fields: [expectedField],
     });
   });
 });
