@@ -1,11 +1,11 @@
 import { createTransform } from '../geometry.js';
 import { PALETTE } from '../palette.js';
-import { parsePath, traceEllipse, traceLine, traceRectangle, transformPath } from '../paths.js';
+import { parsePath,  traceLine, traceRectangle, transformPath } from '../paths.js';
 import { fillPath, outlinePath, strokePath } from '../shapes.js';
 
 const CHAIR_FRAME = parsePath('M-4,88 L1,42 L-2,1.8 M40,40 L42,1.8 M0,20 L41,20');
 const CHAIR_BACK = parsePath('M-1.4,86 L1,64');
-const TABLE_FEET = parsePath('M-18,2.5 Q0,20 18,2.5');
+
 
 const drawPanel = (bottomLeft, topRight, radius) =>
   outlinePath(
@@ -34,17 +34,12 @@ const drawChair = chair => {
   ];
 };
 
-const drawTable = table => {
-  const pedestal = [
-    ...TABLE_FEET,
-    ...traceLine([
-      [0, 12],
-      [0, table.top - 3],
-    ]),
-  ];
-  const toTable = createTransform([(table.left + table.right) / 2, 0]);
-  return [strokePath(transformPath(pedestal, toTable), PALETTE.woodShade, 5), drawBoard(table)];
-};
+const drawTable = table => [
+  ...[table.left + 11, table.right - 11].map(x =>
+    fillPath(traceRectangle([x - 2.4, 0], [x + 2.4, table.top - 2], 1), PALETTE.woodShade),
+  ),
+  drawBoard(table),
+];
 
 const drawCounter = ({ left, right, top }) => [
   fillPath(traceRectangle([left + 8, 0], [right - 5, 9]), PALETTE.surfaceEdge),
@@ -60,20 +55,14 @@ const drawStep = step => [
   drawBoard(step),
 ];
 
-const drawRail = rail => [
-  ...[rail.left + 8, rail.right - 8].flatMap(x => [
-    fillPath(traceEllipse([x, rail.top - 13], 4.5), PALETTE.surfaceEdge),
-    strokePath(
-      traceLine([
-        [x, rail.top - 13],
-        [x, rail.top - 3],
-      ]),
-      PALETTE.metal,
-      2.4,
-    ),
-  ]),
-  drawBoard(rail),
-];
+const drawRail = ({ left, right, top }) => {
+  const handrail = parsePath(
+    `M${left},1 L${left},${top - 12} Q${left},${top} ${left + 12},${top} ` +
+      `L${right - 12},${top} Q${right},${top} ${right},${top - 12} L${right},1`,
+  );
+  const floorPlates = [left, right].flatMap(x => traceRectangle([x - 6, -1], [x + 6, 2.5], 1.5));
+  return [strokePath(handrail, PALETTE.matShade, 4), fillPath(floorPlates, PALETTE.metal)];
+};
 
 const drawShelf = shelf => [
   strokePath(

@@ -10,13 +10,13 @@ export const ANKLE_DRAWINGS = {
     highlight: ['nearShin'],
     camera: { ...SUPINE.camera, origin: [188, 250], scale: 1.92 },
     equipment: [{ type: 'towelRoll', center: [68, 5.5], radius: 6 }],
-    closeUp: { center: [52, 80], radius: 42, focus: [85, 22], zoom: 1.8, sides: ['near'] },
+    closeUp: { center: [52, 80], radius: 42, focus: [87, 25], zoom: 1.7, sides: ['near'] },
     basePose: { ...SUPINE.basePose, farLeg: { angle: -2.8, tipFlexion: -8 } },
     keyPoses: [
       { nearLeg: { angle: 4.5, tipFlexion: -45 } },
       { nearLeg: { angle: 4.5, tipFlexion: 16 } },
     ],
-    arrows: [{ path: 'M58,108 Q70,107 77,99', isTwoWay: true }],
+    arrows: [{ path: 'M54,109 Q71,107 79,94', isTwoWay: true }],
   },
   'heel-raises': {
     ...STANDING_AT_COUNTER,
@@ -35,7 +35,7 @@ export const ANKLE_DRAWINGS = {
       { nearLeg: plantToes(10, 0), farLeg: plantToes(15, 0) },
       { hip: [6, 96.8], nearLeg: plantToes(10, -36), farLeg: plantToes(15, -36) },
     ],
-    arrows: [{ path: 'M-110,56 L-110,76' }, { path: 'M-22,122 L-22,148' }],
+    arrows: [{ path: 'M-112,62 L-112,80' }, { path: 'M-22,122 L-22,148' }],
   },
   'calf-stretch': {
     ...STANDING,

@@ -85,7 +85,7 @@ export const BACK_DRAWINGS = {
         farArm: { ...SUPPORTING_ARM, angle: 4, tipFlexion: 0 },
       },
     ],
-    arrows: [{ path: 'M-70,10 Q-84,14 -90,24' }, { path: 'M78,12 Q100,20 106,40' }],
+    arrows: [{ path: 'M-44,70 L-78,70' }, { path: 'M82,82 L110,82' }],
   },
   'press-ups': {
     kind: 'body',
@@ -105,6 +105,6 @@ export const BACK_DRAWINGS = {
       { trunkAngle: 14, spineCurve: -2, neckFlexion: 4 },
       { trunkAngle: 52, spineCurve: -5, neckFlexion: 0 },
     ],
-    arrows: [{ path: 'M76,42 Q76,58 66,70' }],
+    arrows: [{ path: 'M84,44 Q82,64 68,76' }],
   },
 };

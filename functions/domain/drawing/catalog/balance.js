@@ -22,7 +22,7 @@ export const BALANCE_DRAWINGS = {
     character: CHARACTERS.walter,
     highlight: BOTH_LEGS,
     camera: { ...STANDING.camera, origin: [250, 276] },
-    furniture: [{ type: 'rail', left: -30, right: 72, top: 96 }],
+    furniture: [{ type: 'rail', left: -30, right: 72, top: 94 }],
     closeUp: {
       center: [-96, 84],
       radius: 50,

@@ -26,7 +26,7 @@ export const DAILY_LIVING_DRAWINGS = {
       { nearArm: closeHand([31, 95], 8) },
       { nearArm: closeHand([15.5, 103], 42) },
     ],
-    arrows: [{ path: 'M58,94 Q56,114 38,118' }],
+    arrows: [{ path: 'M64,94 Q62,116 42,121' }],
   },
   'shelf-reach': {
     ...STANDING_AT_COUNTER,
@@ -51,7 +51,7 @@ export const DAILY_LIVING_DRAWINGS = {
     equipment: [{ type: 'heldItem', name: 'brush' }],
     keyPoses: [
       { nearArm: closeHand([27, 166], 155) },
-      { nearArm: closeHand([33, 152], 132) },
+      { nearArm: closeHand([30.5, 152], 132) },
       { nearArm: closeHand([33, 139], 132) },
     ],
     stillProgress: 0.3,
@@ -62,7 +62,7 @@ export const DAILY_LIVING_DRAWINGS = {
     character: CHARACTERS.ken,
     highlight: ['nearArm'],
     camera: { origin: [120, 276], scale: 1.56 },
-    furniture: [{ ...TABLE, left: 24, right: 116, top: 78 }],
+    furniture: [{ ...TABLE, left: 22, right: 122, top: 78 }],
     equipment: [{ type: 'heldItem', name: 'cloth' }],
     basePose: {
       ...STANDING.basePose,

@@ -135,7 +135,7 @@ export const HAND_DRAWINGS = {
     highlight: ['nearArm'],
     equipment: [{ type: 'heldItem', name: 'weight' }],
     keyPoses: [
-      { nearArm: { angle: -88, flexion: 8, hand: 'grip' } },
+      { nearArm: { angle: -88, flexion: 38, hand: 'grip' } },
       { nearArm: { angle: -84, flexion: 122, hand: 'grip' } },
     ],
     arrows: [{ path: 'M48,68 Q56,86 46,102' }],

@@ -1,8 +1,7 @@
 import { CHARACTERS } from '../palette.js';
 import {
   BOTH_LEGS,
-  CHAIR_FOR_EDGE_SITTING,
-  COUNTER,
+  CHAIR_FOR_EDGE_SITTING, closeHand, COUNTER,
   NEAR_LEG,
   plantFoot,
   plantHand,
@@ -31,7 +30,7 @@ export const HIP_DRAWINGS = {
       { ...reachForward(-78), hip: [32, 91.2] },
     ],
     stillProgress: 0.74,
-    arrows: [{ path: 'M-18,138 Q-4,160 18,162' }],
+    arrows: [{ path: 'M-28,128 Q-22,154 2,161' }],
   },
   'side-leg-lift': {
     ...STANDING_FRONT,
@@ -45,7 +44,7 @@ export const HIP_DRAWINGS = {
       nearArm: { angle: -70, flexion: 2 },
     },
     keyPoses: [{ nearLeg: { angle: -90 } }, { nearLeg: { angle: -60 } }],
-    arrows: [{ path: 'M26,-6 Q52,-6 70,8' }],
+    arrows: [{ path: 'M50,40 Q62,43 71,53' }],
   },
   'backward-leg-lift': {
     ...STANDING_AT_COUNTER,
@@ -56,7 +55,7 @@ export const HIP_DRAWINGS = {
       { nearLeg: { angle: -104, tipFlexion: 9 }, trunkAngle: 87 },
       { nearLeg: { angle: -118, tipFlexion: 8 }, trunkAngle: 84 },
     ],
-    arrows: [{ path: 'M-36,44 Q-50,46 -60,56' }],
+    arrows: [{ path: 'M-42,44 Q-56,46 -66,56' }],
   },
   'seated-marching': {
     ...SEATED,
@@ -64,8 +63,7 @@ export const HIP_DRAWINGS = {
     highlight: NEAR_LEG,
     basePose: {
       ...SEATED.basePose,
-      nearArm: { angle: -98, flexion: 20 },
-      farArm: { angle: -94, flexion: 20 },
+      nearArm: closeHand([3, 52.5], -80), farArm: closeHand([5, 52.5], -80),
     },
     keyPoses: [{ nearLeg: { angle: -4, flexion: 88 } }, { nearLeg: { angle: 26, flexion: 112 } }],
     arrows: [{ path: 'M60,52 Q62,66 56,80' }],
@@ -89,6 +87,6 @@ export const HIP_DRAWINGS = {
         farArm: plantHand([30, 60], -8),
       },
     ],
-    arrows: [{ path: 'M34,132 Q54,128 64,112' }],
+    arrows: [{ path: 'M42,136 Q62,130 70,114' }],
   },
 };

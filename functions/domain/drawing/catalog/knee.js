@@ -44,7 +44,7 @@ export const KNEE_DRAWINGS = {
     character: CHARACTERS.elena,
     highlight: NEAR_LEG,
     keyPoses: [{ nearLeg: { angle: -2.8 } }, { nearLeg: { angle: 40 } }],
-    arrows: [{ path: 'M95,32 Q93,46 85,57' }],
+    arrows: [{ path: 'M98,36 Q96,54 85,68' }],
   },
   'short-arc-quads': {
     ...SUPINE,
@@ -53,7 +53,7 @@ export const KNEE_DRAWINGS = {
     equipment: [{ type: 'towelRoll', center: [41, 9], radius: 9.4 }],
     basePose: { ...SUPINE.basePose, farLeg: STRAIGHT_LEG },
     keyPoses: [{ nearLeg: { angle: 20, flexion: 44 } }, { nearLeg: { angle: 20, flexion: 0 } }],
-    arrows: [{ path: 'M99,26 Q100,38 95,49' }],
+    arrows: [{ path: 'M100,30 Q101,44 96,56' }],
   },
   'seated-knee-extension': {
     ...SEATED,
@@ -61,7 +61,7 @@ export const KNEE_DRAWINGS = {
     highlight: NEAR_LEG,
     camera: { ...SEATED.camera, origin: [130, 274] },
     keyPoses: [{ nearLeg: { angle: -4, flexion: 88 } }, { nearLeg: { angle: -2, flexion: 2 } }],
-    arrows: [{ path: 'M76,10 Q96,16 102,38' }],
+    arrows: [{ path: 'M84,6 Q104,16 108,40' }],
   },
   'standing-knee-bend': {
     ...STANDING_AT_COUNTER,
@@ -73,7 +73,7 @@ export const KNEE_DRAWINGS = {
       { nearLeg: { angle: -93, flexion: 52, tipFlexion: 6 } },
       { nearLeg: { angle: -95, flexion: 90, tipFlexion: -8 } },
     ],
-    arrows: [{ path: 'M-26,6 Q-62,10 -68,42' }],
+    arrows: [{ path: 'M-44,2 Q-68,14 -72,42' }],
   },
   'mini-squats': {
     ...STANDING_AT_COUNTER,
@@ -91,19 +91,19 @@ export const KNEE_DRAWINGS = {
     character: CHARACTERS.ken,
     highlight: NEAR_LEG,
     camera: { origin: [165, 279], scale: 1.4 },
-    furniture: [{ type: 'rail', left: 18, right: 92, top: 112 }, STEP],
+    furniture: [{ type: 'rail', left: 22, right: 96, top: 111 }, STEP],
     basePose: { ...STANDING.basePose, farArm: closeHand([40, 112], -10) },
     keyPoses: [
       {},
       { hip: [2, 91.2], nearLeg: { target: [10, 31], tipAngle: -6 } },
       { hip: [11, 90.8], trunkAngle: 84, nearLeg: FOOT_ON_STEP },
       {
-        hip: [28, 103],
+        hip: [28, 103], farArm: closeHand([56, 112], -10),
         trunkAngle: 82,
         nearLeg: FOOT_ON_STEP,
         farLeg: { target: [8, 35], tipAngle: -24 },
       },
-      { hip: [38, 107.2], nearLeg: FOOT_ON_STEP, farLeg: plantFoot(41, STEP.top) },
+      { hip: [38, 107.2], farArm: closeHand([62, 112], -10), nearLeg: FOOT_ON_STEP, farLeg: plantFoot(41, STEP.top) },
     ],
     stillProgress: 0.5,
     arrows: [{ path: 'M-46,84 Q-44,108 -26,120' }],

@@ -74,7 +74,7 @@ export const SHOULDER_DRAWINGS = {
     character: CHARACTERS.ken,
     highlight: BOTH_ARMS,
     keyPoses: [{}, { nearArm: { angle: -2, flexion: 2 }, farArm: { angle: -2, flexion: 2 } }],
-    arrows: [{ path: 'M48,74 Q80,88 87,118' }, { path: 'M-48,74 Q-80,88 -87,118' }],
+    arrows: [{ path: 'M58,70 Q88,86 95,118' }, { path: 'M-58,70 Q-88,86 -95,118' }],
   },
   'wall-push-ups': {
     ...STANDING,
@@ -86,13 +86,13 @@ export const SHOULDER_DRAWINGS = {
       ...STANDING.basePose,
       nearLeg: plantFoot(0),
       farLeg: plantFoot(3),
-      nearArm: plantHand([69, 129], 90),
-      farArm: plantHand([69, 133], 90),
+      nearArm: plantHand([68.4, 130], 87),
+      farArm: plantHand([68.4, 134], 87),
     },
     keyPoses: [
       { hip: [11, 90.8], trunkAngle: 82.5 },
       { hip: [26, 88], trunkAngle: 72 },
     ],
-    arrows: [{ path: 'M-30,126 L-8,126', isTwoWay: true }],
+    arrows: [{ path: 'M-38,126 L-14,126', isTwoWay: true }],
   },
 };
