@@ -9,7 +9,10 @@ import { renderScreen } from '../support/jest/renderScreen';
 import { PATIENT } from '../support/jest/users';
 
 const renderDrawing = async (props, options) => {
-  renderScreen(() => <ExerciseDrawing drawingId="heel-slides" {...props} />, { routes: ['Menu'], ...options });
+  renderScreen(() => <ExerciseDrawing drawingId="heel-slides" {...props} />, {
+    routes: ['Menu'],
+    ...options,
+  });
   await advanceTime(0);
 };
 
@@ -17,11 +20,14 @@ const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durati
 
 const getRenderedPaths = () => screen.UNSAFE_queryAllByType(Path).map(path => path.props.d);
 
-const getExpectedPaths = progress => getDrawingElements('heel-slides', { progress }).map(({ d }) => d);
+const getExpectedPaths = progress =>
+  getDrawingElements('heel-slides', { progress }).map(({ d }) => d);
 
-const emitAppState = appState => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState));
+const emitAppState = appState =>
+  AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState));
 
-const scrollOutOfWindow = () => View.prototype.measureInWindow.mockImplementation(callback => callback(0, -400, 400, 300));
+const scrollOutOfWindow = () =>
+  View.prototype.measureInWindow.mockImplementation(callback => callback(0, -400, 400, 300));
 
 beforeEach(() => {
   jest.useFakeTimers();

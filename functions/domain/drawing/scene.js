@@ -25,7 +25,8 @@ export const drawForeground = (drawing, { progress, language }) => {
   const isStill = progress === undefined;
   const subject = SCENE_RENDERERS[kind](drawing, {
     pose: getPose(drawing, isStill ? stillProgress : progress),
-    silhouettePose: isStill ? getPose(drawing, 0) : null,
+    // Only the still shows where the movement began.
+    startPose: isStill ? getPose(drawing, 0) : null,
     language,
   });
   return [

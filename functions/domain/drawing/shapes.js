@@ -30,6 +30,3 @@ export const transformShapes = (shapes, transform, scale = 1) =>
         }
       : { ...shape, position: transform(shape.position), fontSize: shape.fontSize * scale },
   );
-
-export const drawSilhouette = (shapes, color) =>
-  shapes.filter(shape => shape.fill !== 'none').map(shape => fillPath(shape.path, color));

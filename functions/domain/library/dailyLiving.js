@@ -107,8 +107,10 @@ export const DAILY_LIVING_EXERCISES = defineExercises(GROUP, [
         'Sit in a firm chair with both feet flat.',
         'Slide your hands down your leg toward your ankle.',
         'Go only as far as you feel steady.',
-        'Sit back up slowly.'],
-stopWhen: 'Stop if you feel dizzy or unsteady. Skip this if you were told not to bend forward after hip or back surgery.',
+        'Sit back up slowly.',
+      ],
+      stopWhen:
+        'Stop if you feel dizzy or unsteady. Skip this if you were told not to bend forward after hip or back surgery.',
     },
     es: {
       title: 'Alcanzar los calcetines',
@@ -116,8 +118,10 @@ stopWhen: 'Stop if you feel dizzy or unsteady. Skip this if you were told not to
         'Siéntese en una silla firme con los pies apoyados.',
         'Deslice las manos por la pierna hacia el tobillo.',
         'Baje solo hasta donde se sienta estable.',
-        'Enderécese despacio.'],
-stopWhen: 'Pare si se marea o pierde el equilibrio. No lo haga si le indicaron no inclinarse después de una cirugía de cadera o de espalda.',
+        'Enderécese despacio.',
+      ],
+      stopWhen:
+        'Pare si se marea o pierde el equilibrio. No lo haga si le indicaron no inclinarse después de una cirugía de cadera o de espalda.',
     },
   },
 ]);

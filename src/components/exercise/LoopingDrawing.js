@@ -3,24 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import { getDrawingElements } from '../../../functions/domain/drawing';
 import { FRAME_INTERVAL_MS, getLoopProgress } from '../../../functions/domain/drawing/playback';
 import { useIsOnScreen } from '../../hooks/useIsOnScreen';
+import { memoizeFunction } from '../../utils/memoizeFunction';
 import DrawingCanvas from './DrawingCanvas';
-
-/** The loop repeats the same progress values, so each pose is computed only once. */
-const memoizeElements = (drawingId, language) => {
-  const cache = new Map();
-  return progress => {
-    if (!cache.has(progress))
-      cache.set(progress, getDrawingElements(drawingId, { progress, language }));
-    return cache.get(progress);
-  };
-};
 
 const LoopingDrawing = ({ drawingId, language }) => {
   const viewRef = useRef(null);
   const frameIndexRef = useRef(0);
   const isOnScreen = useIsOnScreen(viewRef);
   const [progress, setProgress] = useState(0);
-  const getElements = useMemo(() => memoizeElements(drawingId, language), [drawingId, language]);
+  // The loop repeats the same progress values, so each pose is computed only once.
+  const getElements = useMemo(
+    () => memoizeFunction(value => getDrawingElements(drawingId, { progress: value, language })),
+    [drawingId, language],
+  );
 
   useEffect(() => {
     if (!isOnScreen) return undefined;

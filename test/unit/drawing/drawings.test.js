@@ -1,4 +1,9 @@
-import { DRAWING_IDS, getDrawingCrop, hasDrawing, renderDrawingSvg } from '../../../functions/domain/drawing';
+import {
+  DRAWING_IDS,
+  getDrawingCrop,
+  hasDrawing,
+  renderDrawingSvg,
+} from '../../../functions/domain/drawing';
 import { DRAWINGS } from '../../../functions/domain/drawing/catalog';
 import { FRAME } from '../../../functions/domain/drawing/frame';
 import { drawForeground } from '../../../functions/domain/drawing/scene';
@@ -6,19 +11,31 @@ import { STARTER_EXERCISES } from '../../../functions/domain/library';
 import { expectWithinRange, getOutlinePoints } from './sampling';
 
 const getCoordinates = (drawingId, progressValues) => {
-  const points = progressValues.flatMap(progress => getOutlinePoints(drawForeground(DRAWINGS[drawingId], { progress, language: 'en' })));
-  return { xValues: points.map(([x]) => Math.round(x)), yValues: points.map(([, y]) => Math.round(y)) };
+  const points = progressValues.flatMap(progress =>
+    getOutlinePoints(drawForeground(DRAWINGS[drawingId], { progress, language: 'en' })),
+  );
+  return {
+    xValues: points.map(([x]) => Math.round(x)),
+    yValues: points.map(([, y]) => Math.round(y)),
+  };
 };
 
 test('each starter exercise has its own drawing', () => {
-  expect(STARTER_EXERCISES.map(({ drawingId }) => drawingId).sort()).toEqual([...DRAWING_IDS].sort());
+  expect(STARTER_EXERCISES.map(({ drawingId }) => drawingId).sort()).toEqual(
+    [...DRAWING_IDS].sort(),
+  );
 });
 
 test('no two stills are equal', () => {
-  expect(new Set(DRAWING_IDS.map(drawingId => renderDrawingSvg(drawingId))).size).toBe(DRAWING_IDS.length);
+  expect(new Set(DRAWING_IDS.map(drawingId => renderDrawingSvg(drawingId))).size).toBe(
+    DRAWING_IDS.length,
+  );
 });
 
-test.each([['en', '>cup<'], ['es', '>taza<']])('a word card in %s contains %s', (language, expectedText) => {
+test.each([
+  ['en', '>cup<'],
+  ['es', '>taza<'],
+])('a word card in %s contains %s', (language, expectedText) => {
   expect(renderDrawingSvg('naming-objects', { language })).toContain(expectedText);
 });
 
@@ -43,7 +60,9 @@ describe.each(DRAWING_IDS)('%s', drawingId => {
   });
 
   test('has different start and end poses', () => {
-    expect(renderDrawingSvg(drawingId, { progress: 0 })).not.toBe(renderDrawingSvg(drawingId, { progress: 1 }));
+    expect(renderDrawingSvg(drawingId, { progress: 0 })).not.toBe(
+      renderDrawingSvg(drawingId, { progress: 1 }),
+    );
   });
 
   test.each(['en', 'es'])('has no missing value in its SVG in %s', language => {

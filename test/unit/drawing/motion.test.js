@@ -3,14 +3,24 @@ import { getLoopProgress } from '../../../functions/domain/drawing/playback';
 import { expectWithinRange, PROGRESS_SAMPLES } from './sampling';
 
 describe('getPose', () => {
-  const drawing = { basePose: { angle: 0, hand: 'flat' }, keyPoses: [{}, { angle: 90 }, { angle: 80 }] };
+  const drawing = {
+    basePose: { angle: 0, hand: 'flat' },
+    keyPoses: [{}, { angle: 90 }, { angle: 80 }],
+  };
 
-  test.each([[0, 0], [0.5, 90], [1, 80]])('passes through the key pose at progress %d', (progress, angle) => {
+  test.each([
+    [0, 0],
+    [0.5, 90],
+    [1, 80],
+  ])('passes through the key pose at progress %d', (progress, angle) => {
     expect(getPose(drawing, progress)).toEqual({ angle, hand: 'flat' });
   });
 
   test('does not overshoot a key pose', () => {
-    expectWithinRange(PROGRESS_SAMPLES.map(progress => getPose(drawing, progress).angle), [0, 90]);
+    expectWithinRange(
+      PROGRESS_SAMPLES.map(progress => getPose(drawing, progress).angle),
+      [0, 90],
+    );
   });
 });
 
@@ -22,6 +32,9 @@ describe('getLoopProgress', () => {
   });
 
   test('never jumps between consecutive frames', () => {
-    expectWithinRange(values.slice(1).map((value, index) => value - values[index]), [-0.03, 0.03]);
+    expectWithinRange(
+      values.slice(1).map((value, index) => value - values[index]),
+      [-0.03, 0.03],
+    );
   });
 });

@@ -1,9 +1,17 @@
-import { EXERCISE_AREAS, STARTER_EXERCISES, STARTER_TEMPLATES } from '../../../functions/domain/library';
+import {
+  EXERCISE_AREAS,
+  STARTER_EXERCISES,
+  STARTER_TEMPLATES,
+} from '../../../functions/domain/library';
 
 const findExercise = exerciseId => STARTER_EXERCISES.find(({ id }) => id === exerciseId);
 
 describe('starter exercises', () => {
-  test.each([['PT', 30], ['OT', 15], ['SLP', 15]])('%s has at least %i', (discipline, minimumCount) => {
+  test.each([
+    ['PT', 30],
+    ['OT', 15],
+    ['SLP', 15],
+  ])('%s has at least %i', (discipline, minimumCount) => {
     const exercises = STARTER_EXERCISES.filter(exercise => exercise.discipline === discipline);
     expect(exercises.length).toBeGreaterThanOrEqual(minimumCount);
   });
@@ -13,7 +21,9 @@ describe('starter exercises', () => {
   });
 
   test('the areas in use are exactly the named areas', () => {
-    expect(new Set(STARTER_EXERCISES.map(({ area }) => area))).toEqual(new Set(Object.keys(EXERCISE_AREAS)));
+    expect(new Set(STARTER_EXERCISES.map(({ area }) => area))).toEqual(
+      new Set(Object.keys(EXERCISE_AREAS)),
+    );
   });
 });
 
@@ -42,7 +52,16 @@ describe.each(STARTER_EXERCISES)('exercise $id', ({ dose, text }) => {
 
 describe('starter templates', () => {
   test('cover the eight common programs', () => {
-    expect(STARTER_TEMPLATES.map(({ id }) => id)).toEqual(['knee-replacement', 'low-back', 'shoulder', 'balance', 'hand', 'stroke-daily-living', 'aphasia', 'voice']);
+    expect(STARTER_TEMPLATES.map(({ id }) => id)).toEqual([
+      'knee-replacement',
+      'low-back',
+      'shoulder',
+      'balance',
+      'hand',
+      'stroke-daily-living',
+      'aphasia',
+      'voice',
+    ]);
   });
 
   test('knee-replacement has six items', () => {

@@ -1,5 +1,4 @@
-import { PALETTE } from '../palette.js';
-import { drawSilhouette } from '../shapes.js';
+import { drawSilhouette } from '../silhouette.js';
 import { drawEquipment } from './equipment.js';
 import { getFigureColors } from './figureColors.js';
 import { drawFootCloseUp } from './footCloseUp.js';
@@ -20,15 +19,13 @@ export const buildFigure = (drawing, pose) => {
   return { skeleton, colors, layers: drawLayers(skeleton, drawing.character, colors) };
 };
 
-export const drawBodyScene = (drawing, { pose, silhouettePose }) => {
+export const drawBodyScene = (drawing, { pose, startPose }) => {
   const { furniture = [], equipment = [], closeUp } = drawing;
   const { skeleton, colors, layers } = buildFigure(drawing, pose);
-  const silhouette = silhouettePose && buildFigure(drawing, silhouettePose);
+  const silhouette = startPose && buildFigure(drawing, startPose);
   return [
     ...furniture.flatMap(drawFurniture),
-    ...(silhouette
-      ? drawSilhouette(Object.values(silhouette.layers).flat(), PALETTE.startPose)
-      : []),
+    ...(silhouette ? drawSilhouette(Object.values(silhouette.layers).flat()) : []),
     ...layers.farLimbs,
     ...layers.body,
     ...equipment.flatMap(item => drawEquipment(item, skeleton)),

@@ -1,7 +1,8 @@
 import { createTransform, getAngle, getDistance, movePoint } from '../geometry.js';
 import { PALETTE } from '../palette.js';
 import { traceCapsule, traceEllipse, traceLine, tracePolygon } from '../paths.js';
-import { drawSilhouette, fillPath, strokePath, transformShapes } from '../shapes.js';
+import { fillPath, strokePath, transformShapes } from '../shapes.js';
+import { drawSilhouette } from '../silhouette.js';
 import { drawShoe } from './limbs.js';
 
 const CUFF_DISTANCE = 5.7;
@@ -47,7 +48,7 @@ export const drawFootCloseUp = (closeUp, { skeleton, silhouetteSkeleton, colors 
     ...(floorSpan
       ? [strokePath(traceLine(floorSpan.map(x => [x, -0.7])), PALETTE.surfaceEdge, 1.4)]
       : []),
-    ...(silhouetteSkeleton ? drawSilhouette(drawFeet(silhouetteSkeleton), PALETTE.startPose) : []),
+    ...(silhouetteSkeleton ? drawSilhouette(drawFeet(silhouetteSkeleton)) : []),
     ...drawFeet(skeleton),
   ];
   return [

@@ -1,11 +1,10 @@
 import { createTransform } from '../geometry.js';
 import { PALETTE } from '../palette.js';
-import { parsePath,  traceLine, traceRectangle, transformPath } from '../paths.js';
+import { parsePath, traceLine, traceRectangle, transformPath } from '../paths.js';
 import { fillPath, outlinePath, strokePath } from '../shapes.js';
 
 const CHAIR_FRAME = parsePath('M-4,88 L1,42 L-2,1.8 M40,40 L42,1.8 M0,20 L41,20');
 const CHAIR_BACK = parsePath('M-1.4,86 L1,64');
-
 
 const drawPanel = (bottomLeft, topRight, radius) =>
   outlinePath(

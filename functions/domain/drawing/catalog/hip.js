@@ -1,7 +1,9 @@
 import { CHARACTERS } from '../palette.js';
 import {
   BOTH_LEGS,
-  CHAIR_FOR_EDGE_SITTING, closeHand, COUNTER,
+  CHAIR_FOR_EDGE_SITTING,
+  closeHand,
+  COUNTER,
   NEAR_LEG,
   plantFoot,
   plantHand,
@@ -63,7 +65,8 @@ export const HIP_DRAWINGS = {
     highlight: NEAR_LEG,
     basePose: {
       ...SEATED.basePose,
-      nearArm: closeHand([3, 52.5], -80), farArm: closeHand([5, 52.5], -80),
+      nearArm: closeHand([3, 52.5], -80),
+      farArm: closeHand([5, 52.5], -80),
     },
     keyPoses: [{ nearLeg: { angle: -4, flexion: 88 } }, { nearLeg: { angle: 26, flexion: 112 } }],
     arrows: [{ path: 'M60,52 Q62,66 56,80' }],

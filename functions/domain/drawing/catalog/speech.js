@@ -37,10 +37,12 @@ export const SPEECH_DRAWINGS = {
   'smile-and-pucker': {
     ...FACE_ONLY,
     character: CHARACTERS.ruth,
-    camera: { ...FACE_ONLY.camera, origin: [250, 136.8] },
-    closeUpPose: { ...RESTING_FACE, ...WIDE_SMILE },
+    hasMouthCloseUp: true,
     keyPoses: [WIDE_SMILE, PUCKER],
-    arrows: [{ path: 'M-110,-86 Q-86,-98 -62,-78', isTwoWay: true }],
+    arrows: [
+      { path: 'M80,-46 L106,-46', isTwoWay: true },
+      { path: 'M-80,-46 L-106,-46', isTwoWay: true },
+    ],
   },
   'tongue-out': {
     ...FACE_ONLY,

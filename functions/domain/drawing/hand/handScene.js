@@ -61,7 +61,7 @@ const drawHand = (drawing, pose, wristRadius) => {
   ];
 };
 
-export const drawHandScene = (drawing, { pose, silhouettePose }) => {
+export const drawHandScene = (drawing, { pose, startPose }) => {
   const { character, yaw, forearmLength, rotation = 0, hasTable } = drawing;
   // A wrist is wider seen from the palm than from the side.
   const wristRadius = 17 + 9 * Math.cos(toRadians(yaw));
@@ -71,8 +71,8 @@ export const drawHandScene = (drawing, { pose, silhouettePose }) => {
   );
   const shapes = [
     ...(hasTable ? drawTable(wristRadius, forearmLength) : []),
-    ...(silhouettePose
-      ? [fillPath(traceHand(solveHandSkeleton(silhouettePose, yaw)), PALETTE.startPose)]
+    ...(startPose
+      ? [fillPath(traceHand(solveHandSkeleton(startPose, yaw)), PALETTE.startPose)]
       : []),
     ...drawHand(drawing, pose, wristRadius),
     fillPath(sleeve, character.shirt),

@@ -29,12 +29,7 @@ const drawTongue = ({ tongueTip, opening }) => {
   const root = [tongueTip[0] * 0.25, -opening * 0.4];
   const tip = addVectors([0, root[1]], tongueTip);
   return [
-    outlinePath(
-      traceCapsule(root, tip, [10.5, 11.5, 9.5]),
-      PALETTE.tongue,
-      PALETTE.tongueShade,
-      1.2,
-    ),
+    outlinePath(traceCapsule(root, tip, [11, 11]), PALETTE.tongue, PALETTE.tongueShade, 1.2),
     strokePath(traceLine([root, interpolatePoint(root, tip, 0.85)]), PALETTE.tongueShade, 1.4),
   ];
 };

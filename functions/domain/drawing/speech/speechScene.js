@@ -7,7 +7,7 @@ import { drawMouth } from './mouth.js';
 import { drawSpeechBubble } from './speechBubble.js';
 
 const BUBBLE_CENTER = [190, 14];
-const CLOSE_UP_CENTER = [-134, -30];
+const CLOSE_UP_CENTER = [-117, 52];
 const NECK = parsePath('M-28,-50 Q-26,-92 -34,-98 L-40,-126 L40,-126 L34,-98 Q26,-92 28,-50 Z');
 const SHOULDERS = parsePath(
   'M-96,-136 C-90,-106 -58,-104 -31,-93 C-26,-122 26,-122 31,-93 C58,-104 90,-106 96,-136 Z',
@@ -41,20 +41,20 @@ const drawStrawAndGlass = speechProgress => [
 const drawMouthCloseUp = (pose, character) =>
   transformShapes(
     [
-      outlinePath(traceEllipse([0, -2], 44), character.skin, PALETTE.accent, 2.5),
+      outlinePath(traceEllipse([0, -2], 42), character.skin, PALETTE.accent, 2.5),
       ...drawMouth(pose, character),
     ],
     createTransform(CLOSE_UP_CENTER),
   );
 
-export const drawSpeechScene = (drawing, { pose, language }) => {
-  const { character, bubble, hasStraw, closeUpPose } = drawing;
+export const drawSpeechScene = (drawing, { pose, startPose, language }) => {
+  const { character, bubble, hasStraw, hasMouthCloseUp } = drawing;
   return [
     fillPath(NECK, character.skinShade),
     fillPath(SHOULDERS, character.shirt),
     ...drawFace(pose, character),
     ...(hasStraw ? drawStrawAndGlass(pose.speechProgress) : []),
-    ...(closeUpPose ? drawMouthCloseUp(closeUpPose, character) : []),
+    ...(hasMouthCloseUp && startPose ? drawMouthCloseUp(startPose, character) : []),
     ...(bubble
       ? transformShapes(
           drawSpeechBubble(bubble, pose.speechProgress, language),
