@@ -1,3 +1,5 @@
+import { DRAWINGS } from './catalog/index.js';
+
 export const FRAME_INTERVAL_MS = 1000 / 30;
 
 const PAUSE_FRAME_COUNT = 21;
@@ -9,12 +11,15 @@ const MOVE = Array.from({ length: MOVE_FRAME_COUNT }, (_, index) =>
   easeInOut(index / MOVE_FRAME_COUNT),
 );
 
-const LOOP = [
+const RESTARTING_LOOP = [
   ...Array(PAUSE_FRAME_COUNT).fill(0),
   ...MOVE,
   ...Array(PAUSE_FRAME_COUNT).fill(1),
-  ...[...MOVE].reverse(),
 ];
+const REVERSING_LOOP = [...RESTARTING_LOOP, ...[...MOVE].reverse()];
 
-/** Returns the progress of a loop that pauses, moves to the end pose, pauses and moves back. */
-export const getLoopProgress = frameIndex => LOOP[frameIndex % LOOP.length];
+/** A movement plays forward and back. A word card restarts, so that it never reads backward. */
+export const getLoopProgress = (drawingId, frameIndex) => {
+  const loop = DRAWINGS[drawingId].bubble ? RESTARTING_LOOP : REVERSING_LOOP;
+  return loop[frameIndex % loop.length];
+};

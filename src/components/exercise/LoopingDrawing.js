@@ -21,10 +21,10 @@ const LoopingDrawing = ({ drawingId, language }) => {
     if (!isOnScreen) return undefined;
     const timer = setInterval(() => {
       frameIndexRef.current += 1;
-      setProgress(getLoopProgress(frameIndexRef.current));
+      setProgress(getLoopProgress(drawingId, frameIndexRef.current));
     }, FRAME_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isOnScreen]);
+  }, [drawingId, isOnScreen]);
 
   return (
     <View ref={viewRef} collapsable={false} style={StyleSheet.absoluteFill}>
