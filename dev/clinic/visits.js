@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '../../functions/domain/time.js';
+import { WEEKDAYS } from '../../functions/domain/visits/availability.js';
 import { getEndAt } from '../../functions/domain/visits/slots.js';
 import { closeVisit } from '../../functions/src/visits/cancellation.js';
 import { addToCareTeam } from '../../functions/src/visits/careTeam.js';
@@ -8,9 +9,8 @@ import { buildVisitsQuery } from '../../functions/src/visits/queries.js';
 import { applyVisitEvent } from '../../functions/src/visits/transitions.js';
 
 const DEFAULT_DURATION_MIN = 45;
-const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
-export const createWindows = (start, end, weekdays = ALL_WEEKDAYS) =>
+export const createWindows = (start, end, weekdays = WEEKDAYS) =>
   weekdays.map(weekday => ({ weekday, start, end }));
 
 export const setAvailability = (clinic, therapist, windows, blockedDates = []) =>

@@ -1,7 +1,10 @@
 // Availability is wall-clock time in the therapist's zone:
 // `{ windows: [{ weekday, start: 'HH:mm', end: 'HH:mm' }], blockedDates: ['YYYY-MM-DD'] }`.
-import { addDays, getWeekday, toZonedMoment } from '../time.js';
+import { addDays, countDaysBetween, getWeekday, toZonedMoment } from '../time.js';
 import { mergeIntervals } from './intervals.js';
+
+/** In display order; 0 is Sunday. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 
 export const MAX_WINDOWS_PER_DAY = 6;
 export const MAX_BLOCKED_DATES = 366;
@@ -26,11 +29,10 @@ export const parseAvailability = stored => ({
 });
 
 /** Every date from `fromDate` to `toDate`, inclusive. */
-export const listDatesBetween = (fromDate, toDate) => {
-  const dates = [];
-  for (let date = fromDate; date <= toDate; date = addDays(date, 1)) dates.push(date);
-  return dates;
-};
+export const listDatesBetween = (fromDate, toDate) =>
+  Array.from({ length: countDaysBetween(fromDate, toDate) + 1 }, (_, index) =>
+    addDays(fromDate, index),
+  );
 
 const toInstant = (date, time, timeZone) => {
   const [year, month, day] = date.split('-').map(Number);

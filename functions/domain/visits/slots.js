@@ -13,7 +13,9 @@ import { containsInterval, subtractIntervals } from './intervals.js';
 
 export const VISIT_DURATIONS = [30, 45, 60];
 
-const SLOT_STEP_MS = 15 * MINUTE_MS;
+export const SLOT_STEP_MINUTES = 15;
+
+const SLOT_STEP_MS = SLOT_STEP_MINUTES * MINUTE_MS;
 const AFTERNOON_START_HOUR = 12;
 const EVENING_START_HOUR = 17;
 

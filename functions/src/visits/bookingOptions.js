@@ -11,6 +11,7 @@ import {
   isBookableTherapist,
   toTherapistView,
 } from './therapists.js';
+import { toVisitView } from './visitView.js';
 
 const SUGGESTION_COUNT = 3;
 
@@ -86,12 +87,12 @@ export const getRescheduleOptions = {
   audit: { verb: 'read', recordType: 'appointment' },
   schema: visitIdSchema,
   run: async context => {
-    const { patient, record: visit } = context;
+    const { actor, patient, record: visit } = context;
     assertActorIsParty(context, visit);
     assertActorCanReschedule(context, visit);
     const therapist = await context.store.get('users', visit.therapistId);
     return {
-      visit,
+      visit: toVisitView(visit, actor, actor.role === 'patient' ? therapist : patient),
       discipline: visit.discipline,
       therapist: toTherapistView(therapist, patient),
       patient: toPatientView(patient),

@@ -1,0 +1,45 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { listDatesBetween } from '../../../functions/domain/visits/availability';
+import { createBlockedRangeSchema } from '../../../functions/domain/visits/availabilityForms';
+import { FormDateField } from '../ui';
+import AvailabilityFormSheet from './AvailabilityFormSheet';
+
+const BlockDatesSheet = ({ windows, blockedDates, today, onClose }) => {
+  const { t } = useTranslation();
+  const form = useForm({
+    defaultValues: { fromDate: '', toDate: '' },
+    resolver: yupResolver(createBlockedRangeSchema({ today, blockedCount: blockedDates.length })),
+  });
+
+  const buildAvailability = ({ fromDate, toDate }) => {
+    const addedDates = listDatesBetween(fromDate, toDate || fromDate);
+    return { windows, blockedDates: [...new Set([...blockedDates, ...addedDates])].sort() };
+  };
+
+  return (
+    <AvailabilityFormSheet
+      title={t('availability.blockDates')}
+      form={form}
+      buildAvailability={buildAvailability}
+      onClose={onClose}
+    >
+      <FormDateField
+        control={form.control}
+        name="fromDate"
+        label={t('availability.fromDate')}
+        minimumDate={today}
+      />
+      <FormDateField
+        control={form.control}
+        name="toDate"
+        label={t('availability.toDate')}
+        hint={t('availability.toDateHint')}
+        minimumDate={today}
+      />
+    </AvailabilityFormSheet>
+  );
+};
+
+export default BlockDatesSheet;

@@ -1,0 +1,2 @@
+export const getOtherPartyName = (visit, user) =>
+  user.role === 'patient' ? visit.therapistName : visit.patientName;
