@@ -49,3 +49,8 @@ textarea {
   display: flex !important;
   visibility: hidden;
 }
+
+/* A phone cannot focus locked content; in a browser the Tab key could. */
+#lockable-content[aria-hidden='true'] * {
+  visibility: hidden !important;
+}

@@ -43,6 +43,8 @@ export const refreshSession = async () => {
   if (!authUser) return null;
 
   const { user } = await callAction('accounts.getProfile');
+  // The verification link is opened outside the app.
+  if (!authUser.emailVerified) await awaitAuth(authUser.reload());
   const { claims } = await awaitAuth(authUser.getIdTokenResult());
   // The security rules read the role from the token.
   if (user && claims.role !== user.role) await awaitAuth(authUser.getIdToken(true));

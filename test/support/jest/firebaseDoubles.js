@@ -49,6 +49,7 @@ export const auth = {
   ...createMocks(
     [
       'createUserWithEmailAndPassword',
+      'deleteUser',
       'reauthenticateWithCredential',
       'sendEmailVerification',
       'sendPasswordResetEmail',
