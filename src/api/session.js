@@ -94,8 +94,8 @@ export const watchSession = () => {
     queryClient.getMutationCache().subscribe(endSessionOnRefusal),
     onAuthStateChanged(getBackend().auth, async authUser => {
       await restoration;
-      const { login } = useSessionStore.getState();
-      if (login && !authUser) endSession('sessionEnded');
+      const { login, user } = useSessionStore.getState();
+      if (login && !authUser) endSession(user ? 'sessionEnded' : null);
     }),
   ];
   return () => unsubscribers.forEach(unsubscribe => unsubscribe());

@@ -10,3 +10,6 @@ export const useSessionStore = create(() => ({
   user: null,
   endReason: null,
 }));
+
+/** `{ uid, email, isEmailVerified, hasPassword }`, or null when signed out. */
+export const useLogin = () => useSessionStore(state => state.login);

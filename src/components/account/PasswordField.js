@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MIN_PASSWORD_LENGTH } from '../../../functions/domain/accounts/schema';
 import { Button, FormTextField } from '../ui';
 
 const PasswordField = ({ isNew = false, ...props }) => {
@@ -9,6 +10,7 @@ const PasswordField = ({ isNew = false, ...props }) => {
     <FormTextField
       name="password"
       label={t('account.password')}
+      hint={isNew && t('account.passwordHint', { min: MIN_PASSWORD_LENGTH })}
       secureTextEntry={!isRevealed}
       autoCapitalize="none"
       autoCorrect={false}
