@@ -23,7 +23,10 @@ test('check 7: 1 of 4 completions shows 25% and an alert badge', async ({ clinic
   await expect(page.getByText('1 of 4 done in the past 7 days (25%)')).toBeVisible();
 });
 
-test('check 8: two consecutive logs with pain 8 raise a pain alert', async ({ clinic, openApp }) => {
+test('check 8: two consecutive logs with pain 8 raise a pain alert', async ({
+  clinic,
+  openApp,
+}) => {
   const { therapist, patient, plan } = await createCase(clinic);
   await logExercises(clinic, patient, plan, [{ pain: 8 }]);
   await logExercises(clinic, patient, plan, [{ pain: 8 }]);
@@ -39,15 +42,25 @@ test('check 8: two consecutive logs with pain 8 raise a pain alert', async ({ cl
   await expect(page.getByText('All clear')).toBeVisible();
 });
 
-test('check 12: opening an unassigned patient by id is denied and audited', async ({ clinic, openApp }) => {
+test('check 12: opening an unassigned patient by id is denied and audited', async ({
+  clinic,
+  openApp,
+}) => {
   const { patient } = await createCase(clinic);
   const otherTherapist = await clinic.addTherapist();
 
   const page = await openApp(otherTherapist, { path: `/patients/${patient.id}` });
   await expect(page.getByText('Access denied')).toBeVisible();
   await expect(page.getByText('José Rivera')).toHaveCount(0);
-  const [event] = await clinic.listRecords('auditEvents', { actorId: otherTherapist.id, outcome: 'denied' });
-  expect(event).toMatchObject({ recordType: 'chart', recordId: patient.id, patientIds: [patient.id] });
+  const [event] = await clinic.listRecords('auditEvents', {
+    actorId: otherTherapist.id,
+    outcome: 'denied',
+  });
+  expect(event).toMatchObject({
+    recordType: 'chart',
+    recordId: patient.id,
+    patientIds: [patient.id],
+  });
 
   await page.getByRole('button', { name: 'Go back' }).click();
   await expect(page.getByText('No patients assigned yet')).toBeVisible();

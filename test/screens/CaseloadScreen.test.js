@@ -18,9 +18,17 @@ const createRow = (name, overrides) => ({
   ...overrides,
 });
 
-const PATIENTS = [createRow('José Rivera', { adherencePercent: 25, alertKinds: ['adherence'] }), createRow('Ann Bell')];
+const PATIENTS = [
+  createRow('José Rivera', { adherencePercent: 25, alertKinds: ['adherence'] }),
+  createRow('Ann Bell'),
+];
 
-const createCaseload = (patients = PATIENTS) => ({ patients, nextVisit: null, unsignedNoteCount: 2, unreadCount: 0 });
+const createCaseload = (patients = PATIENTS) => ({
+  patients,
+  nextVisit: null,
+  unsignedNoteCount: 2,
+  unreadCount: 0,
+});
 
 const renderCaseload = (response = createCaseload(), options) =>
   renderScreen(CaseloadScreen, {
@@ -32,8 +40,15 @@ const renderCaseload = (response = createCaseload(), options) =>
 
 test('a card reads out its alerts, adherence and last log, and opens the patient', async () => {
   const { getCurrentRoute } = renderCaseload();
-  fireEvent.press(await screen.findByLabelText('José Rivera. Low adherence. Adherence 25%. Last log Feb 25, 3 days ago'));
-  expect(getCurrentRoute()).toMatchObject({ name: 'PatientDetail', params: { patientId: PATIENTS[0].id } });
+  fireEvent.press(
+    await screen.findByLabelText(
+      'José Rivera. Low adherence. Adherence 25%. Last log Feb 25, 3 days ago',
+    ),
+  );
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'PatientDetail',
+    params: { patientId: PATIENTS[0].id },
+  });
 });
 
 test('a search ignores accents', async () => {
@@ -57,7 +72,9 @@ test('the unsigned count opens those notes', async () => {
 });
 
 test('mounts only part of a caseload of 200', async () => {
-  renderCaseload(createCaseload(Array.from({ length: 200 }, (_, index) => createRow(`Patient ${index}`))));
+  renderCaseload(
+    createCaseload(Array.from({ length: 200 }, (_, index) => createRow(`Patient ${index}`))),
+  );
   expect((await screen.findAllByText(/^Patient \d+$/)).length).toBeLessThanOrEqual(60);
 });
 

@@ -9,9 +9,20 @@ import { createDailyLogs, createHistory, ROLLING_WINDOW } from '../unit/monitori
 const LOGS = createDailyLogs(1, 0, { pain: 8, note: 'Sharp pain' });
 const DETAIL = {
   patient: PATIENT,
-  alerts: [{ id: 'alert-1', kind: 'pain', revision: 3, deletedLogIds: [], evidence: [{ id: 'pair-1', logs: LOGS }] }],
+  alerts: [
+    {
+      id: 'alert-1',
+      kind: 'pain',
+      revision: 3,
+      deletedLogIds: [],
+      evidence: [{ id: 'pair-1', logs: LOGS }],
+    },
+  ],
   adherenceAlerts: [],
-  overview: { ...getTherapistOverview(createHistory(LOGS), THERAPIST.id, ROLLING_WINDOW), outcomes: [] },
+  overview: {
+    ...getTherapistOverview(createHistory(LOGS), THERAPIST.id, ROLLING_WINDOW),
+    outcomes: [],
+  },
 };
 
 const renderDetail = responses =>
@@ -19,7 +30,11 @@ const renderDetail = responses =>
     user: THERAPIST,
     params: { patientId: PATIENT.id },
     routes: ['PlanEditor', 'Thread', 'RecordOutcome', 'Booking', 'PlanHistory'],
-    responses: { 'monitoring.getPatientDetail': DETAIL, 'monitoring.reviewAlert': { hasNewEvidence: false }, ...responses },
+    responses: {
+      'monitoring.getPatientDetail': DETAIL,
+      'monitoring.reviewAlert': { hasNewEvidence: false },
+      ...responses,
+    },
   });
 
 test.each([
@@ -38,7 +53,11 @@ test('one tap reviews the revision of the alert that is on screen', async () => 
   const { callAction } = renderDetail();
   fireEvent.press(await screen.findByText('Mark reviewed'));
   await screen.findByText('Alert marked as reviewed');
-  expect(callAction).toHaveBeenCalledWith('monitoring.reviewAlert', { alertId: 'alert-1', revision: 3 }, expect.anything());
+  expect(callAction).toHaveBeenCalledWith(
+    'monitoring.reviewAlert',
+    { alertId: 'alert-1', revision: 3 },
+    expect.anything(),
+  );
 });
 
 test('a failed review says so and keeps the evidence', async () => {
@@ -61,12 +80,17 @@ test('the Logs section lists the logs with their notes', async () => {
 });
 
 test('shows a withdrawn consent', async () => {
-  renderDetail({ 'monitoring.getPatientDetail': { ...DETAIL, patient: { ...PATIENT, consentData: null } } });
+  renderDetail({
+    'monitoring.getPatientDetail': { ...DETAIL, patient: { ...PATIENT, consentData: null } },
+  });
   expect(await screen.findByText('Data consent withdrawn')).toBeOnTheScreen();
 });
 
 test('hides a cached chart once access is denied', async () => {
-  const getDetail = jest.fn().mockResolvedValueOnce(DETAIL).mockRejectedValue(new Refusal('accessDenied'));
+  const getDetail = jest
+    .fn()
+    .mockResolvedValueOnce(DETAIL)
+    .mockRejectedValue(new Refusal('accessDenied'));
   renderDetail({ 'monitoring.getPatientDetail': getDetail });
   fireEvent.press(await screen.findByText('Mark reviewed'));
   expect(await screen.findByText('Access denied')).toBeOnTheScreen();

@@ -2,7 +2,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { getProgressFigures } from '../../functions/domain/monitoring/overview';
 import ProgressScreen from '../../src/screens/patient/ProgressScreen';
 import { renderScreen } from '../support/jest/renderScreen';
-import { createDailyLogs, createHistory, createPlan, ROLLING_WINDOW } from '../unit/monitoring/builders';
+import {
+  createDailyLogs,
+  createHistory,
+  createPlan,
+  ROLLING_WINDOW,
+} from '../unit/monitoring/builders';
 
 const LONG_PLAN = createPlan({ effectiveFrom: '2025-03-31' });
 
@@ -11,7 +16,9 @@ jest.useFakeTimers();
 
 const renderProgress = history =>
   renderScreen(ProgressScreen, {
-    responses: { 'monitoring.getProgress': { ...getProgressFigures(history, ROLLING_WINDOW), outcomes: [] } },
+    responses: {
+      'monitoring.getProgress': { ...getProgressFigures(history, ROLLING_WINDOW), outcomes: [] },
+    },
   });
 
 const findPlot = async summary => {

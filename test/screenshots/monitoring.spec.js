@@ -22,7 +22,9 @@ const addPatientWithHistory = async (clinic, dayCount) => {
   clinic.setNow(now - (dayCount - 1) * DAY_MS);
   const [therapist, patient] = [await clinic.addTherapist(), await clinic.addPatient()];
   await clinic.assign(therapist, patient);
-  const plan = await prescribe(clinic, therapist, patient, { items: [{ exerciseId: 'heel-slides', timesPerWeek: 8 }] });
+  const plan = await prescribe(clinic, therapist, patient, {
+    items: [{ exerciseId: 'heel-slides', timesPerWeek: 8 }],
+  });
   clinic.setNow(null);
   const entries = Array.from({ length: dayCount }, (_, daysAgo) => ({
     loggedAt: now - daysAgo * DAY_MS,
@@ -59,12 +61,18 @@ test('Caseload of a new therapist, and a denied chart', async ({ clinic, sample,
 });
 
 test('Progress', async ({ sample, openApp }) => {
-  const page = await openApp(sample.patients.ruth, { path: '/progress', viewport: REGULAR_VIEWPORT });
+  const page = await openApp(sample.patients.ruth, {
+    path: '/progress',
+    viewport: REGULAR_VIEWPORT,
+  });
   await captureWithText(page, 'Partial week', 'progress');
 });
 
 test('Progress in Spanish', async ({ sample, openApp }) => {
-  const page = await openApp(sample.patients.jose, { path: '/progress', viewport: NARROW_VIEWPORT });
+  const page = await openApp(sample.patients.jose, {
+    path: '/progress',
+    viewport: NARROW_VIEWPORT,
+  });
   await captureWithText(page, 'Semana parcial', 'progress-es-320');
 });
 

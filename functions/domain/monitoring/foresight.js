@@ -63,7 +63,10 @@ export const findDropoutSign = (activity, rollingWindow) => {
   if (inactiveDayCount >= plannedIntervalDays + DROPOUT.minOverdueDayCount) {
     return { reason: 'inactive', inactiveDayCount };
   }
-  if (previous !== null && previous - current >= DROPOUT.minAdherenceDrop) {
+  // Today's exercises may be still to come, so a fall of one session day proves nothing.
+  const sessionDayPercent = 100 / Math.min(DAYS_PER_WEEK, maxTimesPerWeek);
+  const adherenceDrop = previous === null ? 0 : previous - current;
+  if (adherenceDrop >= DROPOUT.minAdherenceDrop && adherenceDrop > sessionDayPercent) {
     return { reason: 'falling', previous, current };
   }
   return null;

@@ -12,7 +12,11 @@ describe('figures', () => {
   test('1 of 4 on a new plan is 25% with a badge and no push', async () => {
     const fixture = await createFixture({ items: createItems(4) });
     await fixture.addLogs([{}]);
-    expect(await fixture.getCaseloadRow()).toMatchObject({ adherencePercent: 25, alertKinds: ['adherence'], newPlanDay: 1 });
+    expect(await fixture.getCaseloadRow()).toMatchObject({
+      adherencePercent: 25,
+      alertKinds: ['adherence'],
+      newPlanDay: 1,
+    });
     expect(await fixture.listAlertPushes()).toEqual([]);
   });
 
@@ -20,7 +24,10 @@ describe('figures', () => {
     const fixture = await createFixture({ items: createItems(4) });
     fixture.setDate('2027-02-08');
     await fixture.addLogsOnDates(listDates('2027-02-04', '2027-02-07'));
-    expect((await fixture.getProgress()).weeks[0]).toMatchObject({ percent: 100, isPartial: false });
+    expect((await fixture.getProgress()).weeks[0]).toMatchObject({
+      percent: 100,
+      isPartial: false,
+    });
     expect(await fixture.getCaseloadRow()).toMatchObject({ adherencePercent: 100, alertKinds: [] });
   });
 
@@ -43,7 +50,11 @@ describe('figures', () => {
     const laterDates = listDates('2027-02-11', '2027-02-14');
     await fixture.addLogsOnDates(listDates('2027-02-08', '2027-02-10'));
     await fixture.addLogsOnDates([...laterDates, ...laterDates], secondPlan);
-    expect((await fixture.getProgress()).weeks[1]).toMatchObject({ doneCount: 11, dueCount: 11, percent: 100 });
+    expect((await fixture.getProgress()).weeks[1]).toMatchObject({
+      doneCount: 11,
+      dueCount: 11,
+      percent: 100,
+    });
     expect(await fixture.clinic.listRecords('logs', { planId: fixture.plan.id })).toHaveLength(3);
     expect(await fixture.clinic.listRecords('logs', { planId: secondPlan.id })).toHaveLength(8);
   });
@@ -51,7 +62,9 @@ describe('figures', () => {
   test('each therapist gets the figure of their own plan, and the patient that of all', async () => {
     const fixture = await createFixture({ items: createItems(2) });
     const colleague = await fixture.addColleague('SLP');
-    await prescribe(fixture.clinic, colleague, fixture.patient, { items: [{ exerciseId: SPEECH_EXERCISE_ID, timesPerWeek: 6 }] });
+    await prescribe(fixture.clinic, colleague, fixture.patient, {
+      items: [{ exerciseId: SPEECH_EXERCISE_ID, timesPerWeek: 6 }],
+    });
     await fixture.addLogs([{}, {}]);
     expect(await fixture.getCaseloadRow()).toMatchObject({ adherencePercent: 100, alertKinds: [] });
     expect(await fixture.getCaseloadRow(colleague)).toMatchObject({ adherencePercent: 0 });
@@ -71,7 +84,9 @@ describe('a patient who has logged nothing for a week', () => {
   });
 
   test('has an open alert with its evidence', async () => {
-    expect(await listAlerts()).toMatchObject([{ status: 'open', evidence: [{ percent: 0, dueCount: 4, newPlanDay: null }] }]);
+    expect(await listAlerts()).toMatchObject([
+      { status: 'open', evidence: [{ percent: 0, dueCount: 4, newPlanDay: null }] },
+    ]);
   });
 
   test('causes one generic push, however often the sweep runs', async () => {
@@ -88,7 +103,10 @@ describe('a patient who has logged nothing for a week', () => {
   test('has no figure and no alert once the plan ends', async () => {
     await fixture.clinic.call(fixture.therapist, 'plans.endPlan', { planId: fixture.plan.id });
     expect(await listAlerts()).toMatchObject([{ status: 'cleared' }]);
-    expect(await fixture.getCaseloadRow()).toMatchObject({ adherencePercent: null, alertKinds: [] });
+    expect(await fixture.getCaseloadRow()).toMatchObject({
+      adherencePercent: null,
+      alertKinds: [],
+    });
   });
 
   test('has no alert after withdrawing data consent', async () => {
@@ -100,7 +118,10 @@ describe('a patient who has logged nothing for a week', () => {
 
   test('has an alert that a review cannot close', async () => {
     const [{ id: alertId }] = await listAlerts();
-    const review = fixture.clinic.call(fixture.therapist, 'monitoring.reviewAlert', { alertId, revision: 1 });
+    const review = fixture.clinic.call(fixture.therapist, 'monitoring.reviewAlert', {
+      alertId,
+      revision: 1,
+    });
     await expect(review).rejects.toMatchObject({ reason: 'invalidValue' });
   });
 });

@@ -15,7 +15,9 @@ const addLog = async (minute, pain, itemIndex = 0) => {
 };
 const listAlerts = async viewer => (await fixture.getDetail(viewer)).alerts;
 const listPainPairs = async () =>
-  (await listAlerts()).flatMap(alert => alert.evidence.map(entry => entry.logs.map(log => log.pain)));
+  (await listAlerts()).flatMap(alert =>
+    alert.evidence.map(entry => entry.logs.map(log => log.pain)),
+  );
 const reviewAlert = ({ id, revision }, reviewer = fixture.therapist) =>
   fixture.clinic.call(reviewer, 'monitoring.reviewAlert', { alertId: id, revision });
 
@@ -32,7 +34,9 @@ describe.each([
       { pain: 8, date: '2027-02-01', title: { en: 'Heel slides' } },
       { pain: 7, date: '2027-02-01' },
     ];
-    expect(await listAlerts()).toMatchObject([{ kind: 'pain', evidence: [{ logs: expectedLogs }] }]);
+    expect(await listAlerts()).toMatchObject([
+      { kind: 'pain', evidence: [{ logs: expectedLogs }] },
+    ]);
   });
 
   test('high scores that arrive in reverse order are consecutive', async () => {

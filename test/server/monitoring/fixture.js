@@ -14,7 +14,10 @@ const TWO_DAILY_ITEMS = [
 export const createItems = timesPerWeek => [{ exerciseId: 'heel-slides', timesPerWeek }];
 
 /** A Los Angeles patient whose plan starts on Monday 2027-02-01, with the clock at that noon. */
-export const createFixture = async ({ items = TWO_DAILY_ITEMS, clinic = createTestClinic() } = {}) => {
+export const createFixture = async ({
+  items = TWO_DAILY_ITEMS,
+  clinic = createTestClinic(),
+} = {}) => {
   clinic.setNow(getNoon('2027-02-01'));
   const [therapist, patient] = await Promise.all([
     clinic.addTherapist(),
@@ -30,11 +33,18 @@ export const createFixture = async ({ items = TWO_DAILY_ITEMS, clinic = createTe
     setDate: date => clinic.setNow(getNoon(date)),
     addLogs: entries => logExercises(clinic, patient, plan, entries),
     addLogsOnDates: (dates, loggedPlan = plan) =>
-      logExercises(clinic, patient, loggedPlan, dates.map(date => ({ loggedAt: getNoon(date) }))),
+      logExercises(
+        clinic,
+        patient,
+        loggedPlan,
+        dates.map(date => ({ loggedAt: getNoon(date) })),
+      ),
     deleteLog: ({ clientId }) => clinic.call(patient, 'monitoring.deleteLog', { clientId }),
     getProgress: () => clinic.call(patient, 'monitoring.getProgress'),
-    getDetail: (viewer = therapist) => clinic.call(viewer, 'monitoring.getPatientDetail', { patientId: patient.id }),
-    getCaseloadRow: async (viewer = therapist) => (await clinic.call(viewer, 'monitoring.getCaseload')).patients[0],
+    getDetail: (viewer = therapist) =>
+      clinic.call(viewer, 'monitoring.getPatientDetail', { patientId: patient.id }),
+    getCaseloadRow: async (viewer = therapist) =>
+      (await clinic.call(viewer, 'monitoring.getCaseload')).patients[0],
     listAlertPushes: () => clinic.listRecords('outbox', { userId: therapist.id, kind: 'alert' }),
     updatePatient: changes => clinic.transact(context => updateUser(context, patient, changes)),
     addColleague: async discipline => {

@@ -12,13 +12,16 @@ beforeEach(async () => {
 });
 
 const createLog = overrides => buildLog(plan, { loggedAt: clinic.getNow(), ...overrides });
-const uploadBatch = async (logs, user = patient) => (await clinic.call(user, 'monitoring.uploadLogs', { logs })).results;
+const uploadBatch = async (logs, user = patient) =>
+  (await clinic.call(user, 'monitoring.uploadLogs', { logs })).results;
 const listStoredLogs = () => clinic.listRecords('logs', { patientId: patient.id });
 
 describe('uploadLogs', () => {
   test('stores a log with its exercise and plan version', async () => {
     const log = createLog({ pain: 4, note: '  Stiff today ' });
-    expect(await uploadBatch([log])).toEqual([{ clientId: log.clientId, status: 'saved', reason: null }]);
+    expect(await uploadBatch([log])).toEqual([
+      { clientId: log.clientId, status: 'saved', reason: null },
+    ]);
     expect(await listStoredLogs()).toMatchObject([
       { id: log.clientId, exerciseId: 'heel-slides', planVersion: 1, pain: 4, note: 'Stiff today' },
     ]);
@@ -29,19 +32,27 @@ describe('uploadLogs', () => {
     await uploadBatch([log, log]);
     expect(await uploadBatch([log, log])).toMatchObject([{ status: 'saved' }]);
     expect(await listStoredLogs()).toHaveLength(1);
-    expect(await fixture.getDetail()).toMatchObject({ alerts: [], overview: { adherence: { doneCount: 1 } } });
+    expect(await fixture.getDetail()).toMatchObject({
+      alerts: [],
+      overview: { adherence: { doneCount: 1 } },
+    });
   });
 
   test('late log: both logs count for the day in the patient’s zone', async () => {
     fixture.setDate('2027-02-11');
-    await fixture.addLogs([{ loggedAt: '2027-02-09T16:00:00Z' }, { loggedAt: '2027-02-10T01:30:00Z' }]);
+    await fixture.addLogs([
+      { loggedAt: '2027-02-09T16:00:00Z' },
+      { loggedAt: '2027-02-10T01:30:00Z' },
+    ]);
     const { days } = await fixture.getProgress();
     expect(days.filter(day => day.logCount > 0)).toEqual([{ date: '2027-02-09', logCount: 2 }]);
   });
 
   test('clamps a time in the future to now', async () => {
     await uploadBatch([createLog({ loggedAt: clinic.getNow() + DAY_MS })]);
-    expect(await listStoredLogs()).toMatchObject([{ loggedAt: clinic.getNow(), date: '2027-02-01' }]);
+    expect(await listStoredLogs()).toMatchObject([
+      { loggedAt: clinic.getNow(), date: '2027-02-01' },
+    ]);
   });
 
   test('accepts a log on a superseded item', async () => {
@@ -55,7 +66,10 @@ describe('uploadLogs', () => {
     [{ planItemId: 'unknown' }, 'logItemUnknown'],
     [{ loggedAt: 0 }, 'logTimeInvalid'],
   ])('refuses %o without holding up the next log', async (overrides, reason) => {
-    expect(await uploadBatch([createLog(overrides), createLog()])).toMatchObject([{ status: 'refused', reason }, { status: 'saved' }]);
+    expect(await uploadBatch([createLog(overrides), createLog()])).toMatchObject([
+      { status: 'refused', reason },
+      { status: 'saved' },
+    ]);
   });
 
   test('refuses logs after data consent is withdrawn', async () => {
@@ -65,7 +79,10 @@ describe('uploadLogs', () => {
 
   test('refuses more than 50 logs and names the limit', async () => {
     const logs = Array.from({ length: 51 }, () => createLog());
-    await expect(uploadBatch(logs)).rejects.toMatchObject({ reason: 'tooMany', details: { max: 50 } });
+    await expect(uploadBatch(logs)).rejects.toMatchObject({
+      reason: 'tooMany',
+      details: { max: 50 },
+    });
   });
 });
 
@@ -77,13 +94,21 @@ describe('another patient', () => {
   });
 
   test('cannot log on this patient’s plan', async () => {
-    expect(await uploadBatch([createLog()], other.patient)).toMatchObject([{ reason: 'logItemUnknown' }]);
+    expect(await uploadBatch([createLog()], other.patient)).toMatchObject([
+      { reason: 'logItemUnknown' },
+    ]);
   });
 
   test('cannot overwrite a log by reusing its id', async () => {
     const [{ clientId }] = await fixture.addLogs([{ pain: 1 }]);
-    await uploadBatch([buildLog(other.plan, { clientId, pain: 9, loggedAt: clinic.getNow() })], other.patient);
-    expect(await clinic.getRecord('logs', clientId)).toMatchObject({ patientId: patient.id, pain: 1 });
+    await uploadBatch(
+      [buildLog(other.plan, { clientId, pain: 9, loggedAt: clinic.getNow() })],
+      other.patient,
+    );
+    expect(await clinic.getRecord('logs', clientId)).toMatchObject({
+      patientId: patient.id,
+      pain: 1,
+    });
   });
 
   test('cannot delete a log by its id', async () => {
@@ -122,12 +147,17 @@ describe('deleteLog', () => {
 });
 
 test('listLogs pages newest first', async () => {
-  const entries = Array.from({ length: 25 }, (_, index) => ({ loggedAt: clinic.getNow() - index * MINUTE_MS }));
+  const entries = Array.from({ length: 25 }, (_, index) => ({
+    loggedAt: clinic.getNow() - index * MINUTE_MS,
+  }));
   const logs = await fixture.addLogs(entries);
-  const listPage = cursor => clinic.call(therapist, 'monitoring.listLogs', { patientId: patient.id, cursor });
+  const listPage = cursor =>
+    clinic.call(therapist, 'monitoring.listLogs', { patientId: patient.id, cursor });
   const firstPage = await listPage(null);
   const secondPage = await listPage(firstPage.nextCursor);
-  expect([...firstPage.items, ...secondPage.items].map(log => log.id)).toEqual(logs.map(log => log.clientId));
+  expect([...firstPage.items, ...secondPage.items].map(log => log.id)).toEqual(
+    logs.map(log => log.clientId),
+  );
   expect(secondPage.nextCursor).toBeNull();
 });
 

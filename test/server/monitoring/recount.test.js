@@ -13,19 +13,25 @@ const ignoreRefusal = reason => error => {
   if (error.reason !== reason) throw error;
 };
 
-const sendLogs = ({ clinic, patient }, logs) => clinic.call(patient, 'monitoring.uploadLogs', { logs });
+const sendLogs = ({ clinic, patient }, logs) =>
+  clinic.call(patient, 'monitoring.uploadLogs', { logs });
 
 const OPERATIONS = {
   uploadLogs: (state, { index, entries }) => {
     const logs = entries.map(({ hoursAgo, ...entry }) =>
-      buildLog(pickItem(state.plans, index), { ...entry, loggedAt: state.clinic.getNow() - hoursAgo * HOUR_MS }),
+      buildLog(pickItem(state.plans, index), {
+        ...entry,
+        loggedAt: state.clinic.getNow() - hoursAgo * HOUR_MS,
+      }),
     );
     state.sentLogs.push(...logs);
     return sendLogs(state, logs);
   },
   repeatUpload: (state, { index }) => sendLogs(state, [pickItem(state.sentLogs, index)]),
   deleteLog: (state, { index }) =>
-    state.deleteLog(pickItem(state.sentLogs.slice(-5), index)).catch(ignoreRefusal('logTooOldToDelete')),
+    state
+      .deleteLog(pickItem(state.sentLogs.slice(-5), index))
+      .catch(ignoreRefusal('logTooOldToDelete')),
   editPlan: async ({ clinic, therapist, patient, plans }, { index }) => {
     const items = [
       { exerciseId: 'heel-slides', timesPerWeek: 1 + (index % 14) },
@@ -37,13 +43,17 @@ const OPERATIONS = {
     const [plan] = await clinic.listRecords('plans', { patientId: patient.id, status: 'active' });
     if (plan) await clinic.call(therapist, 'plans.endPlan', { planId: plan.id });
   },
-  advanceClock: ({ clinic }, { index }) => clinic.setNow(clinic.getNow() + (1 + (index % 8)) * DAY_MS),
+  advanceClock: ({ clinic }, { index }) =>
+    clinic.setNow(clinic.getNow() + (1 + (index % 8)) * DAY_MS),
 };
 
 const operationArbitrary = fc.record({
   name: fc.constantFrom('uploadLogs', 'advanceClock', ...Object.keys(OPERATIONS)),
   index: fc.nat(),
-  entries: fc.array(fc.record({ hoursAgo: fc.nat(20 * 24), pain: fc.nat(10), itemIndex: fc.nat(1) }), { minLength: 1, maxLength: 8 }),
+  entries: fc.array(
+    fc.record({ hoursAgo: fc.nat(20 * 24), pain: fc.nat(10), itemIndex: fc.nat(1) }),
+    { minLength: 1, maxLength: 8 },
+  ),
 });
 
 const recountWeek = (logs, plans, weekStart) => {
@@ -52,7 +62,10 @@ const recountWeek = (logs, plans, weekStart) => {
     plans.filter(plan => plan.effectiveFrom <= date && date <= (plan.effectiveTo ?? date)),
   );
   if (dailyPlans.length === 0) return { weekStart, percent: null };
-  const dueSum = sumBy(dailyPlans.flatMap(plan => plan.items), item => item.timesPerWeek);
+  const dueSum = sumBy(
+    dailyPlans.flatMap(plan => plan.items),
+    item => item.timesPerWeek,
+  );
   return {
     weekStart,
     doneCount: logs.filter(log => dates.includes(log.date)).length,
@@ -74,14 +87,22 @@ const expectSummariesToEqualRecount = async state => {
   const plans = await clinic.listRecords('plans', { patientId: patient.id });
   const history = JSON.parse((await clinic.getRecord('histories', patient.id)).historyJson);
   const { today, weeks, adherence } = await state.getProgress();
-  const listRecentIds = items => items.filter(log => log.date >= addDays(today, -13)).map(log => log.id).sort();
+  const listRecentIds = items =>
+    items
+      .filter(log => log.date >= addDays(today, -13))
+      .map(log => log.id)
+      .sort();
 
   expect(history.days).toEqual(recountDays(logs));
   expect(listRecentIds(history.recentLogs)).toEqual(listRecentIds(logs));
   expect(weeks).toMatchObject(weeks.map(week => recountWeek(logs, plans, week.weekStart)));
   expect(await state.getCaseloadRow()).toMatchObject({
     adherencePercent: adherence.percent,
-    lastLogDate: logs.map(log => log.date).sort().at(-1) ?? null,
+    lastLogDate:
+      logs
+        .map(log => log.date)
+        .sort()
+        .at(-1) ?? null,
   });
 };
 

@@ -1,4 +1,10 @@
-import { addEvidence, findAdherenceAlerts, findNewPainPairs, getUnreviewedEvidence, listReviewerIds } from '../../../functions/domain/monitoring/alerts';
+import {
+  addEvidence,
+  findAdherenceAlerts,
+  findNewPainPairs,
+  getUnreviewedEvidence,
+  listReviewerIds,
+} from '../../../functions/domain/monitoring/alerts';
 import { createDailyLogs, createHistory, createLog, createPlan, ROLLING_WINDOW } from './builders';
 
 test.each([
@@ -7,7 +13,12 @@ test.each([
   [[8, 2, 8], 0],
   [[8, 8, 8], 2],
 ])('pain scores %j make %i pairs', (scores, expectedCount) => {
-  expect(findNewPainPairs([], scores.map(pain => createLog({ pain })))).toHaveLength(expectedCount);
+  expect(
+    findNewPainPairs(
+      [],
+      scores.map(pain => createLog({ pain })),
+    ),
+  ).toHaveLength(expectedCount);
 });
 
 test('a pair that already existed is not new', () => {
@@ -21,7 +32,10 @@ test('exactly 50% raises no adherence alert', () => {
 });
 
 describe('evidence', () => {
-  const reviewedAlert = { ...addEvidence(null, [{ id: 'first' }], 1000), reviews: { 'therapist-1': { revision: 1 } } };
+  const reviewedAlert = {
+    ...addEvidence(null, [{ id: 'first' }], 1000),
+    reviews: { 'therapist-1': { revision: 1 } },
+  };
 
   test('known evidence changes nothing', () => {
     expect(addEvidence(reviewedAlert, [{ id: 'first' }], 2000)).toBeNull();
@@ -35,6 +49,9 @@ describe('evidence', () => {
   test('each therapist gets the evidence that they have not reviewed', () => {
     const alert = addEvidence(reviewedAlert, [{ id: 'second' }], 2000);
     expect(getUnreviewedEvidence(alert, 'therapist-1')).toMatchObject([{ id: 'second' }]);
-    expect(getUnreviewedEvidence(alert, 'therapist-2')).toMatchObject([{ id: 'second' }, { id: 'first' }]);
+    expect(getUnreviewedEvidence(alert, 'therapist-2')).toMatchObject([
+      { id: 'second' },
+      { id: 'first' },
+    ]);
   });
 });

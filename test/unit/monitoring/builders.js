@@ -20,7 +20,13 @@ export const createPlan = ({ timesPerWeek = 7, dose = DOSE, ...overrides } = {})
   effectiveTo: null,
   createdAt: Date.UTC(2027, 1, 1),
   items: [
-    { id: 'item-1', exerciseId: 'heel-slides', exercise: { text: { en: { title: 'Heel slides' } } }, timesPerWeek, ...dose },
+    {
+      id: 'item-1',
+      exerciseId: 'heel-slides',
+      exercise: { text: { en: { title: 'Heel slides' } } },
+      timesPerWeek,
+      ...dose,
+    },
   ],
   ...overrides,
 });

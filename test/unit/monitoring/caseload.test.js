@@ -1,4 +1,8 @@
-import { compareByNeed, createCaseloadRow, filterCaseload } from '../../../functions/domain/monitoring/caseload';
+import {
+  compareByNeed,
+  createCaseloadRow,
+  filterCaseload,
+} from '../../../functions/domain/monitoring/caseload';
 import { getRecentActivity } from '../../../functions/domain/monitoring/history';
 import { createDailyLogs, createHistory, createPlan, ROLLING_WINDOW, TODAY } from './builders';
 
@@ -24,12 +28,17 @@ const ROWS_BY_NEED = [
 const listNames = rows => rows.map(row => row.name);
 
 test('sorts by need', () => {
-  expect(listNames([...ROWS_BY_NEED].reverse().sort(compareByNeed))).toEqual(listNames(ROWS_BY_NEED));
+  expect(listNames([...ROWS_BY_NEED].reverse().sort(compareByNeed))).toEqual(
+    listNames(ROWS_BY_NEED),
+  );
 });
 
-test.each([[{ consentData: null }], [{ status: 'deleted' }]])('a patient with %o has no adherence alert', overrides => {
-  expect(createRow('Pat', { logs: [], ...overrides }).alertKinds).toEqual([]);
-});
+test.each([[{ consentData: null }], [{ status: 'deleted' }]])(
+  'a patient with %o has no adherence alert',
+  overrides => {
+    expect(createRow('Pat', { logs: [], ...overrides }).alertKinds).toEqual([]);
+  },
+);
 
 test.each([
   ['alerts', listNames(ROWS_BY_NEED.slice(0, 6))],
@@ -46,5 +55,7 @@ test.each([
   ['rivera, jo', 'José Rivera'],
   ["o'neill", 'Tom O’Neill'],
 ])('search: "%s" finds %s', (query, name) => {
-  expect(filterCaseload([{ name }, { name: 'Ann Bell' }], { filter: 'all', query })).toEqual([{ name }]);
+  expect(filterCaseload([{ name }, { name: 'Ann Bell' }], { filter: 'all', query })).toEqual([
+    { name },
+  ]);
 });

@@ -1,8 +1,16 @@
-import { compareFirstAndLast, createAdherenceBars, downsamplePoints, getRangeStart, getScoreAxis } from '../../../functions/domain/monitoring/chartData';
+import {
+  compareFirstAndLast,
+  createAdherenceBars,
+  downsamplePoints,
+  getRangeStart,
+  getScoreAxis,
+} from '../../../functions/domain/monitoring/chartData';
 import { getPainSeries, getWeeklySeries } from '../../../functions/domain/monitoring/series';
 import { createDailyLogs, createHistory, createPlan, TODAY } from './builders';
 
-const LONG_HISTORY = createHistory(createDailyLogs(699, 0), [createPlan({ effectiveFrom: '2025-03-31' })]);
+const LONG_HISTORY = createHistory(createDailyLogs(699, 0), [
+  createPlan({ effectiveFrom: '2025-03-31' }),
+]);
 
 test('four weeks are the current week and the three before', () => {
   expect(getRangeStart('fourWeeks', TODAY)).toBe('2027-02-01');
@@ -14,7 +22,9 @@ test('100 weeks become 12 bars that cover every week', () => {
 });
 
 test('a week without a plan has no bar value', () => {
-  expect(createAdherenceBars([{ weekStart: '2027-02-01', percent: null }])).toMatchObject([{ percent: null }]);
+  expect(createAdherenceBars([{ weekStart: '2027-02-01', percent: null }])).toMatchObject([
+    { percent: null },
+  ]);
 });
 
 test.each([
@@ -23,11 +33,16 @@ test.each([
   [84, 84],
   [700, 78],
 ])('%i points are drawn as %i', (pointCount, expectedCount) => {
-  expect(downsamplePoints(getPainSeries(LONG_HISTORY).slice(0, pointCount))).toHaveLength(expectedCount);
+  expect(downsamplePoints(getPainSeries(LONG_HISTORY).slice(0, pointCount))).toHaveLength(
+    expectedCount,
+  );
 });
 
 test('the first and last means share no point', () => {
-  expect(compareFirstAndLast([6, 5, 9, 2, 1].map(value => ({ value })))).toEqual({ first: 5.5, last: 1.5 });
+  expect(compareFirstAndLast([6, 5, 9, 2, 1].map(value => ({ value })))).toEqual({
+    first: 5.5,
+    last: 1.5,
+  });
 });
 
 test.each([
