@@ -62,6 +62,6 @@ module.exports = {
       env: { node: true },
     },
     { files: ['admin/**', 'dev/**', 'test/**'], env: { browser: true } },
-    { files: ['test/**'], env: { jest: true } },
+    { files: ['test/**'], env: { jest: true }, globals: { vi: 'readonly' } },
   ],
 };

@@ -6,6 +6,7 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   'gifted-charts-core',
   'react-error-boundary',
+  '@bugsnag',
   '@noble',
   'uuid',
   '@?firebase',
