@@ -3,6 +3,7 @@ import { createServer } from 'vite';
 import { MINUTE_MS } from '../functions/domain/time.js';
 import { createClinic } from './clinic/createClinic.js';
 import { SAMPLE_PASSWORD } from './clinic/people.js';
+import { createPanelPlugin } from './panel/panelPlugin.js';
 import { seedClinic } from './seed/index.js';
 import { SAMPLE_LOGINS } from './seed/people.js';
 import { startEmulators } from './stack/emulators.js';
@@ -48,6 +49,7 @@ try {
   await emulators.ready;
   const webServer = await createServer({
     configFile: 'dev/web/vite.config.js',
+    plugins: [createPanelPlugin(clinic)],
     server: { host: HOST, port: PORTS.web, strictPort: true },
   });
   console.log('Adding the sample clinic…');
