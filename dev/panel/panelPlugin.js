@@ -9,7 +9,11 @@ const LIST_LENGTH = 12;
 const AUTH_MAIL_URL = `http://${HOST}:${PORTS.auth}/emulator/v1/projects/${PROJECT_ID}/oobCodes`;
 
 const listNewest = async ({ db }, collection, timeField) => {
-  const snapshot = await db.collection(collection).orderBy(timeField, 'desc').limit(LIST_LENGTH).get();
+  const snapshot = await db
+    .collection(collection)
+    .orderBy(timeField, 'desc')
+    .limit(LIST_LENGTH)
+    .get();
   return snapshot.docs.map(document => document.data());
 };
 
@@ -29,13 +33,21 @@ const ROUTES = {
       authMails: oobCodes.reverse().slice(0, LIST_LENGTH),
       texts: await listNewest(clinic, 'devSms', 'at'),
       pushes: await Promise.all(pushes.map(push => addAddressee(clinic, push))),
-      model: { delayMs: 0, mode: 'normal', ...(await clinic.db.doc('devSettings/model').get()).data() },
+      model: {
+        delayMs: 0,
+        mode: 'normal',
+        ...(await clinic.db.doc('devSettings/model').get()).data(),
+      },
     };
   },
   'POST /model': async (clinic, request) =>
     clinic.db.doc('devSettings/model').set(await json(request), { merge: true }),
   'POST /visit': async clinic =>
-    bookVisitNow(clinic, await clinic.getRecord('users', 'sample-pt'), await clinic.getRecord('users', 'sample-ruth')),
+    bookVisitNow(
+      clinic,
+      await clinic.getRecord('users', 'sample-pt'),
+      await clinic.getRecord('users', 'sample-ruth'),
+    ),
 };
 
 /** A Vite plugin that serves the data and the buttons of the /dev/ page. */
@@ -45,7 +57,10 @@ export const createPanelPlugin = clinic => ({
     server.middlewares.use('/dev/api', async (request, response, next) => {
       const handleRoute = ROUTES[`${request.method} ${request.url}`];
       if (!handleRoute) return next();
-      return handleRoute(clinic, request).then(result => response.end(JSON.stringify(result)), next);
+      return handleRoute(clinic, request).then(
+        result => response.end(JSON.stringify(result)),
+        next,
+      );
     });
   },
 });

@@ -50,7 +50,9 @@ test('a user cannot change their own role', async () => {
 test.each(['exercises', 'templates'])('a colleague cannot take ownership of %s', async name => {
   const { path, data } = CLIENT_DOCUMENTS[name];
   await world.db.doc(path).set(data);
-  const request = world.clients.otherTherapist.doc(path).update({ ownerTherapistId: 'otherTherapist' });
+  const request = world.clients.otherTherapist
+    .doc(path)
+    .update({ ownerTherapistId: 'otherTherapist' });
   expect(await isAllowed(request)).toBe(false);
 });
 
@@ -65,10 +67,13 @@ test('a token issued before sessionsValidFrom is denied', async () => {
   expect(await canGet('patient', 'settings')).toBe(false);
 });
 
-test.each(['appointments', 'signals', 'threads', 'messages'])('a therapist removed from the care team cannot read %s', async name => {
-  await world.db.doc('users/patient').update({ therapistIds: [] });
-  expect(await canGet('therapist', name)).toBe(false);
-});
+test.each(['appointments', 'signals', 'threads', 'messages'])(
+  'a therapist removed from the care team cannot read %s',
+  async name => {
+    await world.db.doc('users/patient').update({ therapistIds: [] });
+    expect(await canGet('therapist', name)).toBe(false);
+  },
+);
 
 test('messages are denied once the audited open has expired', async () => {
   await world.db.doc(THREAD_PATH).update({ 'openUntil.patient': Date.now() - 1 });
@@ -85,6 +90,9 @@ test.each([
   ['therapist', ['completed'], false],
   ['otherTherapist', ['booked', 'in_progress'], false],
 ])('%s listing the therapist’s %j visits: allowed is %s', async (uid, statuses, expected) => {
-  const query = world.clients[uid].collection('appointments').where('therapistId', '==', 'therapist').where('status', 'in', statuses);
+  const query = world.clients[uid]
+    .collection('appointments')
+    .where('therapistId', '==', 'therapist')
+    .where('status', 'in', statuses);
   expect(await isAllowed(query.get())).toBe(expected);
 });

@@ -18,7 +18,14 @@ export const CLIENT_DOCUMENTS = {
   },
   tickets: {
     path: 'tickets/ticket',
-    data: { userId: 'patient', category: 'bug', text: 'The video freezes.', status: 'open', reply: null, createdAt: Date.now() },
+    data: {
+      userId: 'patient',
+      category: 'bug',
+      text: 'The video freezes.',
+      status: 'open',
+      reply: null,
+      createdAt: Date.now(),
+    },
     allowed: allowOnly('patient', ['get', 'create', 'delete']),
   },
   availability: {
@@ -28,12 +35,35 @@ export const CLIENT_DOCUMENTS = {
   },
   exercises: {
     path: 'exercises/exercise',
-    data: { ownerTherapistId: 'therapist', title: 'Porch steps', instructions: 'Step up.', discipline: 'PT', area: 'knee', stopWhen: '', words: '', drawingId: null, imageId: null, sets: 2, reps: 10, holdSec: null, timesPerWeek: 3, isArchived: false, updatedAt: 1 },
+    data: {
+      ownerTherapistId: 'therapist',
+      title: 'Porch steps',
+      instructions: 'Step up.',
+      discipline: 'PT',
+      area: 'knee',
+      stopWhen: '',
+      words: '',
+      drawingId: null,
+      imageId: null,
+      sets: 2,
+      reps: 10,
+      holdSec: null,
+      timesPerWeek: 3,
+      isArchived: false,
+      updatedAt: 1,
+    },
     allowed: allowOnly('therapist', ['get', 'create', 'update']),
   },
   templates: {
     path: 'templates/template',
-    data: { ownerTherapistId: 'therapist', title: 'Knee', discipline: 'PT', precautions: '', items: [], updatedAt: 1 },
+    data: {
+      ownerTherapistId: 'therapist',
+      title: 'Knee',
+      discipline: 'PT',
+      precautions: '',
+      items: [],
+      updatedAt: 1,
+    },
     allowed: allowOnly('therapist', ['get', 'create', 'update', 'delete']),
   },
   appointments: {
@@ -43,7 +73,15 @@ export const CLIENT_DOCUMENTS = {
   },
   signals: {
     path: 'rooms/room/signals/signal',
-    data: { senderId: 'patient', sessionId: 'first', targetSessionId: 'second', type: 'offer', payload: 'sdp', sequence: 1, deleteAt: new Date() },
+    data: {
+      senderId: 'patient',
+      sessionId: 'first',
+      targetSessionId: 'second',
+      type: 'offer',
+      payload: 'sdp',
+      sequence: 1,
+      deleteAt: new Date(),
+    },
     allowed: { get: BOTH, list: BOTH, ...allowOnly('patient', ['create', 'delete']) },
   },
   threads: {

@@ -28,24 +28,31 @@ const OPERATIONS = {
   delete: reference => reference.delete(),
 };
 
-describe.each([...Object.values(CLIENT_DOCUMENTS), ...SERVER_DOCUMENTS])('$path', ({ path, data, allowed }) => {
-  let world;
-  beforeAll(async () => (world = await createRulesWorld()));
-  afterAll(() => world.close());
+describe.each([...Object.values(CLIENT_DOCUMENTS), ...SERVER_DOCUMENTS])(
+  '$path',
+  ({ path, data, allowed }) => {
+    let world;
+    beforeAll(async () => (world = await createRulesWorld()));
+    afterAll(() => world.close());
 
-  test.each(Object.keys(OPERATIONS))('%s is allowed to exactly the expected identities', async operation => {
-    const reference = world.db.doc(path);
-    const existingData = { ...(await reference.get()).data(), ...data };
-    const resetDocument = () => (operation === 'create' ? reference.delete() : reference.set(existingData));
-    const allowedIdentities = [];
-    await resetDocument();
-    for (const [identity, client] of Object.entries(world.clients)) {
-      if (await isAllowed(OPERATIONS[operation](client.doc(path), data))) {
-        allowedIdentities.push(identity);
+    test.each(Object.keys(OPERATIONS))(
+      '%s is allowed to exactly the expected identities',
+      async operation => {
+        const reference = world.db.doc(path);
+        const existingData = { ...(await reference.get()).data(), ...data };
+        const resetDocument = () =>
+          operation === 'create' ? reference.delete() : reference.set(existingData);
+        const allowedIdentities = [];
         await resetDocument();
-      }
-    }
-    await reference.set(existingData);
-    expect(allowedIdentities).toEqual(allowed[operation] ?? []);
-  });
-});
+        for (const [identity, client] of Object.entries(world.clients)) {
+          if (await isAllowed(OPERATIONS[operation](client.doc(path), data))) {
+            allowedIdentities.push(identity);
+            await resetDocument();
+          }
+        }
+        await reference.set(existingData);
+        expect(allowedIdentities).toEqual(allowed[operation] ?? []);
+      },
+    );
+  },
+);

@@ -37,10 +37,14 @@ export const createRulesWorld = async () => {
   for (const [uid, role] of Object.entries(ROLES)) {
     clients[uid] = createClient(uid, { role });
     const therapistIds = uid === 'patient' ? ['therapist'] : [];
-    await db.doc(`users/${uid}`).set({ role, status: 'active', sessionsValidFrom: 0, therapistIds });
+    await db
+      .doc(`users/${uid}`)
+      .set({ role, status: 'active', sessionsValidFrom: 0, therapistIds });
   }
   const inOneHour = Date.now() + 3_600_000;
-  await db.doc(THREAD_PATH).set({ ...PARTIES, openUntil: { patient: inOneHour, therapist: inOneHour } });
+  await db
+    .doc(THREAD_PATH)
+    .set({ ...PARTIES, openUntil: { patient: inOneHour, therapist: inOneHour } });
   await db.doc('rooms/room').set({ ...PARTIES, admittedIds: ['patient', 'therapist'] });
   return { db, clients, close: () => environment.cleanup() };
 };

@@ -13,7 +13,20 @@ import records from '../server/samples/records.js';
 import visits from '../server/samples/visits.js';
 import { createTestClinic } from './testClinic.js';
 
-const SAMPLES = { accounts, admin, assessments, calls, home, images, messages, monitoring, notes, plans, records, visits };
+const SAMPLES = {
+  accounts,
+  admin,
+  assessments,
+  calls,
+  home,
+  images,
+  messages,
+  monitoring,
+  notes,
+  plans,
+  records,
+  visits,
+};
 
 /** Every action of the server as `[name, action]`, for `describe.each`. */
 export const ALL_ACTIONS = Object.entries(AREAS).flatMap(([areaName, { actions }]) =>

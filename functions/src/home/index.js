@@ -1,1 +1,3 @@
-export const actions = {};
+import { getHome } from './getHome.js';
+
+export const actions = { getHome };

@@ -1,1 +1,1 @@
-export default {};
+export default { getHome: async () => ({}) };

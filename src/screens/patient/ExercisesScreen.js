@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { getAgenda } from '../../../functions/domain/program/agenda';
+import { addDays } from '../../../functions/domain/time';
+import { useHome } from '../../api/services/Home.Service';
+import RefusedLogNotices from '../../components/log/RefusedLogNotices';
+import NoPlanState from '../../components/program/NoPlanState';
+import PlanNotices from '../../components/program/PlanNotices';
+import TaskList from '../../components/program/TaskList';
+import UpcomingDay from '../../components/program/UpcomingDay';
+import { ListGroup, ListRow, Notice, QueryState, Screen, SectionTitle } from '../../components/ui';
+import { useQueuedLogCount } from '../../store/logQueueStore';
+
+const UPCOMING_DAY_OFFSETS = [1, 2, 3, 4, 5, 6];
+
+const ExercisesScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const home = useHome();
+  const queuedCount = useQueuedLogCount();
+
+  const renderProgram = program => {
+    if (program.plans.length === 0) return <NoPlanState />;
+    const { dueTasks, otherTasks } = getAgenda(program, home.today);
+    const upcomingDates = UPCOMING_DAY_OFFSETS.map(offset => addDays(home.today, offset));
+    return (
+      <>
+        <PlanNotices plans={program.plans} today={home.today} />
+        <SectionTitle title={t('common.today')} />
+        {dueTasks.length === 0 && (
+          <Notice icon="weather-night" message={t('home.restDayMessage')} />
+        )}
+        <TaskList tasks={dueTasks} canLog />
+        {otherTasks.length > 0 && <SectionTitle title={t('program.otherExercises')} />}
+        <TaskList tasks={otherTasks} canLog />
+        <SectionTitle title={t('program.comingUp')} />
+        {upcomingDates.map(date => (
+          <UpcomingDay key={date} date={date} tasks={getAgenda(program, date).dueTasks} />
+        ))}
+      </>
+    );
+  };
+
+  return (
+    <Screen title={t('tabs.Exercises')} onRefresh={home.refetch}>
+      <RefusedLogNotices />
+      <QueryState query={home}>{renderProgram}</QueryState>
+      <ListGroup>
+        <ListRow
+          icon="history"
+          title={t('logHistory.title')}
+          subtitle={queuedCount > 0 && t('logHistory.queuedCount', { count: queuedCount })}
+          onPress={() => navigation.navigate('LogHistory')}
+        />
+      </ListGroup>
+    </Screen>
+  );
+};
+
+export default ExercisesScreen;

@@ -1,0 +1,17 @@
+import { PORTS } from '../../../dev/stack/environment.js';
+
+const isBackendUrl = url =>
+  [PORTS.auth, PORTS.firestore, PORTS.functions].includes(Number(url.port));
+
+/** Makes the back end unreachable while the phone still reports a network. */
+export const setServerDown = (page, isDown) =>
+  isDown ? page.route(isBackendUrl, route => route.abort()) : page.unroute(isBackendUrl);
+
+/** Unlike Chromium's offline mode, this lets the page reload, which stands for an app restart. */
+export const setAirplaneMode = async (page, isOn) => {
+  await setServerDown(page, isOn);
+  await page.evaluate(isOffline => {
+    sessionStorage.setItem('mendstep.dev.offline', isOffline ? '1' : '');
+    window.dispatchEvent(new Event(isOffline ? 'offline' : 'online'));
+  }, isOn);
+};
