@@ -1,6 +1,6 @@
 import { FRAME } from './frame.js';
 
-export const VIEW_BOX = `0 0 ${FRAME.width} ${FRAME.height}`;
+const VIEW_BOX = `0 0 ${FRAME.width} ${FRAME.height}`;
 
 const roundCoordinate = value => Math.round(value * 10) / 10;
 

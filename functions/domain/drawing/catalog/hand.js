@@ -46,6 +46,7 @@ export const HAND_DRAWINGS = {
   'hook-fist': {
     ...THUMB_SIDE_VIEW,
     character: CHARACTERS.ruth,
+    yaw: 74,
     keyPoses: [{}, { fingerFlexions: [-6, 80, 72] }],
     arrows: [{ path: 'M40,174 Q72,164 72,130' }],
   },
@@ -78,12 +79,13 @@ export const HAND_DRAWINGS = {
     ...THUMB_SIDE_VIEW,
     character: CHARACTERS.joy,
     highlight: ['index', 'thumb'],
-    basePose: { ...THUMB_SIDE_VIEW.basePose, fingerFlexions: [-4, 6, 4], spread: 16 },
+    yaw: 80,
+    basePose: { ...THUMB_SIDE_VIEW.basePose, fingerFlexions: [2, 12, 8], spread: 30 },
     keyPoses: [
       { indexFlexions: [4, 6, 4] },
       {
-        indexFlexions: [44, 54, 32],
-        thumb: { base: [0.3, 0.45, 0.85], middle: [0.05, 0.7, 0.7], tip: [0, 1, 0.2] },
+        indexFlexions: [45, 52, 34],
+        thumb: { base: [0.3, 0.42, 0.88], middle: [0.05, 0.68, 0.73], tip: [0, 1, 0.05] },
       },
     ],
     arrows: [{ path: 'M72,146 Q86,132 84,110' }, { path: 'M74,30 Q86,44 84,64' }],
