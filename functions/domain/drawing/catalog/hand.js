@@ -88,7 +88,7 @@ export const HAND_DRAWINGS = {
         thumb: { base: [0.3, 0.42, 0.88], middle: [0.05, 0.68, 0.73], tip: [0, 1, 0.05] },
       },
     ],
-    arrows: [{ path: 'M72,146 Q86,132 84,110' }, { path: 'M74,30 Q86,44 84,64' }],
+    arrows: [{ path: 'M86,146 Q100,132 98,110' }, { path: 'M88,26 Q100,40 98,60' }],
   },
   'ball-squeeze': {
     ...THUMB_SIDE_VIEW,
