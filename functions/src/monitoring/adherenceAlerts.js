@@ -21,7 +21,7 @@ export const listAdherenceChanges = (summary, rollingWindow) => {
   );
 };
 
-const applyChange = async (context, patientId, { discipline, alert }) => {
+const applyChange = async (context, { id: patientId, therapistIds }, { discipline, alert }) => {
   const { store, now } = context;
   const alertId = `${patientId}_adherence_${discipline}`;
   store.merge('summaries', patientId, { adherenceAlerts: { [discipline]: toState(alert) } });
@@ -40,7 +40,7 @@ const applyChange = async (context, patientId, { discipline, alert }) => {
     raisedAt: now,
     updatedAt: now,
   });
-  if (newPlanDay === null) {
+  if (newPlanDay === null && therapistIds.includes(therapistId)) {
     await queuePush(context, { userId: therapistId, kind: 'alert', targetId: patientId });
   }
 };
@@ -48,6 +48,6 @@ const applyChange = async (context, patientId, { discipline, alert }) => {
 export const syncAdherenceAlerts = (context, summary, rollingWindow) =>
   Promise.all(
     listAdherenceChanges(summary, rollingWindow).map(change =>
-      applyChange(context, summary.id, change),
+      applyChange(context, summary, change),
     ),
   );

@@ -6,6 +6,7 @@ import CaseloadFilters from '../../components/caseload/CaseloadFilters';
 import CaseloadHero from '../../components/caseload/CaseloadHero';
 import PatientCard from '../../components/caseload/PatientCard';
 import { PagedList, Row, Screen, SearchBox, Text } from '../../components/ui';
+import NextVisitCard from '../../components/visit/NextVisitCard';
 
 const renderPatient = ({ item }) => <PatientCard patient={item} />;
 
@@ -33,6 +34,7 @@ const CaseloadScreen = ({ navigation }) => {
       {searchText === '' && (
         <>
           <CaseloadHero caseload={caseload} onShowAlerts={() => setFilter('alerts')} />
+          {caseload.nextVisit && <NextVisitCard visit={caseload.nextVisit} />}
         </>
       )}
       <SearchBox label={t('caseload.search')} value={searchText} onChangeText={setSearchText} />

@@ -72,6 +72,14 @@ describe('figures', () => {
   });
 });
 
+test('a therapist who left the care team gets no push about their old plan', async () => {
+  const fixture = await createFixture();
+  await fixture.updatePatient({ therapistIds: [] });
+  fixture.setDate('2027-02-08');
+  await fixture.clinic.runSweep('sweepAdherence');
+  expect(await fixture.listAlertPushes()).toEqual([]);
+});
+
 describe('a patient who has logged nothing for a week', () => {
   let fixture;
   const runSweep = () => fixture.clinic.runSweep('sweepAdherence');
