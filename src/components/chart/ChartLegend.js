@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
+import { SPACING } from '../../theme';
 import { Icon, Row, Text } from '../ui';
 
 /** `entries` is [{ icon, color, label }]; falsy entries are skipped. */
 const ChartLegend = ({ entries }) => (
-  <Row canWrap style={styles.legend}>
+  <Row gap="none" canWrap style={styles.legend}>
     {entries.filter(Boolean).map(({ icon, color, label }) => (
       <Row key={label} gap="xs" style={styles.shrinking}>
         <Icon name={icon} color={color} size={16} />
@@ -16,7 +17,7 @@ const ChartLegend = ({ entries }) => (
 );
 
 const styles = StyleSheet.create({
-  legend: { rowGap: 0 },
+  legend: { columnGap: SPACING.md },
   shrinking: { flexShrink: 1 },
 });
 

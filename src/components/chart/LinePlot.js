@@ -25,9 +25,11 @@ const LinePlot = ({ points, axis, width, referenceValue, referenceColor, markerD
   const plotWidth = width - Y_AXIS_WIDTH;
   const plotPoints = downsamplePoints(points);
   const getX = createDateScale(points[0].date, points[points.length - 1].date, plotWidth);
-  const data = plotPoints.map(({ date, value }, index) => ({
+  const xPositions = [...plotPoints.map(point => getX(point.date)), plotWidth];
+  // In gifted-charts, a point's `spacing` is the distance to the next point.
+  const data = plotPoints.map(({ value }, index) => ({
     value: value - axis.min,
-    spacing: getX(plotPoints[index + 1]?.date ?? date) - getX(date),
+    spacing: xPositions[index + 1] - xPositions[index],
   }));
   const axisValues = [axis.min, (axis.min + axis.max) / 2, axis.max];
 
@@ -45,7 +47,7 @@ const LinePlot = ({ points, axis, width, referenceValue, referenceColor, markerD
         data={data}
         maxValue={axis.max - axis.min}
         yAxisLabelTexts={axisValues.map(value => String(roundScore(value)))}
-        initialSpacing={getX(plotPoints[0].date)}
+        initialSpacing={xPositions[0]}
         color={COLORS.action}
         thickness={2.5}
         dataPointsColor={COLORS.action}

@@ -2,6 +2,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { filterCaseload } from '../../../functions/domain/monitoring/caseload';
 import { useCaseload } from '../../api/services/Monitoring.Service';
+import AccountNotices from '../../components/account/AccountNotices';
 import CaseloadFilters from '../../components/caseload/CaseloadFilters';
 import CaseloadHero from '../../components/caseload/CaseloadHero';
 import PatientCard from '../../components/caseload/PatientCard';
@@ -28,7 +29,7 @@ const CaseloadScreen = ({ navigation }) => {
     setFilter('all');
   };
 
-  const header = hasPatients && (
+  const controls = hasPatients && (
     <>
       {/* Hidden during a search, so that the results fit above the keyboard. */}
       {searchText === '' && (
@@ -71,7 +72,12 @@ const CaseloadScreen = ({ navigation }) => {
         query={query}
         items={matchingPatients}
         renderItem={renderPatient}
-        header={header}
+        header={
+          <>
+            <AccountNotices />
+            {controls}
+          </>
+        }
         empty={hasPatients ? noMatchState : noPatientsState}
       />
     </Screen>

@@ -8,7 +8,7 @@ import NoteList from '../../components/note/NoteList';
 import OutcomeList from '../../components/outcome/OutcomeList';
 import PatientOverview from '../../components/patient/PatientOverview';
 import SectionTabs from '../../components/patient/SectionTabs';
-import { EmptyState, IconButton, QueryState, Screen } from '../../components/ui';
+import { EmptyState, QueryState, Screen } from '../../components/ui';
 
 const PatientDetailScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
@@ -39,16 +39,8 @@ const PatientDetailScreen = ({ navigation, route }) => {
   }
 
   const { patient } = query.data;
-  const bookButton = (
-    <IconButton
-      icon="calendar-plus"
-      variant="tinted"
-      label={t('patientDetail.actions.bookVisit')}
-      onPress={() => navigation.navigate('Booking', { patientId })}
-    />
-  );
   return (
-    <Screen title={patient.name} headerAction={bookButton} isScrollable={false}>
+    <Screen title={patient.name} isScrollable={false}>
       <SectionTabs value={section} onChange={setSection} />
       {section === 'overview' && (
         <PatientOverview detail={query.data} onRefresh={query.refetch} onOpenSection={setSection} />
