@@ -19,22 +19,32 @@ const finishCheckIn = async (page, answers) => {
   await page.getByRole('button', { name: 'Send check-in' }).click();
 };
 
-test('check 9: with the AI stand-in delaying 40 s, the check-in fails and offers Retry', async ({ clinic, openApp }) => {
+test('check 9: with the AI stand-in delaying 40 s, the check-in fails and offers Retry', async ({
+  clinic,
+  openApp,
+}) => {
   await configureModel(clinic, { delayMs: MODEL_DELAY_MS });
   const page = await openApp(patient, { path: '/check-in' });
   await page.getByRole('button', { name: 'Start check-in' }).click();
   await finishCheckIn(page, [NONE, NONE, ...ANSWERS_AFTER_WARNING_SIGNS]);
 
   await expect(page.getByText('Writing the summary')).toBeVisible();
-  await expect(page.getByText('The summary failed', { exact: true })).toBeVisible({ timeout: MODEL_DELAY_MS });
-  expect(await clinic.listRecords('checkIns')).toMatchObject([{ status: 'failed', failureReason: 'timeout' }]);
+  await expect(page.getByText('The summary failed', { exact: true })).toBeVisible({
+    timeout: MODEL_DELAY_MS,
+  });
+  expect(await clinic.listRecords('checkIns')).toMatchObject([
+    { status: 'failed', failureReason: 'timeout' },
+  ]);
 
   await configureModel(clinic, { delayMs: 0 });
   await page.getByRole('button', { name: 'Retry' }).click();
   await expect(page.getByText('Your pain is 3 out of 10.')).toBeVisible();
 });
 
-test('with the model down, a warning sign still shows its advice and raises the alert', async ({ clinic, openApp }) => {
+test('with the model down, a warning sign still shows its advice and raises the alert', async ({
+  clinic,
+  openApp,
+}) => {
   await configureModel(clinic, { mode: 'down' });
   const page = await openApp(patient, { path: '/check-in-questions' });
   const advice = page.getByRole('heading', { name: 'Stop and call your doctor now' });
@@ -48,7 +58,9 @@ test('with the model down, a warning sign still shows its advice and raises the 
 
   await expect(page.getByText('The summary failed', { exact: true })).toBeVisible();
   await expect(advice).toBeVisible();
-  expect(await clinic.listRecords('alerts')).toMatchObject([{ kind: 'warningSign', evidence: [{ signIds: ['calf'] }] }]);
+  expect(await clinic.listRecords('alerts')).toMatchObject([
+    { kind: 'warningSign', evidence: [{ signIds: ['calf'] }] },
+  ]);
 });
 
 test('a warning sign chosen offline alerts the therapist on reconnection', async ({ openApp }) => {

@@ -29,7 +29,8 @@ test('check-in', async ({ sample, openApp }) => {
   await answerQuestion(page, 'None of these');
   await answerQuestion(page, 'No');
   await captureScreen(page, 'check-in-pain');
-  for (const answer of ['3', 'Stiffness', 'Better', 'Not hard', 'I forget']) await answerQuestion(page, answer);
+  for (const answer of ['3', 'Stiffness', 'Better', 'Not hard', 'I forget'])
+    await answerQuestion(page, answer);
   await captureScreen(page, 'check-in-note');
 });
 
@@ -45,7 +46,9 @@ test('check-in results for the therapist', async ({ clinic, sample, openApp }) =
   await captureWhenVisible(page, 'AI summary', 'check-in-result-therapist');
 
   clinic.setNow(sample.startedAt);
-  const overdueCheckIn = await submitCheckIn(clinic, sample.patients.gloria, { answers: { pain: 7 } });
+  const overdueCheckIn = await submitCheckIn(clinic, sample.patients.gloria, {
+    answers: { pain: 7 },
+  });
   clinic.setNow(null);
   await page.goto(`/check-in-result?checkInId=${overdueCheckIn.id}`);
   await captureWhenVisible(page, 'The summary failed', 'check-in-result-failed');
@@ -53,7 +56,10 @@ test('check-in results for the therapist', async ({ clinic, sample, openApp }) =
 
 test('check-in in Spanish on a small phone', async ({ clinic, sample, openApp }) => {
   const { jose } = sample.patients;
-  const page = await openApp(jose, { path: await getLatestResultPath(clinic, jose), viewport: SMALL_VIEWPORT });
+  const page = await openApp(jose, {
+    path: await getLatestResultPath(clinic, jose),
+    viewport: SMALL_VIEWPORT,
+  });
   await captureWhenVisible(page, 'Resumen de la IA', 'check-in-result-es-320');
   await page.goto('/condition-info');
   await captureWhenVisible(page, 'Qué ayuda', 'condition-info-es-320');
@@ -62,7 +68,8 @@ test('check-in in Spanish on a small phone', async ({ clinic, sample, openApp })
   await page.goto('/check-in-questions');
   await captureWhenVisible(page, 'Atragantamiento', 'check-in-warning-signs-es-320');
   await page.context().setOffline(true);
-  for (const answer of ['Nada de esto', 'Nada de esto', 'Sí']) await answerQuestion(page, answer, 'Siguiente');
+  for (const answer of ['Nada de esto', 'Nada de esto', 'Sí'])
+    await answerQuestion(page, answer, 'Siguiente');
   await captureWhenVisible(page, 'Llamar al 988', 'check-in-advice-es-320');
 });
 

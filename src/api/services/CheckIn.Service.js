@@ -3,6 +3,7 @@ import { PENDING_TIMEOUT_MS } from '../../../functions/domain/checkIns/status';
 import { SECOND_MS } from '../../../functions/domain/time';
 import { useIsOnline } from '../../store/connectivityStore';
 import { useActionMutation, useActionPages, useActionQuery } from '../hooks';
+import { invalidateAllQueries } from '../queryClient';
 
 const PENDING_POLL_MS = 5 * SECOND_MS;
 
@@ -24,6 +25,9 @@ export const useReviewCheckIn = () => useActionMutation('assessments.reviewCheck
 export const useCheckInAnalysis = checkIn => {
   const { mutate, isPending, error } = useActionMutation('assessments.analyzeCheckIn', {
     timeoutMs: PENDING_TIMEOUT_MS,
+    // Stays pending until the refetch ends, so a retry never flashes the previous failure.
+    onSuccess: invalidateAllQueries,
+    meta: { skipInvalidation: true },
   });
   const checkInId = checkIn.id;
   const needsFirstAttempt = checkIn.status === 'pending' && checkIn.attemptCount === 0;

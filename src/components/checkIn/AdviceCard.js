@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { getWarningSignLabel } from '../../../functions/domain/checkIns/warningSigns';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { showToast } from '../../store/noticeStore';
 import { TONES } from '../../theme';
+import MessageTherapistButton from '../message/MessageTherapistButton';
 import { Button, Card, Icon, ReadAloudButton, Row, Stack, Text } from '../ui';
 
 const CALL_911 = { scheme: 'tel', number: '911', icon: 'phone' };
@@ -19,6 +21,7 @@ const APPEARANCES = {
 
 const AdviceCard = ({ adviceId, signIds }) => {
   const { t, i18n } = useTranslation();
+  const { primaryTherapistId } = useCurrentUser();
   const { tone, icon, contacts } = APPEARANCES[adviceId];
   const { color } = TONES[tone];
   const title = t(`advice.${adviceId}.title`);
@@ -45,6 +48,9 @@ const AdviceCard = ({ adviceId, signIds }) => {
         </Text>
       ))}
       <Text>{message}</Text>
+      {adviceId === 'tellTherapist' && (
+        <MessageTherapistButton variant="filled" therapistId={primaryTherapistId} />
+      )}
       {contacts.map(contact => (
         <Button
           key={contact.scheme}

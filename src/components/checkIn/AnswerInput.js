@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { NONE_LABEL, SCALE_MAX } from '../../../functions/domain/checkIns/questions';
-import { Card, NumberScale, Stack } from '../ui';
+import { NumberScale, Stack } from '../ui';
 import AnswerOption from './AnswerOption';
 
 /** `value` is undefined until the question is answered. "None of these" is an empty list. */
@@ -10,17 +10,15 @@ const AnswerInput = ({ question, value, onChange }) => {
 
   if (question.type === 'scale') {
     return (
-      <Card>
-        <NumberScale
-          label={t('checkIn.hint.scale')}
-          min={0}
-          max={SCALE_MAX}
-          minLabel={question.minLabel[language]}
-          maxLabel={question.maxLabel[language]}
-          value={value}
-          onChange={onChange}
-        />
-      </Card>
+      <NumberScale
+        label={t('checkIn.hint.scale')}
+        min={0}
+        max={SCALE_MAX}
+        minLabel={question.minLabel[language]}
+        maxLabel={question.maxLabel[language]}
+        value={value}
+        onChange={onChange}
+      />
     );
   }
 

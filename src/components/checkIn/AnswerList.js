@@ -20,7 +20,7 @@ const AnswerRow = ({ topic, labels }) => (
   </Stack>
 );
 
-const AnswerList = ({ checkIn: { answers, note } }) => {
+const AnswerList = ({ answers, note }) => {
   const { t, i18n } = useTranslation();
   return (
     <ListGroup>

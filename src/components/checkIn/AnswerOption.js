@@ -20,9 +20,7 @@ const AnswerOption = ({ role, label, isSelected, onPress }) => (
       size={28}
       color={isSelected ? COLORS.action : COLORS.inputBorder}
     />
-    <Text variant="bodyStrong" style={styles.label}>
-      {label}
-    </Text>
+    <Text style={styles.label}>{label}</Text>
   </Touchable>
 );
 
@@ -32,7 +30,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     minHeight: 56,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.control,
     borderWidth: 2,

@@ -9,6 +9,7 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { Notice, SectionTitle } from '../ui';
 import AnswerList from './AnswerList';
+import FollowUpCard from './FollowUpCard';
 import RiskCard from './RiskCard';
 import SummaryCard from './SummaryCard';
 import WarningAdvice from './WarningAdvice';
@@ -37,6 +38,7 @@ const CheckInResult = ({ checkIn }) => {
           />
         ))}
       {hasReportableRisk(checkIn) && <RiskCard checkIn={checkIn} />}
+      {role === 'therapist' && <FollowUpCard checkIn={checkIn} />}
       <SummaryCard checkIn={checkIn} />
       <Notice
         icon={reviewedAt ? 'eye-check-outline' : 'clock-outline'}
@@ -51,7 +53,7 @@ const CheckInResult = ({ checkIn }) => {
         message={t(`checkIn.review.purpose.${role}`)}
       />
       <SectionTitle title={t('checkIn.answers')} />
-      <AnswerList checkIn={checkIn} />
+      <AnswerList answers={answers} note={role === 'patient' ? checkIn.note : ''} />
       {role === 'patient' && <Notice tone="neutral" message={t('checkIn.notMonitored')} />}
     </>
   );

@@ -8,6 +8,7 @@ import { findInstrument } from '../../../functions/domain/outcomes/instruments';
 import { CUSTOM_INSTRUMENT } from '../../../functions/domain/outcomes/measures';
 import { outcomeSchema, parseValidScore } from '../../../functions/domain/outcomes/schema';
 import { useRecordOutcome } from '../../api/services/Outcome.Service';
+import { useStepBack } from '../../hooks/useStepBack';
 import { useUnsavedGuard } from '../../hooks/useUnsavedGuard';
 import { showToast } from '../../store/noticeStore';
 import { createClientId } from '../../utils/clientId';
@@ -52,6 +53,7 @@ const OutcomeForm = ({ patientId, patientName, today, instrument, series, onBack
   const leaveForm = async () => {
     if (!formState.isDirty || (await confirmDiscard())) onBack();
   };
+  useStepBack(leaveForm);
 
   const saveOutcome = handleSubmit(input =>
     recordOutcome.mutate(input, {

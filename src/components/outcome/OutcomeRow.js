@@ -4,7 +4,7 @@ import { getMeasure } from '../../../functions/domain/outcomes/measures';
 import { canMarkAsError } from '../../../functions/domain/outcomes/permissions';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
-import { Card, IconButton, Row, Stack, StatusPill, Text } from '../ui';
+import { Button, Card, Row, Stack, StatusPill, Text } from '../ui';
 import OutcomeChange from './OutcomeChange';
 
 const OutcomeRow = ({ outcome, onMarkError }) => {
@@ -52,10 +52,11 @@ const OutcomeRow = ({ outcome, onMarkError }) => {
           {change && <OutcomeChange change={change} />}
         </Stack>
         {!isError && canMarkAsError(user, outcome) && (
-          <IconButton
-            icon="dots-horizontal"
-            variant="plain"
-            label={t('outcome.error.actionFor', { name, score })}
+          <Button
+            variant="text"
+            label={t('outcome.error.action')}
+            aria-label={t('outcome.error.actionFor', { name, score })}
+            style={styles.action}
             onPress={() => onMarkError(outcome)}
           />
         )}
@@ -66,6 +67,7 @@ const OutcomeRow = ({ outcome, onMarkError }) => {
 
 const styles = StyleSheet.create({
   score: { maxWidth: '45%' },
+  action: { maxWidth: '40%', paddingHorizontal: 0 },
   struckThrough: { textDecorationLine: 'line-through' },
 });
 

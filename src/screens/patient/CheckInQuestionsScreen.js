@@ -10,6 +10,7 @@ import WarningAdvice from '../../components/checkIn/WarningAdvice';
 import { Button, ErrorNotice, ProgressBar, Screen } from '../../components/ui';
 import { useCheckInSteps } from '../../hooks/useCheckInSteps';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useStepBack } from '../../hooks/useStepBack';
 import { useUnsavedGuard } from '../../hooks/useUnsavedGuard';
 import { createClientId } from '../../utils/clientId';
 
@@ -30,6 +31,8 @@ const CheckInQuestionsScreen = ({ navigation }) => {
   const submitCheckIn = useSubmitCheckIn();
   const allowLeaving = useUnsavedGuard(formState.isDirty);
   const { question, stepIndex, stepCount } = steps;
+  const onBack = steps.canGoBack ? steps.goBack : undefined;
+  useStepBack(onBack);
 
   const sendCheckIn = handleSubmit(input =>
     submitCheckIn.mutate(input, {
@@ -48,7 +51,7 @@ const CheckInQuestionsScreen = ({ navigation }) => {
     isForm: true,
     title: t('checkIn.title'),
     subtitle: stepLabel,
-    onBack: steps.canGoBack ? steps.goBack : undefined,
+    onBack,
   };
 
   // Each step has its own key, so it starts scrolled to the top and stops any reading aloud.

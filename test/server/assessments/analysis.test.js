@@ -1,5 +1,9 @@
 import { vi } from 'vitest';
-import { analyzeCheckIn, submitAndAnalyzeCheckIn, submitCheckIn } from '../../../dev/clinic/assessments.js';
+import {
+  analyzeCheckIn,
+  submitAndAnalyzeCheckIn,
+  submitCheckIn,
+} from '../../../dev/clinic/assessments.js';
 import { prescribe } from '../../../dev/clinic/plans.js';
 import { PENDING_TIMEOUT_MS } from '../../../functions/domain/checkIns/status.js';
 import { callModel } from '../../../functions/src/assessments/modelCall.js';
@@ -36,7 +40,10 @@ const startSlowAttempt = async () => {
 
 describe('a valid reply', () => {
   test('completes the check-in', async () => {
-    expect(await submitAndAnalyzeCheckIn(clinic, patient)).toMatchObject({ status: 'done', ...MODEL_REPLY });
+    expect(await submitAndAnalyzeCheckIn(clinic, patient)).toMatchObject({
+      status: 'done',
+      ...MODEL_REPLY,
+    });
   });
 
   test('cannot lower the minimum risk', async () => {
@@ -45,7 +52,10 @@ describe('a valid reply', () => {
     expect(checkIn.risk).toBe('medium');
   });
 
-  test.each([['high', ['aiRisk']], ['medium', []]])('with %s risk raises the alerts %j', async (risk, expectedKinds) => {
+  test.each([
+    ['high', ['aiRisk']],
+    ['medium', []],
+  ])('with %s risk raises the alerts %j', async (risk, expectedKinds) => {
     generateReply.mockResolvedValue({ ...MODEL_REPLY, risk });
 
     await submitAndAnalyzeCheckIn(clinic, patient);
@@ -79,19 +89,29 @@ describe('a failed attempt', () => {
 
     const checkIn = await submitAndAnalyzeCheckIn(clinic, patient, { answers: { pain: 5 } });
 
-    expect(checkIn).toMatchObject({ status: 'failed', failureReason: 'modelError', answers: { pain: 5 } });
+    expect(checkIn).toMatchObject({
+      status: 'failed',
+      failureReason: 'modelError',
+      answers: { pain: 5 },
+    });
   });
 
   test('records a malformed reply', async () => {
     generateReply.mockResolvedValue({ ...MODEL_REPLY, risk: 'severe' });
 
-    expect(await submitAndAnalyzeCheckIn(clinic, patient)).toMatchObject({ status: 'failed', failureReason: 'malformedReply' });
+    expect(await submitAndAnalyzeCheckIn(clinic, patient)).toMatchObject({
+      status: 'failed',
+      failureReason: 'malformedReply',
+    });
   });
 
   test('records a missing gateway', async () => {
     clinic.gateways.model = null;
 
-    expect(await submitAndAnalyzeCheckIn(clinic, patient)).toMatchObject({ status: 'failed', failureReason: 'unavailable' });
+    expect(await submitAndAnalyzeCheckIn(clinic, patient)).toMatchObject({
+      status: 'failed',
+      failureReason: 'unavailable',
+    });
   });
 
   test('times out on a gateway that ignores the abort signal', async () => {
@@ -104,7 +124,10 @@ describe('a failed attempt', () => {
     generateReply.mockResolvedValueOnce(null);
     const checkIn = await submitAndAnalyzeCheckIn(clinic, patient);
 
-    expect(await analyzeCheckIn(clinic, therapist, checkIn)).toMatchObject({ status: 'done', attemptCount: 2 });
+    expect(await analyzeCheckIn(clinic, therapist, checkIn)).toMatchObject({
+      status: 'done',
+      attemptCount: 2,
+    });
   });
 });
 
@@ -139,8 +162,10 @@ describe('a slow attempt', () => {
 });
 
 describe('a check-in that is never analyzed', () => {
-  test.each([[PENDING_TIMEOUT_MS - 1, 'pending'], [PENDING_TIMEOUT_MS, 'failed']])(
-    'is stored by a sweep %i ms later as %s', async (elapsedMs, expectedStatus) => {
+  test.each([
+    [PENDING_TIMEOUT_MS - 1, 'pending'],
+    [PENDING_TIMEOUT_MS, 'failed'],
+  ])('is stored by a sweep %i ms later as %s', async (elapsedMs, expectedStatus) => {
     const { id } = await submitCheckIn(clinic, patient);
     clinic.setNow(NOW + elapsedMs);
 

@@ -3,7 +3,11 @@ import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { ChatCompletionsGateway } from '../../../functions/src/gateways/ChatCompletionsGateway.js';
 
-const MODEL_REQUEST = { instructions: 'Summarize.', input: { pain: 3 }, replySchema: { type: 'object' } };
+const MODEL_REQUEST = {
+  instructions: 'Summarize.',
+  input: { pain: 3 },
+  replySchema: { type: 'object' },
+};
 
 let server, receivedRequests, respond;
 
@@ -36,22 +40,30 @@ afterEach(() => {
 test('posts the instructions, input and reply schema', async () => {
   await generateReply();
 
-  expect(receivedRequests).toMatchObject([{
-    method: 'POST',
-    url: '/v1/chat/completions',
-    body: {
-      model: 'clinic-model',
-      messages: [{ role: 'system', content: 'Summarize.' }, { role: 'user', content: '{"pain":3}' }],
-      response_format: { type: 'json_schema', json_schema: { schema: { type: 'object' } } },
+  expect(receivedRequests).toMatchObject([
+    {
+      method: 'POST',
+      url: '/v1/chat/completions',
+      body: {
+        model: 'clinic-model',
+        messages: [
+          { role: 'system', content: 'Summarize.' },
+          { role: 'user', content: '{"pain":3}' },
+        ],
+        response_format: { type: 'json_schema', json_schema: { schema: { type: 'object' } } },
+      },
     },
-  }]);
+  ]);
 });
 
 test('returns the parsed message content', async () => {
   expect(await generateReply()).toEqual({ risk: 'low' });
 });
 
-test.each([['test-key', 'Bearer test-key'], ['', undefined]])('with apiKey %j sends Authorization %j', async (apiKey, expectedHeader) => {
+test.each([
+  ['test-key', 'Bearer test-key'],
+  ['', undefined],
+])('with apiKey %j sends Authorization %j', async (apiKey, expectedHeader) => {
   await generateReply({ apiKey });
 
   expect(receivedRequests[0].headers.authorization).toBe(expectedHeader);
@@ -84,5 +96,7 @@ test('stops waiting when the signal aborts', async () => {
   const controller = new AbortController();
   respond = () => controller.abort();
 
-  await expect(generateReply({ signal: controller.signal })).rejects.toMatchObject({ name: 'AbortError' });
+  await expect(generateReply({ signal: controller.signal })).rejects.toMatchObject({
+    name: 'AbortError',
+  });
 });

@@ -1,4 +1,8 @@
-import { analyzeCheckIn, submitAndAnalyzeCheckIn, submitCheckIn } from '../../../dev/clinic/assessments.js';
+import {
+  analyzeCheckIn,
+  submitAndAnalyzeCheckIn,
+  submitCheckIn,
+} from '../../../dev/clinic/assessments.js';
 import { logExercises } from '../../../dev/clinic/logs.js';
 import { prescribe } from '../../../dev/clinic/plans.js';
 import { HOUR_MS, MINUTE_MS } from '../../../functions/domain/time.js';
@@ -12,9 +16,11 @@ beforeEach(async () => {
 });
 
 const getCheckIn = (user, { id }) => clinic.call(user, 'assessments.getCheckIn', { checkInId: id });
-const reviewCheckIn = ({ id }) => clinic.call(therapist, 'assessments.reviewCheckIn', { checkInId: id });
+const reviewCheckIn = ({ id }) =>
+  clinic.call(therapist, 'assessments.reviewCheckIn', { checkInId: id });
 const readLatestCheckIn = () => clinic.transact(context => getLatestCheckIn(context, patient.id));
-const reportSigns = (clientId, signIds) => clinic.call(patient, 'assessments.reportWarningSigns', { clientId, signIds });
+const reportSigns = (clientId, signIds) =>
+  clinic.call(patient, 'assessments.reportWarningSigns', { clientId, signIds });
 const listAlertedSignIds = async () => {
   const [alert] = await clinic.listRecords('alerts', { kind: 'warningSign' });
   return alert.evidence.flatMap(entry => entry.signIds).sort();
@@ -33,30 +39,42 @@ describe('submitCheckIn', () => {
     await clinic.assign(therapist, otherPatient);
     const { id } = await submitCheckIn(clinic, patient);
 
-    await expect(submitCheckIn(clinic, otherPatient, { clientId: id })).rejects.toThrow('accessDenied');
+    await expect(submitCheckIn(clinic, otherPatient, { clientId: id })).rejects.toThrow(
+      'accessDenied',
+    );
   });
 
   test('refuses a patient without a therapist', async () => {
-    await expect(submitCheckIn(clinic, await clinic.addPatient())).rejects.toThrow('selfReportNeedsTherapist');
+    await expect(submitCheckIn(clinic, await clinic.addPatient())).rejects.toThrow(
+      'selfReportNeedsTherapist',
+    );
   });
 
   test('refuses a patient without data consent', async () => {
     const unconsentedPatient = await clinic.addPatient({ consentData: null });
 
-    await expect(submitCheckIn(clinic, unconsentedPatient)).rejects.toThrow('selfReportNeedsConsent');
+    await expect(submitCheckIn(clinic, unconsentedPatient)).rejects.toThrow(
+      'selfReportNeedsConsent',
+    );
   });
 
   test('refuses the eleventh check-in in a day', async () => {
     for (let count = 0; count < 10; count += 1) await submitCheckIn(clinic, patient);
 
-    await expect(submitCheckIn(clinic, patient)).rejects.toMatchObject({ reason: 'tooManyCheckIns', details: { limit: 10 } });
+    await expect(submitCheckIn(clinic, patient)).rejects.toMatchObject({
+      reason: 'tooManyCheckIns',
+      details: { limit: 10 },
+    });
   });
 
   test('gives medium risk while a pain alert is open', async () => {
     const plan = await prescribe(clinic, therapist, patient, { templateId: 'knee-replacement' });
     await logExercises(clinic, patient, plan, [{ pain: 8 }, { pain: 8 }]);
 
-    expect(await submitCheckIn(clinic, patient)).toMatchObject({ risk: 'medium', riskRuleIds: ['painAlert'] });
+    expect(await submitCheckIn(clinic, patient)).toMatchObject({
+      risk: 'medium',
+      riskRuleIds: ['painAlert'],
+    });
   });
 });
 
@@ -76,7 +94,10 @@ describe('warning signs', () => {
   test('are each reported once per check-in', async () => {
     await reportSigns('check-in-1', ['fall']);
     await reportSigns('check-in-1', ['fall', 'selfHarm']);
-    await submitCheckIn(clinic, patient, { clientId: 'check-in-1', answers: { urgentSigns: ['fall'], selfHarm: 'yes' } });
+    await submitCheckIn(clinic, patient, {
+      clientId: 'check-in-1',
+      answers: { urgentSigns: ['fall'], selfHarm: 'yes' },
+    });
 
     expect(await listAlertedSignIds()).toEqual(['fall', 'selfHarm']);
   });
@@ -101,7 +122,9 @@ describe('reading', () => {
     clinic.setNow(NOW + HOUR_MS);
     await submitCheckIn(clinic, patient, { clientId: 'newer' });
 
-    const { items } = await clinic.call(therapist, 'assessments.listCheckIns', { patientId: patient.id });
+    const { items } = await clinic.call(therapist, 'assessments.listCheckIns', {
+      patientId: patient.id,
+    });
 
     expect(items.map(item => item.id)).toEqual(['newer', 'older']);
   });
@@ -128,7 +151,10 @@ describe('reviewCheckIn', () => {
 
     await reviewCheckIn(checkIn);
 
-    expect(await getCheckIn(patient, checkIn)).toMatchObject({ reviewedAt: NOW + HOUR_MS, reviewerName: therapist.name });
+    expect(await getCheckIn(patient, checkIn)).toMatchObject({
+      reviewedAt: NOW + HOUR_MS,
+      reviewerName: therapist.name,
+    });
   });
 
   test('keeps the time of the first review', async () => {

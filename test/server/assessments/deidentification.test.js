@@ -1,42 +1,72 @@
-import { addDiagnosis, recordOutcome, selfReportOutcome, submitAndAnalyzeCheckIn } from '../../../dev/clinic/assessments.js';
+import {
+  addDiagnosis,
+  recordOutcome,
+  selfReportOutcome,
+  submitAndAnalyzeCheckIn,
+} from '../../../dev/clinic/assessments.js';
 import { logExercises } from '../../../dev/clinic/logs.js';
-import { prescribe } from '../../../dev/clinic/plans.js';
+import { addOwnExercise, prescribe } from '../../../dev/clinic/plans.js';
 import { setUpCareTeam } from './setup.js';
 
 const listLeafValues = value =>
-  value !== null && typeof value === 'object' ? Object.values(value).flatMap(listLeafValues) : [value];
+  value !== null && typeof value === 'object'
+    ? Object.values(value).flatMap(listLeafValues)
+    : [value];
 
 /** Types the identifiers into every free-text field of the chart, then runs a check-in. */
 const captureModelRequest = async () => {
   const { clinic, therapist, generateReply } = await setUpCareTeam();
-  const patient = await clinic.addPatient({ name: 'Zenobia Quillfeather', guardianName: 'Ignatius' });
+  const patient = await clinic.addPatient({
+    name: 'Zenobia Quillfeather',
+    guardianName: 'Ignatius',
+  });
   await clinic.assign(therapist, patient);
   const identifiers = [
-    'Zenobia', 'Quillfeather', 'Ignatius', 'Okafor', patient.dob, '06/12/1954', patient.phone, '555-0143',
-    patient.email, patient.id, therapist.id, '2027-02-09', 'February 9',
+    'Zenobia',
+    'Quillfeather',
+    'Ignatius',
+    'Okafor',
+    patient.dob,
+    '06/12/1954',
+    patient.phone,
+    '555-0143',
+    patient.email,
+    patient.id,
+    therapist.id,
+    '2027-02-09',
+    'February 9',
   ];
   const longText = identifiers.join(' ');
   const shortText = `Zenobia Quillfeather ${patient.dob} ${patient.phone} ${patient.id}`;
 
-  await clinic.db.doc('exercises/own-exercise').set({
-    ownerTherapistId: therapist.id, title: shortText, instructions: longText, stopWhen: longText, words: ['Zenobia'],
-    discipline: 'PT', area: 'knee', drawingId: null, imageId: null, sets: 2, reps: 10, holdSec: null, timesPerWeek: 7,
-    isArchived: false, updatedAt: clinic.getNow(),
+  const exercise = await addOwnExercise(clinic, therapist, {
+    title: shortText,
+    instructions: longText,
+    stopWhen: longText,
+    words: 'Zenobia',
   });
   const plan = await prescribe(clinic, therapist, patient, {
     precautions: longText,
-    items: [{ exerciseId: 'own-exercise', sets: 2, reps: 10, timesPerWeek: 7, note: longText }],
+    items: [{ exerciseId: exercise.id, sets: 2, reps: 10, timesPerWeek: 7, note: longText }],
   });
   await logExercises(clinic, patient, plan, [{ pain: 6, note: longText }]);
   await addDiagnosis(clinic, therapist, patient, 'Z96.651');
   await recordOutcome(clinic, therapist, patient, {
-    instrument: 'custom', customMeasure: { name: shortText, unit: 'Quillfeather', betterDirection: 'higher' }, score: 1954,
+    instrument: 'custom',
+    customMeasure: { name: shortText, unit: 'Quillfeather', betterDirection: 'higher' },
+    score: 1954,
   });
-  await selfReportOutcome(clinic, patient, { instrument: 'psfs', activities: [{ name: shortText, score: 4 }] });
-  const checkIn = await submitAndAnalyzeCheckIn(clinic, patient, { note: longText, answers: { comment: longText } });
+  await selfReportOutcome(clinic, patient, {
+    instrument: 'psfs',
+    activities: [{ name: shortText, score: 4 }],
+  });
+  const checkIn = await submitAndAnalyzeCheckIn(clinic, patient, {
+    note: longText,
+    answers: { comment: longText },
+  });
 
   const [request] = generateReply.mock.calls[0];
-  return { request, identifiers: [...identifiers, 'own-exercise', 'Z96.651', plan.id, checkIn.id] };
+  return { request, identifiers: [...identifiers, exercise.id, 'Z96.651', plan.id, checkIn.id] };
 };
 
 test('the model receives none of the identifiers typed into the chart', async () => {
@@ -44,7 +74,9 @@ test('the model receives none of the identifiers typed into the chart', async ()
 
   const requestText = JSON.stringify(request).toLowerCase();
 
-  expect(identifiers.filter(identifier => requestText.includes(identifier.toLowerCase()))).toEqual([]);
+  expect(identifiers.filter(identifier => requestText.includes(identifier.toLowerCase()))).toEqual(
+    [],
+  );
 });
 
 test('the only strings in the input are fixed choices', async () => {
@@ -66,5 +98,8 @@ test('no number in the input is large enough to be a year or an instant', async 
 test('the input carries the figures of recent logs and outcomes', async () => {
   const { request } = await captureModelRequest();
 
-  expect(request.input).toMatchObject({ exerciseMetrics: { meanPain: 6 }, outcomes: [{ latestScore: 4, dayOffset: 0 }] });
+  expect(request.input).toMatchObject({
+    exerciseMetrics: { meanPain: 6 },
+    outcomes: [{ latestScore: 4, dayOffset: 0 }],
+  });
 });

@@ -11,7 +11,9 @@ beforeEach(async () => {
 
 const addCode = code => addDiagnosis(clinic, therapist, patient, code);
 const readCodes = async () => {
-  const { codes } = await clinic.call(patient, 'assessments.getDiagnoses', { patientId: patient.id });
+  const { codes } = await clinic.call(patient, 'assessments.getDiagnoses', {
+    patientId: patient.id,
+  });
   return codes;
 };
 
@@ -28,7 +30,11 @@ test('accepts a well-formed code outside the list', async () => {
   expect(await readCodes()).toEqual(['QA0.0101']);
 });
 
-test.each([['M54.5', 'diagnosisIsCategory'], ['M72.2', 'diagnosisReplaced'], ['724.2', 'invalidDiagnosisCode']])('refuses %s as %s', async (code, expectedReason) => {
+test.each([
+  ['M54.5', 'diagnosisIsCategory'],
+  ['M72.2', 'diagnosisReplaced'],
+  ['724.2', 'invalidDiagnosisCode'],
+])('refuses %s as %s', async (code, expectedReason) => {
   await expect(addCode(code)).rejects.toThrow(expectedReason);
 });
 
@@ -42,7 +48,10 @@ test('removes only the named code', async () => {
   await addCode('M54.50');
   await addCode('Z96.651');
 
-  await clinic.call(therapist, 'assessments.removeDiagnosis', { patientId: patient.id, code: 'M54.50' });
+  await clinic.call(therapist, 'assessments.removeDiagnosis', {
+    patientId: patient.id,
+    code: 'M54.50',
+  });
 
   expect(await readCodes()).toEqual(['Z96.651']);
 });

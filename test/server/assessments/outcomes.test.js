@@ -9,12 +9,19 @@ beforeEach(async () => {
   ({ clinic, patient, therapist } = await setUpCareTeam());
 });
 
-const recordLefs = (date, score, input) => recordOutcome(clinic, therapist, patient, { instrument: 'lefs', date, score, ...input });
+const recordLefs = (date, score, input) =>
+  recordOutcome(clinic, therapist, patient, { instrument: 'lefs', date, score, ...input });
 const recordCustom = (name, unit) =>
-  recordOutcome(clinic, therapist, patient, { instrument: 'custom', customMeasure: { name, unit, betterDirection: 'higher' }, score: 20 });
-const markError = (user, { id }) => clinic.call(user, 'assessments.markOutcomeError', { outcomeId: id });
+  recordOutcome(clinic, therapist, patient, {
+    instrument: 'custom',
+    customMeasure: { name, unit, betterDirection: 'higher' },
+    score: 20,
+  });
+const markError = (user, { id }) =>
+  clinic.call(user, 'assessments.markOutcomeError', { outcomeId: id });
 const readSeries = () => clinic.transact(context => getOutcomeSeries(context, patient.id));
-const listOutcomes = () => clinic.call(therapist, 'assessments.listOutcomes', { patientId: patient.id });
+const listOutcomes = () =>
+  clinic.call(therapist, 'assessments.listOutcomes', { patientId: patient.id });
 const listBaselineScores = async () => {
   const outcomes = await clinic.listRecords('outcomes', { isBaseline: true });
   return outcomes.map(outcome => outcome.score);
@@ -42,7 +49,10 @@ describe('recordOutcome', () => {
     expect(await readSeries()).toMatchObject([{ points: [{ date: '2027-02-05', score: 41 }] }]);
   });
 
-  test.each([['2027-02-10', 'outcomeInFuture'], ['1927-02-09', 'outcomeBeforeBirth']])('refuses the date %s as %s', async (date, expectedReason) => {
+  test.each([
+    ['2027-02-10', 'outcomeInFuture'],
+    ['1927-02-09', 'outcomeBeforeBirth'],
+  ])('refuses the date %s as %s', async (date, expectedReason) => {
     await expect(recordLefs(date, 40)).rejects.toThrow(expectedReason);
   });
 
@@ -54,14 +64,21 @@ describe('recordOutcome', () => {
   });
 
   test('refuses a measure beyond the limit', async () => {
-    for (let index = 0; index < MAX_SERIES_COUNT; index += 1) await recordCustom(`Measure ${index}`, 'kg');
+    for (let index = 0; index < MAX_SERIES_COUNT; index += 1)
+      await recordCustom(`Measure ${index}`, 'kg');
 
     await expect(recordLefs('2027-02-05', 41)).rejects.toThrow('tooManyMeasures');
   });
 });
 
 describe('selfReportOutcome', () => {
-  const ACTIVITY_REPORT = { instrument: 'psfs', activities: [{ name: 'Stairs', score: 3 }, { name: 'Gardening', score: 6 }] };
+  const ACTIVITY_REPORT = {
+    instrument: 'psfs',
+    activities: [
+      { name: 'Stairs', score: 3 },
+      { name: 'Gardening', score: 6 },
+    ],
+  };
 
   test('scores activities by their mean', async () => {
     expect(await selfReportOutcome(clinic, patient, ACTIVITY_REPORT)).toMatchObject({ score: 4.5 });
@@ -82,7 +99,9 @@ describe('selfReportOutcome', () => {
   });
 
   test('refuses an instrument that a therapist must score', async () => {
-    await expect(selfReportOutcome(clinic, patient, { instrument: 'berg', score: 5 })).rejects.toThrow('invalidChoice');
+    await expect(
+      selfReportOutcome(clinic, patient, { instrument: 'berg', score: 5 }),
+    ).rejects.toThrow('invalidChoice');
   });
 });
 
@@ -90,7 +109,9 @@ describe('markOutcomeError', () => {
   test('keeps the outcome in the list', async () => {
     await markError(therapist, await recordLefs('2027-01-05', 30));
 
-    expect((await listOutcomes()).items).toMatchObject([{ score: 30, isError: true, errorMarkedBy: therapist.id }]);
+    expect((await listOutcomes()).items).toMatchObject([
+      { score: 30, isError: true, errorMarkedBy: therapist.id },
+    ]);
   });
 
   test('removes a measure that has no other score', async () => {
@@ -117,7 +138,9 @@ describe('markOutcomeError', () => {
   });
 
   test("refuses a patient who marks a therapist's score", async () => {
-    await expect(markError(patient, await recordLefs('2027-01-05', 30))).rejects.toThrow('accessDenied');
+    await expect(markError(patient, await recordLefs('2027-01-05', 30))).rejects.toThrow(
+      'accessDenied',
+    );
   });
 });
 
@@ -127,13 +150,21 @@ test('listOutcomes gives each later score its change from the baseline', async (
 
   const { items } = await listOutcomes();
 
-  expect(items.map(item => item.change)).toEqual([{ difference: 11, direction: 'better', isMeaningful: true }, null]);
+  expect(items.map(item => item.change)).toEqual([
+    { difference: 11, direction: 'better', isMeaningful: true },
+    null,
+  ]);
 });
 
 test('getOutcomeMeasures lists the measures in use', async () => {
   await recordLefs('2027-01-05', 30);
 
-  const result = await clinic.call(therapist, 'assessments.getOutcomeMeasures', { patientId: patient.id });
+  const result = await clinic.call(therapist, 'assessments.getOutcomeMeasures', {
+    patientId: patient.id,
+  });
 
-  expect(result).toMatchObject({ today: '2027-02-09', seriesList: [{ id: 'lefs', latest: { score: 30 } }] });
+  expect(result).toMatchObject({
+    today: '2027-02-09',
+    seriesList: [{ id: 'lefs', latest: { score: 30 } }],
+  });
 });

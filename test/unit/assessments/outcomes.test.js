@@ -1,9 +1,24 @@
 import { assessChange } from '../../../functions/domain/outcomes/change';
 import { findInstrument } from '../../../functions/domain/outcomes/instruments';
-import { averageActivityScores, formatScore, getMeasure } from '../../../functions/domain/outcomes/measures';
+import {
+  averageActivityScores,
+  formatScore,
+  getMeasure,
+} from '../../../functions/domain/outcomes/measures';
 import { canMarkAsError } from '../../../functions/domain/outcomes/permissions';
-import { outcomeSchema, parseValidScore, selfReportSchema } from '../../../functions/domain/outcomes/schema';
-import { addToSeries, assessOutcome, buildSeries, describeSeries, findSeries, MAX_POINT_COUNT } from '../../../functions/domain/outcomes/series';
+import {
+  outcomeSchema,
+  parseValidScore,
+  selfReportSchema,
+} from '../../../functions/domain/outcomes/schema';
+import {
+  addToSeries,
+  assessOutcome,
+  buildSeries,
+  describeSeries,
+  findSeries,
+  MAX_POINT_COUNT,
+} from '../../../functions/domain/outcomes/series';
 import { addDays } from '../../../functions/domain/time';
 
 const GRIP = { name: 'Grip', unit: 'kg', betterDirection: 'higher' };
@@ -11,7 +26,14 @@ const GRIP = { name: 'Grip', unit: 'kg', betterDirection: 'higher' };
 const buildOutcome = (date, score) => ({ id: date, instrument: 'lefs', date, score, createdAt: 0 });
 
 const validateScore = (instrument, score) =>
-  outcomeSchema.validate({ clientId: 'outcome-1', patientId: 'patient-1', date: '2027-02-09', customMeasure: GRIP, instrument, score });
+  outcomeSchema.validate({
+    clientId: 'outcome-1',
+    patientId: 'patient-1',
+    date: '2027-02-09',
+    customMeasure: GRIP,
+    instrument,
+    score,
+  });
 
 test.each([
   ['lefs', 30, 39, { difference: 9, direction: 'better', isMeaningful: true }],
@@ -26,20 +48,35 @@ test.each([
 
 describe('typed scores', () => {
   test.each([
-    ['lefs', ' 42 ', 42], ['lefs', '0', 0], ['odi', '40%', 40], ['timedUpAndGo', '12,5', 12.5], ['koosJr', '52.465', 52.465],
-    ['custom', '−5°', -5], ['custom', '1,200', 1200], ['custom', '.8', 0.8],
+    ['lefs', ' 42 ', 42],
+    ['lefs', '0', 0],
+    ['odi', '40%', 40],
+    ['timedUpAndGo', '12,5', 12.5],
+    ['koosJr', '52.465', 52.465],
+    ['custom', '−5°', -5],
+    ['custom', '1,200', 1200],
+    ['custom', '.8', 0.8],
   ])('%s reads %j as %d', async (instrument, text, expectedScore) => {
     expect((await validateScore(instrument, text)).score).toBe(expectedScore);
   });
 
   test.each([
-    ['lefs', '81', 'outOfRange'], ['fois', '0', 'outOfRange'], ['timedUpAndGo', '-1', 'outOfRange'], ['lefs', '40.5', 'notAnInteger'],
-    ['lefs', '4 2', 'notANumber'], ['lefs', '0x10', 'notANumber'], ['lefs', '', 'required'],
+    ['lefs', '81', 'outOfRange'],
+    ['fois', '0', 'outOfRange'],
+    ['timedUpAndGo', '-1', 'outOfRange'],
+    ['lefs', '40.5', 'notAnInteger'],
+    ['lefs', '4 2', 'notANumber'],
+    ['lefs', '0x10', 'notANumber'],
+    ['lefs', '', 'required'],
   ])('%s refuses %j as %s', async (instrument, text, reason) => {
     await expect(validateScore(instrument, text)).rejects.toMatchObject({ errors: [{ reason }] });
   });
 
-  test.each([['41', 41], ['410', null], ['', null]])('parseValidScore reads the LEFS text %j as %j', (text, expectedScore) => {
+  test.each([
+    ['41', 41],
+    ['410', null],
+    ['', null],
+  ])('parseValidScore reads the LEFS text %j as %j', (text, expectedScore) => {
     expect(parseValidScore('lefs', text)).toBe(expectedScore);
   });
 });
@@ -78,7 +115,8 @@ describe('series', () => {
 
   test('inserts a backdated score without changing the latest', () => {
     expect(addToSeries(series, buildOutcome('2027-01-15', 35))).toMatchObject({
-      points: [{ score: 30 }, { score: 35 }, { score: 41 }], latest: { score: 41 },
+      points: [{ score: 30 }, { score: 35 }, { score: 41 }],
+      latest: { score: 41 },
     });
   });
 
@@ -87,7 +125,9 @@ describe('series', () => {
   });
 
   test('keeps the baseline when its point is dropped at the point limit', () => {
-    const outcomes = Array.from({ length: MAX_POINT_COUNT + 1 }, (_, index) => buildOutcome(addDays('2025-01-01', index), 40));
+    const outcomes = Array.from({ length: MAX_POINT_COUNT + 1 }, (_, index) =>
+      buildOutcome(addDays('2025-01-01', index), 40),
+    );
 
     const { points, baseline } = buildSeries(outcomes);
 
@@ -99,6 +139,9 @@ describe('series', () => {
   });
 });
 
-test.each([['patient-1', true], ['therapist-1', false]])('a patient can mark a score recorded by %s: %s', (recordedBy, expected) => {
+test.each([
+  ['patient-1', true],
+  ['therapist-1', false],
+])('a patient can mark a score recorded by %s: %s', (recordedBy, expected) => {
   expect(canMarkAsError({ id: 'patient-1', role: 'patient' }, { recordedBy })).toBe(expected);
 });
