@@ -1,1 +1,5 @@
-export default {};
+import SupportScreen from '../../screens/menu/SupportScreen';
+
+const sharedScreens = { Support: SupportScreen };
+
+export default { patient: sharedScreens, therapist: sharedScreens };
