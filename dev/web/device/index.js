@@ -1,3 +1,4 @@
+import { redactError } from '../../../src/device/redactError';
 import { biometrics } from './biometrics';
 import { connectivity } from './connectivity';
 import DatePicker from './DatePicker';
@@ -24,7 +25,7 @@ export const device = {
   webrtc,
   crashReporter: {
     report: error => {
-      deviceLog.crashReports.push({ errorClass: error?.name, errorMessage: error?.message });
+      deviceLog.crashReports.push(redactError(error?.name));
       console.warn('Crash report:', error);
     },
   },
