@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './src/api/queryClient';
 import { watchSession } from './src/api/session';
 import CrashFallback from './src/components/app/CrashFallback';
+import AppLock from './src/components/lock/AppLock';
 import { configureRuntime, getDevice } from './src/config/runtime';
 import RootNavigator from './src/navigation/RootNavigator';
 import { watchConnectivity } from './src/store/connectivityStore';
@@ -32,7 +33,7 @@ const App = runtime => {
         <StatusBar barStyle="dark-content" />
         <ErrorBoundary FallbackComponent={CrashFallback} onError={handleRenderError}>
           <QueryClientProvider client={queryClient}>
-            {isRestored && <RootNavigator />}
+            {isRestored && (<AppLock><RootNavigator /></AppLock>)}
           </QueryClientProvider>
         </ErrorBoundary>
       </SafeAreaProvider>

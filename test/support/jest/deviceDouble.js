@@ -9,6 +9,7 @@ export const createDeviceDouble = overrides => {
       setItem: jest.fn(async (key, value) => secureItems.set(key, value)),
       removeItem: jest.fn(async key => secureItems.delete(key)),
     },
+    biometrics: { isAvailable: resolveTo(true), authenticate: resolveTo(true) },
     connectivity: { subscribe: jest.fn(() => jest.fn()) },
     speech: { speak: resolveTo(), stop: jest.fn() },
     imagePicker: { pickImage: resolveTo(null) },
