@@ -17,8 +17,9 @@ const redactEvent = event => {
 export const createCrashReporter = () => {
   try {
     Bugsnag.start({ onError: redactEvent, onBreadcrumb: () => false });
-  } catch {
+  } catch (error) {
     // start() throws unless the native client is running, and that starts only with an API key.
+    console.info(`Crash reporting is disabled: ${error.message}`);
     return { report: () => {} };
   }
   return { report: error => Bugsnag.notify(error) };

@@ -18,7 +18,8 @@ const listStrings = node => {
     case 'ArrayExpression':
       return node.elements.flatMap(listStrings);
     case 'ObjectExpression':
-      return node.properties.flatMap(property => listStrings(property.value));
+      // A nested object is a set of props; its `icon` is visited as a property.
+      return node.properties.filter(({ value }) => value?.type !== 'ObjectExpression').flatMap(({ value }) => listStrings(value));
     default:
       return [];
   }
