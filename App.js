@@ -33,7 +33,11 @@ const App = runtime => {
         <StatusBar barStyle="dark-content" />
         <ErrorBoundary FallbackComponent={CrashFallback} onError={handleRenderError}>
           <QueryClientProvider client={queryClient}>
-            {isRestored && (<AppLock><RootNavigator /></AppLock>)}
+            {isRestored && (
+              <AppLock>
+                <RootNavigator />
+              </AppLock>
+            )}
           </QueryClientProvider>
         </ErrorBoundary>
       </SafeAreaProvider>

@@ -5,8 +5,16 @@ import path from 'node:path';
 
 const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'out/bundle');
-const HERMESC_BINARIES = { linux: 'linux64-bin/hermesc', darwin: 'osx-bin/hermesc', win32: 'win64-bin/hermesc.exe' };
-const HERMESC_PATH = path.join(ROOT_DIRECTORY, 'node_modules/hermes-compiler/hermesc', HERMESC_BINARIES[process.platform]);
+const HERMESC_BINARIES = {
+  linux: 'linux64-bin/hermesc',
+  darwin: 'osx-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
+const HERMESC_PATH = path.join(
+  ROOT_DIRECTORY,
+  'node_modules/hermes-compiler/hermesc',
+  HERMESC_BINARIES[process.platform],
+);
 
 // These bundles are checked and never shipped, so they build without a .env.
 process.env.FIREBASE_PROJECT_ID = 'demo-bundle-check';

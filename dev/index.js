@@ -11,7 +11,11 @@ import { LocalPushGateway } from './standIns/LocalPushGateway';
 
 // The emulators run on the machine that served this bundle.
 const { hostname } = new URL(NativeModules.SourceCode.getConstants().scriptURL);
-const backend = createEmulatorBackend({ host: hostname, ports: DEFAULT_PORTS, ...PHONE_BACKEND_OPTIONS });
+const backend = createEmulatorBackend({
+  host: hostname,
+  ports: DEFAULT_PORTS,
+  ...PHONE_BACKEND_OPTIONS,
+});
 const pushGateway = new LocalPushGateway(backend.db);
 
 const Root = () => <App device={device} backend={backend} pushGateway={pushGateway} />;

@@ -14,10 +14,14 @@ const foregroundSvg = markSvg.replace(/<rect.*\/>/, '').replace('0 0 96 96', '-3
 
 const renderSvg = (svg, size) => sharp(Buffer.from(svg)).resize(size, size);
 
-await renderSvg(squareSvg, 1024).removeAlpha().toFile('ios/Mendstep/Images.xcassets/AppIcon.appiconset/AppIcon.png');
+await renderSvg(squareSvg, 1024)
+  .removeAlpha()
+  .toFile('ios/Mendstep/Images.xcassets/AppIcon.appiconset/AppIcon.png');
 
 for (const [density, scale] of Object.entries(ANDROID_SCALES)) {
   const directory = `android/app/src/main/res/mipmap-${density}`;
   await renderSvg(markSvg, LEGACY_ICON_DP * scale).toFile(`${directory}/ic_launcher.png`);
-  await renderSvg(foregroundSvg, ADAPTIVE_ICON_DP * scale).toFile(`${directory}/ic_launcher_foreground.png`);
+  await renderSvg(foregroundSvg, ADAPTIVE_ICON_DP * scale).toFile(
+    `${directory}/ic_launcher_foreground.png`,
+  );
 }

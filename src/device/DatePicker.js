@@ -16,7 +16,8 @@ const CONVERTERS = {
       const [year, month, day] = text.split('-').map(Number);
       return new Date(year, month - 1, day, 12);
     },
-    format: date => [date.getFullYear(), date.getMonth() + 1, date.getDate()].map(padNumber).join('-'),
+    format: date =>
+      [date.getFullYear(), date.getMonth() + 1, date.getDate()].map(padNumber).join('-'),
   },
   time: {
     // A fixed day, because today may skip an hour for daylight saving.
@@ -88,7 +89,14 @@ const DatePicker = ({ mode, label, onChange, onClose, ...props }) => {
     onChange(CONVERTERS[mode].format(date));
     onClose();
   };
-  return <Picker label={label} pickerProps={{ mode, ...modeProps }} onConfirm={confirmDate} onClose={onClose} />;
+  return (
+    <Picker
+      label={label}
+      pickerProps={{ mode, ...modeProps }}
+      onConfirm={confirmDate}
+      onClose={onClose}
+    />
+  );
 };
 
 export default DatePicker;

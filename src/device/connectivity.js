@@ -5,5 +5,6 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const connectivity = {
   // isConnected is null while unknown, which must not show the Offline banner.
-  subscribe: listener => NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+  subscribe: listener =>
+    NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
 };

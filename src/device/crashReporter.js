@@ -6,7 +6,9 @@ const isBundleFrame = ({ file }) => /\.(js)?bundle/.test(file);
 
 const redactEvent = event => {
   for (const error of event.errors) {
-    Object.assign(error, redactError(error.errorClass), { stacktrace: error.stacktrace.filter(isBundleFrame) });
+    Object.assign(error, redactError(error.errorClass), {
+      stacktrace: error.stacktrace.filter(isBundleFrame),
+    });
   }
   Object.keys(event.toJSON().metaData).forEach(section => event.clearMetadata(section));
   event.breadcrumbs = [];

@@ -50,7 +50,8 @@ const createIosPermission = () => {
   };
 };
 
-export const locationPermission = Platform.OS === 'android' ? createAndroidPermission() : createIosPermission();
+export const locationPermission =
+  Platform.OS === 'android' ? createAndroidPermission() : createIosPermission();
 
 export const location = {
   /** Never prompts. Resolves to null without the permission or without a fix. */

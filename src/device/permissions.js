@@ -39,6 +39,7 @@ const getStatus = name => PERMISSIONS[name].getStatus();
 export const permissions = {
   getStatus,
   // Android pauses the activity for every request, even one that is already granted.
-  request: async name => ((await getStatus(name)) === 'granted' ? 'granted' : PERMISSIONS[name].request()),
+  request: async name =>
+    (await getStatus(name)) === 'granted' ? 'granted' : PERMISSIONS[name].request(),
   openSettings: () => Linking.openSettings(),
 };

@@ -20,7 +20,10 @@ const runOperation = operation => {
     throw error;
   });
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error(`Secure storage timed out after ${TIMEOUT_MS} ms`)), TIMEOUT_MS);
+    const timer = setTimeout(
+      () => reject(new Error(`Secure storage timed out after ${TIMEOUT_MS} ms`)),
+      TIMEOUT_MS,
+    );
     installCheck
       .then(operation)
       .then(resolve, reject)

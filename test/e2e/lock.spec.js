@@ -1,10 +1,18 @@
 import { expect, signIn, test } from '../support/browser/fixtures.js';
-import { backgroundApp, setBiometricOutcome, submitNewPin, submitPin } from '../support/browser/lock.js';
+import {
+  backgroundApp,
+  setBiometricOutcome,
+  submitNewPin,
+  submitPin,
+} from '../support/browser/lock.js';
 
 const PATIENT_NAME = 'Ruth Alvarez';
 
 const openCaseload = async (clinic, openApp) => {
-  const [therapist, patient] = await Promise.all([clinic.addTherapist(), clinic.addPatient({ name: PATIENT_NAME })]);
+  const [therapist, patient] = await Promise.all([
+    clinic.addTherapist(),
+    clinic.addPatient({ name: PATIENT_NAME }),
+  ]);
   await clinic.assign(therapist, patient);
   const page = await openApp(therapist);
   const patientName = page.getByText(PATIENT_NAME);
@@ -20,7 +28,10 @@ const lockWithPin = async (page, pin) => {
   await backgroundApp(page, 300);
 };
 
-test('the app is open after 4:59 in the background and locked after 5:00', async ({ clinic, openApp }) => {
+test('the app is open after 4:59 in the background and locked after 5:00', async ({
+  clinic,
+  openApp,
+}) => {
   const { page, patientName, lockTitle } = await openCaseload(clinic, openApp);
   await setBiometricOutcome(page, 'cancel');
 

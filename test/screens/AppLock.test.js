@@ -23,14 +23,17 @@ const LockedApp = () => (
 // A stored session without a background timestamp launches locked.
 const launchLocked = async (biometrics, options) => {
   const result = renderScreen(LockedApp, {
-    device: { biometrics: { isAvailable: async () => true, authenticate: async () => false, ...biometrics } },
+    device: {
+      biometrics: { isAvailable: async () => true, authenticate: async () => false, ...biometrics },
+    },
     ...options,
   });
   await screen.findByText('Mendstep is locked');
   return result;
 };
 
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+const pressButton = async name =>
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 
 beforeEach(() => {
   setIsInCall(false);
@@ -54,7 +57,9 @@ test('stops reading aloud', async () => {
 });
 
 test('Unlock prompts again after a cancel', async () => {
-  await launchLocked({ authenticate: jest.fn().mockResolvedValueOnce(false).mockResolvedValue(true) });
+  await launchLocked({
+    authenticate: jest.fn().mockResolvedValueOnce(false).mockResolvedValue(true),
+  });
   await pressButton('Unlock');
   expect(await screen.findByText(CLINICAL_TEXT)).toBeVisible();
 });
@@ -86,6 +91,6 @@ test('signing in again works when the sensor check fails', async () => {
   await launchLocked({ isAvailable: () => Promise.reject(new Error('Sensor error')) });
   await pressButton('Sign in again');
   await pressButton('Sign out');
-  await waitFor(() => expect(screen.queryByText('Mendstep is locked')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Mendstep is locked')).not.toBeOnTheScreen());
   expect(useSessionStore.getState().user).toBeNull();
 });

@@ -1,6 +1,11 @@
 import { captureScreen } from '../support/browser/captureScreen.js';
 import { expect, sampleTest as test } from '../support/browser/fixtures.js';
-import { backgroundApp, setBiometricOutcome, submitNewPin, submitPin } from '../support/browser/lock.js';
+import {
+  backgroundApp,
+  setBiometricOutcome,
+  submitNewPin,
+  submitPin,
+} from '../support/browser/lock.js';
 
 const SMALL_PHONE = { viewport: { width: 320, height: 640 } };
 

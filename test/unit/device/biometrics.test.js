@@ -10,7 +10,9 @@ const loadBiometrics = nativeModule =>
 
 test('is available on a phone with only a passcode', async () => {
   const biometrics = loadBiometrics({
-    isSensorAvailable: async ({ allowDeviceCredentials }) => ({ available: allowDeviceCredentials }),
+    isSensorAvailable: async ({ allowDeviceCredentials }) => ({
+      available: allowDeviceCredentials,
+    }),
   });
   expect(await biometrics.isAvailable()).toBe(true);
 });

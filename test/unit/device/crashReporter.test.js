@@ -6,17 +6,24 @@ const MARKER = 'KNEE_MARKER';
 const loadReporter = ({ isNativeStarted = true } = {}) =>
   loadOnPlatform('ios', () => {
     global.RN$Bridgeless = true;
-    jest.spyOn(console, 'debug').mockImplementation(() => {});
     const nativeClient = {
       configure: () => {
         if (!isNativeStarted) throw new Error('Failed to initialise the Bugsnag Cocoa client');
-        return { apiKey: 'a'.repeat(32), autoDetectErrors: false, autoTrackSessions: false, enabledBreadcrumbTypes: [] };
+        return {
+          apiKey: 'a'.repeat(32),
+          autoDetectErrors: false,
+          autoTrackSessions: false,
+          enabledBreadcrumbTypes: [],
+        };
       },
       getPayloadInfo: () => ({ threads: [], breadcrumbs: [{ message: MARKER }] }),
       leaveBreadcrumb: jest.fn(),
       dispatch: jest.fn(),
     };
-    require('react-native').NativeModules.BugsnagReactNative = nativeClient;
+    Object.assign(require('react-native').NativeModules, {
+      BugsnagReactNative: nativeClient,
+      BugsnagReactNativeEmitter: { addListener: jest.fn(), removeListeners: jest.fn() },
+    });
     const { createCrashReporter } = require('../../../src/device/crashReporter');
     return { crashReporter: createCrashReporter(), nativeClient };
   });
@@ -32,6 +39,10 @@ const createError = (message, options) =>
     stack: `TypeError: ${message}\n    at HomeScreen (address at main.jsbundle:1:2048)`,
   });
 
+beforeAll(() => {
+  for (const level of ['debug', 'info', 'warn']) jest.spyOn(console, level).mockReturnValue();
+});
+
 test('reports the error class and stack', () => {
   expect(capturePayload(createError('failure')).errors).toMatchObject([
     { errorClass: 'TypeError', stacktrace: [{ method: 'HomeScreen', columnNumber: 2048 }] },
@@ -46,7 +57,6 @@ test.each([
   ['a thrown record', { note: MARKER }],
   ['a thrown record with a name', { name: MARKER, message: MARKER }],
 ])('sends no health data from %s', (_description, thrownValue) => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
   expect(JSON.stringify(capturePayload(thrownValue))).not.toContain(MARKER);
 });
 

@@ -14,7 +14,9 @@ const backend = createPhoneBackend({ apiKey: 'key', projectId: 'demo-clinic' });
 test("requests a callable at its full URL under React Native's URL class", async () => {
   const fetchMock = jest.spyOn(global, 'fetch').mockResolvedValue(Response.json({ result: {} }));
   await httpsCallable(backend.functions, 'home')({});
-  expect(fetchMock.mock.lastCall[0]).toBe('https://us-central1-demo-clinic.cloudfunctions.net/home');
+  expect(fetchMock.mock.lastCall[0]).toBe(
+    'https://us-central1-demo-clinic.cloudfunctions.net/home',
+  );
 });
 
 test('persists tokens in secure storage', () => {

@@ -3,7 +3,10 @@ import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { imagePicker } from '../../../src/device/imagePicker';
 import { permissions } from '../../../src/device/permissions';
 
-jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn(), launchImageLibrary: jest.fn() }));
+jest.mock('react-native-image-picker', () => ({
+  launchCamera: jest.fn(),
+  launchImageLibrary: jest.fn(),
+}));
 jest.mock('react-native-blob-util', () => ({ fs: { dirs: {}, unlink: jest.fn(async () => {}) } }));
 jest.mock('../../../src/device/permissions', () => ({ permissions: { request: jest.fn() } }));
 

@@ -23,7 +23,9 @@ const loadLocation = (os, phone) =>
     });
     const { PermissionsAndroid } = require('react-native');
     const prompt = jest.spyOn(PermissionsAndroid, 'requestMultiple').mockResolvedValue({});
-    jest.spyOn(PermissionsAndroid, 'check').mockImplementation(async () => prompt.mock.calls.length > 0 && phone.isAllowed);
+    jest
+      .spyOn(PermissionsAndroid, 'check')
+      .mockImplementation(async () => prompt.mock.calls.length > 0 && phone.isAllowed);
     return { ...require('../../../src/device/location'), geolocation };
   });
 

@@ -32,7 +32,9 @@ test('grants the microphone although Bluetooth is denied', async () => {
     microphonePermissionStatus: 'not-determined',
     requestMicrophonePermission: async () => true,
   });
-  const prompt = jest.spyOn(require('react-native').PermissionsAndroid, 'request').mockResolvedValue('denied');
+  const prompt = jest
+    .spyOn(require('react-native').PermissionsAndroid, 'request')
+    .mockResolvedValue('denied');
   expect(await permissions.request('microphone')).toBe('granted');
   expect(prompt).toHaveBeenCalledWith('android.permission.BLUETOOTH_CONNECT');
 });

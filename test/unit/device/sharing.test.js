@@ -19,7 +19,11 @@ test('shares a private file under a URL-safe name, and accepts a cancel', async 
   await createSharing().shareFile(FILE);
   const path = '/cache/shared/1000/Visit-1-8-2.pdf';
   expect(fs.writeFile).toHaveBeenCalledWith(path, FILE.base64, 'base64');
-  expect(Share.open).toHaveBeenCalledWith({ url: `file://${path}`, type: FILE.mimeType, failOnCancel: false });
+  expect(Share.open).toHaveBeenCalledWith({
+    url: `file://${path}`,
+    type: FILE.mimeType,
+    failOnCancel: false,
+  });
 });
 
 test('deletes the file only after the receiving app has had five minutes', async () => {

@@ -17,7 +17,10 @@ beforeEach(async () => {
 });
 
 test('a wrong PIN reports the remaining attempts', async () => {
-  await expect(verifyPin(USER_ID, '9999')).rejects.toMatchObject({ reason: 'pinWrong', details: { count: 4 } });
+  await expect(verifyPin(USER_ID, '9999')).rejects.toMatchObject({
+    reason: 'pinWrong',
+    details: { count: 4 },
+  });
 });
 
 test('accepts the PIN on the fifth attempt', async () => {

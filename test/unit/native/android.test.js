@@ -4,7 +4,8 @@ import { FONTS } from '../../../src/theme';
 
 const MAIN_DIRECTORY = 'android/app/src/main';
 
-const parseXml = path => new DOMParser().parseFromString(readFileSync(`${MAIN_DIRECTORY}/${path}`, 'utf8'), 'text/xml');
+const parseXml = path =>
+  new DOMParser().parseFromString(readFileSync(`${MAIN_DIRECTORY}/${path}`, 'utf8'), 'text/xml');
 
 const findElements = (parent, tagName) => Array.from(parent.getElementsByTagName(tagName));
 
@@ -19,7 +20,19 @@ test('requests exactly the permissions that the app uses', () => {
   const permissions = findElements(manifest, 'uses-permission')
     .filter(element => element.getAttribute('tools:node') !== 'remove')
     .map(element => element.getAttribute('android:name').replace('android.permission.', ''));
-  expect(permissions.sort()).toEqual(['ACCESS_COARSE_LOCATION','ACCESS_FINE_LOCATION','ACCESS_NETWORK_STATE','BLUETOOTH','BLUETOOTH_CONNECT','CAMERA','CHANGE_NETWORK_STATE','INTERNET','MODIFY_AUDIO_SETTINGS','RECORD_AUDIO','WAKE_LOCK']);
+  expect(permissions.sort()).toEqual([
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'ACCESS_NETWORK_STATE',
+    'BLUETOOTH',
+    'BLUETOOTH_CONNECT',
+    'CAMERA',
+    'CHANGE_NETWORK_STATE',
+    'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
+    'RECORD_AUDIO',
+    'WAKE_LOCK',
+  ]);
 });
 
 test.each(['camera', 'microphone', 'location'])('does not require %s hardware', hardware => {
@@ -48,7 +61,13 @@ test('disables backup', () => {
 test.each(['cloud-backup', 'device-transfer'])('excludes all data from %s', section => {
   const resource = application.getAttribute('android:dataExtractionRules').replace('@', '');
   const [rules] = findElements(parseXml(`res/${resource}.xml`), section);
-  expect(listAttributes(rules, 'exclude', 'domain')).toEqual(['root', 'file', 'database', 'sharedpref', 'external']);
+  expect(listAttributes(rules, 'exclude', 'domain')).toEqual([
+    'root',
+    'file',
+    'database',
+    'sharedpref',
+    'external',
+  ]);
 });
 
 test('leaves cleartext traffic to the build type', () => {
@@ -62,10 +81,16 @@ test('signs only debug builds with the debug key', () => {
   ]);
 });
 
-test.each(['mdpi', 'hdpi', 'xhdpi', 'xxhdpi', 'xxxhdpi'])('has its icons and splash logo at %s', density => {
-  expect(readdirSync(`${MAIN_DIRECTORY}/res/mipmap-${density}`)).toEqual(['ic_launcher.png', 'ic_launcher_foreground.png']);
-  expect(existsSync(`${MAIN_DIRECTORY}/res/drawable-${density}/bootsplash_logo.png`)).toBe(true);
-});
+test.each(['mdpi', 'hdpi', 'xhdpi', 'xxhdpi', 'xxxhdpi'])(
+  'has its icons and splash logo at %s',
+  density => {
+    expect(readdirSync(`${MAIN_DIRECTORY}/res/mipmap-${density}`)).toEqual([
+      'ic_launcher.png',
+      'ic_launcher_foreground.png',
+    ]);
+    expect(existsSync(`${MAIN_DIRECTORY}/res/drawable-${density}/bootsplash_logo.png`)).toBe(true);
+  },
+);
 
 test.each(Object.values(FONTS))('bundles the current %s', font => {
   const bundledFont = readFileSync(`${MAIN_DIRECTORY}/assets/fonts/${font}.ttf`);

@@ -19,7 +19,9 @@ const listStrings = node => {
       return node.elements.flatMap(listStrings);
     case 'ObjectExpression':
       // A nested object is a set of props; its `icon` is visited as a property.
-      return node.properties.filter(({ value }) => value?.type !== 'ObjectExpression').flatMap(({ value }) => listStrings(value));
+      return node.properties
+        .filter(({ value }) => value?.type !== 'ObjectExpression')
+        .flatMap(({ value }) => listStrings(value));
     default:
       return [];
   }
@@ -31,9 +33,13 @@ const findIconNames = path => {
   const collectNames = (identifier, value) => {
     if (ICON_IDENTIFIER.test(identifier.name)) names.push(...listStrings(value));
   };
-  const ast = parseSync(readFileSync(path, 'utf8'), { configFile: false, parserOpts: { plugins: ['jsx'] } });
+  const ast = parseSync(readFileSync(path, 'utf8'), {
+    configFile: false,
+    parserOpts: { plugins: ['jsx'] },
+  });
   traverse(ast, {
-    JSXAttribute: ({ node, parent }) => collectNames(node.name.name === 'name' ? parent.name : node.name, node.value),
+    JSXAttribute: ({ node, parent }) =>
+      collectNames(node.name.name === 'name' ? parent.name : node.name, node.value),
     ObjectProperty: ({ node }) => collectNames(node.key, node.value),
     VariableDeclarator: ({ node }) => collectNames(node.id, node.init),
     AssignmentPattern: ({ node }) => collectNames(node.left, node.right),
@@ -47,4 +53,12 @@ test('every icon name in src/ is in the icon font', () => {
     .flatMap(path => findIconNames(`src/${path}`));
   expect(usages.length).toBeGreaterThan(50);
   expect(usages.filter(({ name }) => !(name in glyphMap))).toEqual([]);
+});
+
+test('every tab icon has an outline variant', () => {
+  const outlineNames = findIconNames('src/navigation/TabButton.js').map(
+    ({ name }) => `${name}-outline`,
+  );
+  expect(outlineNames).toContain('home-outline');
+  expect(outlineNames.filter(name => !(name in glyphMap))).toEqual([]);
 });
