@@ -89,7 +89,8 @@ service cloud.firestore {
           && data.category in ['bug', 'question', 'feedback']
           && isText(data.text, 10, 2000)
           && data.status == 'open' && data.reply == null
-          && data.createdAt is int;
+          && data.createdAt is int
+          && math.abs(data.createdAt - request.time.toMillis()) <= 5 * 60 * 1000;
       }
       allow read, delete: if isAppUser(resource.data.userId);
       allow create: if isValid(request.resource.data);
@@ -179,6 +180,11 @@ service cloud.firestore {
       match /messages/{messageId} {
         allow read: if isOpen();
       }
+    }
+
+    // Unread counts only. The tab badge listens to this document.
+    match /inboxes/{userId} {
+      allow get: if isAppUser(userId);
     }
 
     match /outbox/{entryId} {

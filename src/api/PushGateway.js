@@ -1,6 +1,9 @@
 /** The interface to a push service. An entry point hands an implementation to App. */
 export class PushGateway {
-  /** Starts delivery for `userId` on this phone. Resolves to `{ token, platform }`. */
+  /**
+   * Starts delivery for `userId` on this phone. Resolves to `{ token, platform }`, or to null if
+   * the user denied notifications. Called repeatedly, so it must ask for permission only once.
+   */
   async register(_userId) {
     throw new Error('PushGateway.register is not implemented');
   }

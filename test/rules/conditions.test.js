@@ -1,3 +1,5 @@
+import { MUTABLE_GROUPS } from '../../functions/domain/notifications/settings.js';
+import { HOUR_MS } from '../../functions/domain/time.js';
 import { CLIENT_DOCUMENTS } from './documents.js';
 import { THREAD_PATH, createRulesWorld, isAllowed } from './world.js';
 
@@ -29,6 +31,8 @@ test.each([
   ['tickets', 'a 2001-character text', { text: 'x'.repeat(2001) }],
   ['tickets', 'the answered status', { status: 'answered' }],
   ['tickets', 'a reply', { reply: 'Fixed' }],
+  ['tickets', 'a creation time an hour ago', { createdAt: Date.now() - HOUR_MS }],
+  ['tickets', 'a creation time in an hour', { createdAt: Date.now() + HOUR_MS }],
   ['exercises', 'a 121-character title', { title: 'x'.repeat(121) }],
   ['exercises', '4001 characters of instructions', { instructions: 'x'.repeat(4001) }],
   ['templates', '31 items', { items: Array(31).fill({}) }],
@@ -41,6 +45,13 @@ test.each([
 test('a ticket of 2000 accented characters is accepted', async () => {
   expect(await canOwnerCreate('tickets', { text: 'é'.repeat(2000) })).toBe(true);
 });
+
+test.each(Object.entries(MUTABLE_GROUPS))(
+  'every %s notification group can be muted',
+  async (_role, mutedGroups) => {
+    expect(await canOwnerCreate('settings', { mutedGroups })).toBe(true);
+  },
+);
 
 test('a user cannot change their own role', async () => {
   const request = world.clients.patient.doc('users/patient').update({ role: 'support' });

@@ -94,6 +94,11 @@ export const CLIENT_DOCUMENTS = {
     data: { senderId: 'patient', text: 'Hello' },
     allowed: { get: BOTH, list: BOTH },
   },
+  inboxes: {
+    path: 'inboxes/patient',
+    data: { unreadCounts: { patient_therapist: 1 } },
+    allowed: { get: ['patient'] },
+  },
   outbox: {
     path: 'outbox/entry',
     data: { userId: 'patient', kind: 'message' },

@@ -1,0 +1,70 @@
+import { LIMITS } from '../../domain/limits.js';
+import { messageSchema } from '../../domain/messages/schema.js';
+import { getMessagesPath, getReadOnlyReason } from '../../domain/messages/thread.js';
+import { Refusal } from '../../domain/Refusal.js';
+import { collapseWhitespace } from '../../domain/text.js';
+import { MINUTE_MS } from '../../domain/time.js';
+import { queuePush } from '../core/outbox.js';
+import { consumeRateLimit } from '../core/rateLimit.js';
+import { storeImage } from '../images/storeImage.js';
+import { loadThread } from './threadAccess.js';
+import { incrementUnreadCount } from './unread.js';
+
+const PREVIEW_LENGTH = 160;
+const RATE_LIMIT = {
+  limit: LIMITS.messagesPerMinute,
+  windowMs: MINUTE_MS,
+  reason: 'messageRateLimited',
+};
+
+const createPreview = ({ senderId, text }) => ({
+  senderId,
+  // Sliced by code point, because Firestore rejects half of a surrogate pair.
+  text: [...collapseWhitespace(text)].slice(0, PREVIEW_LENGTH).join(''),
+});
+
+const storeAttachment = (context, { patientId, therapistId, clientId, imageBase64 }) => {
+  if (imageBase64 === undefined) return null;
+  const viewerIds = [patientId, therapistId];
+  return storeImage(context, { id: clientId, base64: imageBase64, patientId, viewerIds });
+};
+
+export const sendMessage = {
+  roles: ['patient', 'therapist'],
+  scope: 'input',
+  audit: { verb: 'create', recordType: 'message' },
+  schema: messageSchema,
+  run: async (context, input) => {
+    const { store, actor, patient, now } = context;
+    const { patientId, therapistId, clientId, text } = input;
+    const messagesPath = getMessagesPath(input);
+    const [{ threadId, thread, otherParty }, existingMessage] = await Promise.all([
+      loadThread(context, input),
+      store.get(messagesPath, clientId),
+    ]);
+    if (existingMessage) {
+      if (existingMessage.senderId !== actor.id) throw new Refusal('accessDenied');
+      return existingMessage;
+    }
+    const readOnlyReason = getReadOnlyReason(patient, otherParty);
+    if (readOnlyReason) throw new Refusal(readOnlyReason);
+
+    await Promise.all([
+      consumeRateLimit(context, { key: `messages:${actor.id}`, ...RATE_LIMIT }),
+      queuePush(context, { userId: otherParty.id, kind: 'message', targetId: actor.id }),
+    ]);
+    const image = await storeAttachment(context, input);
+    const sequence = (thread?.lastSequence ?? 0) + 1;
+    const message = { senderId: actor.id, sequence, text, image, createdAt: now };
+    store.create(messagesPath, clientId, message);
+    store.merge('threads', threadId, {
+      patientId,
+      therapistId,
+      lastSequence: sequence,
+      lastMessageAt: now,
+      preview: createPreview(message),
+    });
+    incrementUnreadCount(context, otherParty.id, threadId);
+    return { ...message, id: clientId };
+  },
+};

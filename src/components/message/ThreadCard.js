@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { getDateInZone } from '../../../functions/domain/time';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { COLORS, SPACING } from '../../theme';
+import { formatDisciplines } from '../../utils/formatDisciplines';
+import { Avatar, Card, CountBadge, Row, Stack, Text } from '../ui';
+
+const ThreadCard = ({ thread, onPress }) => {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const { timeZone, formatTime, formatRelativeDay } = useTimeFormat();
+  const { name, disciplines, isAssigned, lastMessageAt, preview, unreadCount } = thread;
+  const isUnread = unreadCount > 0;
+
+  const formatSubtitle = () => {
+    if (user.role === 'therapist') return null;
+    return isAssigned ? formatDisciplines(disciplines) : t('messages.formerTherapist');
+  };
+  const formatPreview = () => {
+    if (!preview) return t('messages.startThread');
+    const text = preview.text || t('messages.photo');
+    return preview.senderId === user.id ? t('messages.ownPreview', { text }) : text;
+  };
+  const formatLastMessageTime = () => {
+    if (!lastMessageAt) return null;
+    const isToday = getDateInZone(lastMessageAt, timeZone) === getDateInZone(Date.now(), timeZone);
+    return isToday ? formatTime(lastMessageAt) : formatRelativeDay(lastMessageAt);
+  };
+
+  const subtitle = formatSubtitle();
+  const previewText = formatPreview();
+  const timeText = formatLastMessageTime();
+  const unreadText = isUnread && t('messages.unreadCount', { count: unreadCount });
+  const label = [name, subtitle, unreadText, timeText, previewText].filter(Boolean).join(', ');
+
+  return (
+    <Card aria-label={label} tone={isUnread ? 'tint' : undefined} onPress={onPress}>
+      <Row align="flex-start">
+        <Avatar name={name} size={48} />
+        <Stack gap="none" isFlexible>
+          <Row gap="none" justify="space-between" canWrap style={styles.heading}>
+            <Text variant="bodyStrong" style={styles.name}>
+              {name}
+            </Text>
+            {timeText && (
+              <Text variant="small" isMuted>
+                {timeText}
+              </Text>
+            )}
+          </Row>
+          {Boolean(subtitle) && (
+            <Text variant="small" color={isAssigned ? COLORS.action : COLORS.textSecondary}>
+              {subtitle}
+            </Text>
+          )}
+          <Row gap="sm" style={styles.previewRow}>
+            <Text isMuted={!isUnread} numberOfLines={2} style={styles.preview}>
+              {previewText}
+            </Text>
+            <CountBadge count={unreadCount} />
+          </Row>
+        </Stack>
+      </Row>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: { columnGap: SPACING.sm },
+  name: { flexShrink: 1 },
+  previewRow: { marginTop: SPACING.xs },
+  preview: { flex: 1 },
+});
+
+export default ThreadCard;
