@@ -2,7 +2,7 @@ import { openRoomSession } from './roomSession';
 
 export const CONNECT_TIMEOUT_MS = 20_000;
 export const DISCONNECT_TIMEOUT_MS = 4000;
-export const RETRY_DELAYS_MS = [0, 1000, 2000, 5000, 10_000];
+const RETRY_DELAYS_MS = [0, 1000, 2000, 5000, 10_000];
 
 /**
  * Keeps the caller in the room. Every kind of failure has the same recovery: join again under a
@@ -14,6 +14,7 @@ export const createCallConnection = ({ role, room, webrtc, getLocalStream, onEve
   let roomSession = null;
   let rejoinTimer = null;
   let failureCount = 0;
+  let isPeerUnresponsive = false;
   let isJoining = false;
   let isClosed = false;
 
@@ -39,8 +40,13 @@ export const createCallConnection = ({ role, room, webrtc, getLocalStream, onEve
 
   const scheduleRejoin = () => scheduleRetry(joinRoom);
 
+  const handleConnectTimeout = () => {
+    isPeerUnresponsive = true;
+    scheduleRejoin();
+  };
+
   const recoveryHandlers = {
-    peerPresent: () => setRejoinTimer(scheduleRejoin, CONNECT_TIMEOUT_MS),
+    peerPresent: () => setRejoinTimer(handleConnectTimeout, CONNECT_TIMEOUT_MS),
     peerAbsent: clearRejoinTimer,
     connected: () => {
       failureCount = 0;
@@ -64,7 +70,8 @@ export const createCallConnection = ({ role, room, webrtc, getLocalStream, onEve
     isJoining = true;
     try {
       const hasVideo = getLocalStream().getVideoTracks().length > 0;
-      const admission = await room.join({ sessionId, hasVideo });
+      const admission = await room.join({ sessionId, hasVideo, isPeerUnresponsive });
+      isPeerUnresponsive = false;
       if (isClosed) return;
       const localStream = getLocalStream();
       roomSession = openRoomSession({

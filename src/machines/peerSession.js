@@ -36,7 +36,8 @@ export const createPeerSession = ({ connection, localStream, isOfferer, sendSign
 
   const applySignal = async ({ type, payload }) => {
     if (type === 'candidate') {
-      await connection.addIceCandidate(JSON.parse(payload));
+      // One unusable candidate is not a failure, since another may connect.
+      await connection.addIceCandidate(JSON.parse(payload)).catch(() => {});
       return;
     }
     await connection.setRemoteDescription(JSON.parse(payload));

@@ -87,6 +87,7 @@ export const formatProgressSummary = (summary, timeFormat) => {
     }),
     translateSummary(adherence ? 'adherence' : 'noPlan', adherence),
     translateSummary(pain ? 'pain' : 'noPain', pain),
+    ...(summary.hasDataConsent ? [] : [translateSummary('noDataConsent')]),
     ...outcomes.map(outcome => `${formatOutcome(outcome, timeFormat)}.`),
   ];
   if (diagnosisCodes.length > 0) {

@@ -16,6 +16,9 @@ export const getPresence = visit => visit.presence ?? EMPTY_PRESENCE;
 export const areBothPresent = ({ sessionIds }) =>
   Boolean(sessionIds.patient && sessionIds.therapist);
 
+export const isRoomEmpty = ({ sessionIds, isPatientHeld }) =>
+  !sessionIds.patient && !sessionIds.therapist && !isPatientHeld;
+
 /** `revision` lets a client discard a snapshot that is older than its join reply. */
 export const changePresence = (presence, changes, now) => {
   const sessionIds = { ...presence.sessionIds, ...changes.sessionIds };

@@ -14,4 +14,7 @@ export const visitRegionSchema = visitReferenceSchema.shape({ region: regionFiel
 
 export const leaveRoomSchema = visitReferenceSchema.shape({ sessionId: idField.required() });
 
-export const joinRoomSchema = leaveRoomSchema.shape({ hasVideo: boolean().required() });
+export const joinRoomSchema = leaveRoomSchema.shape({
+  hasVideo: boolean().required(),
+  isPeerUnresponsive: boolean().default(false),
+});

@@ -1,16 +1,15 @@
 import { getPresence } from '../calls/presence.js';
-import { MINUTE_MS } from '../time.js';
+import { getDateInZone, MINUTE_MS } from '../time.js';
 import { isVisitOpen } from '../visits/states.js';
 
-/** The latest score on each measure. `baselineScore` is null if that score is the baseline. */
-export const summarizeOutcomes = outcomeSeries =>
-  outcomeSeries.map(({ name, unit, latest, baseline, change }) => ({
-    name,
-    unit,
-    score: latest.score,
-    date: latest.date,
-    baselineScore: change ? baseline.score : null,
-  }));
+/** Each measure's last score up to `visitDate`. `baselineScore` is null unless it is earlier. */
+export const summarizeOutcomes = (outcomeSeries, visitDate) =>
+  outcomeSeries.flatMap(({ name, unit, points, baseline }) => {
+    const latest = points.filter(point => point.date <= visitDate).pop();
+    if (!latest) return [];
+    const baselineScore = baseline.date < latest.date ? baseline.score : null;
+    return [{ name, unit, score: latest.score, date: latest.date, baselineScore }];
+  });
 
 /** The time from when both parties were first in the room until one of them last left it. */
 const getTiming = (visit, call) => {
@@ -44,7 +43,7 @@ export const buildNoteHeader = ({ visit, call, patient, therapist, outcomeSeries
     confirmations: call.confirmations,
     consentAt: call.consentAt ?? patient.consentTelehealth,
     diagnosisCodes: patient.diagnosisCodes,
-    outcomes: summarizeOutcomes(outcomeSeries),
+    outcomes: summarizeOutcomes(outcomeSeries, getDateInZone(visit.startAt, patient.timezone)),
     signer: {
       name: therapist.name,
       discipline: visit.discipline,

@@ -25,6 +25,7 @@ export const getCallRecord = async ({ store }, visit) => ({
   hasSentVideo: {},
   consentAt: null,
   interruptedAt: null,
+  peerNotifiedAt: 0,
   ...(await store.get('calls', visit.id)),
 });
 

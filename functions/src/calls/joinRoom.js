@@ -5,9 +5,10 @@ import {
   getOtherRole,
   getPartyId,
   getPresence,
+  isRoomEmpty,
 } from '../../domain/calls/presence.js';
 import { joinRoomSchema } from '../../domain/calls/schema.js';
-import { HOUR_MS } from '../../domain/time.js';
+import { HOUR_MS, MINUTE_MS } from '../../domain/time.js';
 import { queuePush } from '../core/outbox.js';
 import { updateUser } from '../core/users.js';
 import { applyVisitEvent } from '../visits/transitions.js';
@@ -15,6 +16,7 @@ import { assertCanJoin, getCallRecord, updateCallRecord, VISIT_SCOPE } from './c
 import { updatePresence } from './room.js';
 
 const TOKEN_LIFETIME_MS = 2 * HOUR_MS;
+const PEER_NOTICE_INTERVAL_MS = 10 * MINUTE_MS;
 
 /** Records where the patient joins from, and returns the licensure status for that region. */
 const recordPatientLocation = async context => {
@@ -34,13 +36,19 @@ const recordPatientLocation = async context => {
   });
 };
 
-/** Notifies the other party on arrival, but not on a reconnect or if they are already waiting. */
-const notifyAbsentParty = async context => {
+const notifyOtherParty = context => {
   const { record: visit, actor } = context;
-  const { sessionIds, isPatientHeld } = getPresence(visit);
-  if (sessionIds.patient || sessionIds.therapist || isPatientHeld) return;
   const userId = getPartyId(visit, getOtherRole(actor.role));
-  await queuePush(context, { userId, kind: 'visitWaiting', targetId: visit.id });
+  return queuePush(context, { userId, kind: 'visitWaiting', targetId: visit.id });
+};
+
+/** An app that was suspended or killed still has a session, so only the caller can notice. */
+const notifyUnresponsivePeer = async context => {
+  const { record: visit, now } = context;
+  const { peerNotifiedAt } = await getCallRecord(context, visit);
+  if (now - peerNotifiedAt < PEER_NOTICE_INTERVAL_MS) return;
+  updateCallRecord(context, visit, { peerNotifiedAt: now });
+  await notifyOtherParty(context);
 };
 
 const createRoomToken = ({ record: visit, gateways, now }, sessionId) => {
@@ -55,13 +63,15 @@ export const joinRoom = {
   scope: VISIT_SCOPE,
   audit: { verb: 'update', recordType: 'room' },
   schema: joinRoomSchema,
-  run: async (context, { sessionId, hasVideo }) => {
+  run: async (context, { sessionId, hasVideo, isPeerUnresponsive }) => {
     assertCanJoin(context);
     const { record: visit, actor } = context;
     const isPatient = actor.role === 'patient';
     const isHeld = isPatient && (await recordPatientLocation(context)) === 'unconfirmed';
 
-    await notifyAbsentParty(context);
+    if (isRoomEmpty(getPresence(visit))) await notifyOtherParty(context);
+    else if (isPeerUnresponsive) await notifyUnresponsivePeer(context);
+
     await applyVisitEvent(context, visit, isPatient ? 'patientJoined' : 'therapistJoined');
     const presence = updatePresence(context, visit, {
       sessionIds: { [actor.role]: isHeld ? null : sessionId },

@@ -14,10 +14,14 @@ export const leaveRoom = {
     assertParty(context);
     const { record: visit, actor, now } = context;
     const presence = getPresence(visit);
-    if (!isVisitOpen(visit) || presence.sessionIds[actor.role] !== sessionId) return {};
+    if (!isVisitOpen(visit)) return {};
 
-    if (areBothPresent(presence)) updateCallRecord(context, visit, { interruptedAt: now });
-    updatePresence(context, visit, { sessionIds: { [actor.role]: null } });
+    if (actor.role === 'patient' && presence.isPatientHeld) {
+      updatePresence(context, visit, { isPatientHeld: false });
+    } else if (presence.sessionIds[actor.role] === sessionId) {
+      if (areBothPresent(presence)) updateCallRecord(context, visit, { interruptedAt: now });
+      updatePresence(context, visit, { sessionIds: { [actor.role]: null } });
+    }
     return {};
   },
 };

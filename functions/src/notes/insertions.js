@@ -41,8 +41,9 @@ export const getProgressSummary = {
       ...period,
       ...summarizeProgress(history, { ...period, discipline: visit.discipline }),
       hasPreviousVisit: previousVisit !== null,
+      hasDataConsent: Boolean(patient.consentData),
       diagnosisCodes: patient.diagnosisCodes,
-      outcomes: summarizeOutcomes(outcomeSeries),
+      outcomes: summarizeOutcomes(outcomeSeries, period.toDate),
     };
   },
 };

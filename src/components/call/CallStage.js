@@ -8,7 +8,7 @@ import CallMessage from './CallMessage';
 import NamePlate from './NamePlate';
 import ParticipantView from './ParticipantView';
 
-/** The other party, or why they are not there. `isCompact` drops the self view and the hint. */
+/** The other party, or why they are not there. `isCompact` drops the self view, name and hint. */
 const CallStage = ({ call, peerName, isCompact }) => {
   const { t } = useTranslation();
   const user = useCurrentUser();
@@ -40,7 +40,7 @@ const CallStage = ({ call, peerName, isCompact }) => {
         </Touchable>
       )}
       {isConnected ? (
-        <NamePlate participant={mainParticipant} />
+        <NamePlate participant={mainParticipant} isNameHidden={isCompact} />
       ) : (
         <CallMessage
           title={t(`call.stage.${isHoldingPatient ? 'holding' : call.phase}`, { name: peerName })}

@@ -3,7 +3,7 @@ import { COLORS } from '../../theme';
 import { Icon, Row, Stack, Text } from '../ui';
 
 const TIP_ICONS = {
-  patient: { propPhone: 'cellphone', clearFloor: 'chair-school' },
+  patient: { propPhone: 'cellphone', clearFloor: 'seat-outline' },
   therapist: { privateRoom: 'door-closed', tools: 'note-edit-outline' },
 };
 

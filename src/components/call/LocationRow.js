@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getRegionName } from '../../../functions/domain/regions';
-import { ListRow } from '../ui';
+import { COLORS } from '../../theme';
+import { ListRow, Text } from '../ui';
 import ReadinessIcon from './ReadinessIcon';
 import RegionSheet from './RegionSheet';
 
@@ -10,6 +11,7 @@ const LocationRow = ({ visitLocation: { status, location, chooseRegion } }) => {
   const { t, i18n } = useTranslation();
   const [isChoosing, setIsChoosing] = useState(false);
   const isKnown = status === 'known';
+  const canChange = isKnown && location.source === 'selfReported';
 
   return (
     <>
@@ -21,8 +23,16 @@ const LocationRow = ({ visitLocation: { status, location, chooseRegion } }) => {
             ? getRegionName(location.region, i18n.language)
             : t(`join.locationStatus.${status}`)
         }
-        trailing={<ReadinessIcon isChecking={status === 'locating'} isReady={isKnown} />}
-        onPress={location?.source === 'selfReported' ? () => setIsChoosing(true) : undefined}
+        trailing={
+          canChange ? (
+            <Text variant="smallStrong" color={COLORS.action}>
+              {t('common.edit')}
+            </Text>
+          ) : (
+            <ReadinessIcon isChecking={status === 'locating'} isReady={isKnown} />
+          )
+        }
+        onPress={canChange ? () => setIsChoosing(true) : undefined}
       />
       {isChoosing && <RegionSheet onChoose={chooseRegion} onClose={() => setIsChoosing(false)} />}
     </>

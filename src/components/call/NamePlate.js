@@ -3,13 +3,15 @@ import { StyleSheet } from 'react-native';
 import { COLORS, RADII, SPACING } from '../../theme';
 import { Row, StatusPill, Text } from '../ui';
 
-const NamePlate = ({ participant: { name, isMuted, isCameraOn, isPaused } }) => {
+const NamePlate = ({ participant: { name, isMuted, isCameraOn, isPaused }, isNameHidden }) => {
   const { t } = useTranslation();
   return (
     <Row gap="xs" canWrap aria-live="polite" style={styles.plate}>
-      <Text variant="smallStrong" color={COLORS.onAction} numberOfLines={1} style={styles.name}>
-        {name}
-      </Text>
+      {!isNameHidden && (
+        <Text variant="smallStrong" color={COLORS.onAction} numberOfLines={1} style={styles.name}>
+          {name}
+        </Text>
+      )}
       {isPaused && <StatusPill tone="attention" icon="pause" label={t('call.peer.paused')} />}
       {isMuted && <StatusPill tone="danger" icon="microphone-off" label={t('call.peer.muted')} />}
       {!isCameraOn && (

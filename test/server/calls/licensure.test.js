@@ -76,6 +76,12 @@ describe('license mismatch', () => {
     expect((await clinic.getRecord('appointments', visit.id)).patientJoinedAt).toBe(START_AT);
   });
 
+  test('leaving and rejoining does not bypass the hold', async () => {
+    await joinFrom('OH');
+    await callOnVisit(patient, 'calls.leaveRoom', SESSION);
+    expect((await joinFrom('OH')).token).toBeNull();
+  });
+
   test('the confirmation releases the token', async () => {
     await joinFrom('OH');
     await confirmRegion('OH');

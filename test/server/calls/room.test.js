@@ -90,6 +90,14 @@ describe('joinRoom', () => {
     expect(await listWaitingPushes()).toMatchObject([{ userId: patient.id }]);
   });
 
+  test('notifies an unresponsive party once across repeated attempts', async () => {
+    await joinCall(clinic, patient, visit);
+    await joinCall(clinic, therapist, visit, { isPeerUnresponsive: true });
+    await joinCall(clinic, therapist, visit, { isPeerUnresponsive: true });
+    const pushes = await listWaitingPushes();
+    expect(pushes.filter(push => push.userId === patient.id)).toHaveLength(1);
+  });
+
   test('a rejoin 20 minutes in replaces the session and keeps the visit in progress', async () => {
     await joinCall(clinic, patient, visit, { sessionId: 'dropped' });
     await joinCall(clinic, therapist, visit);
