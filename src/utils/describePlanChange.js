@@ -5,7 +5,7 @@ const translateChange = (key, values) => i18n.t(`planHistory.changes.${key}`, va
 
 const describeItemField = (field, { from, to }) => {
   const describeBoth = formatValue =>
-    translateChange('fromTo', { from: formatValue(from), to: formatValue(to) });
+    translateChange('fromTo', { from: formatValue(from).toLowerCase(), to: formatValue(to) });
   switch (field) {
     case 'amount':
       return describeBoth(formatAmount);

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import { hasDrawing } from '../../../functions/domain/drawing/index';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { COLORS, RADII } from '../../theme';
 import StoredImage from '../image/StoredImage';
@@ -22,7 +23,7 @@ const ExercisePicture = ({ exercise, isAnimated = false, style }) => {
       />
     );
   }
-  if (exercise.drawingId) {
+  if (hasDrawing(exercise.drawingId)) {
     return (
       <ExerciseDrawing
         drawingId={exercise.drawingId}

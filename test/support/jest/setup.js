@@ -12,3 +12,5 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('firebase/auth', () => require('./firebaseDoubles').auth);
 jest.mock('firebase/firestore', () => require('./firebaseDoubles').firestore);
 require('@shopify/flash-list/jestSetup');
+jest.mock('react-native-sortables', () => require('./sortablesDouble'));
+jest.mock('react-native-reanimated', () => ({ useAnimatedRef: require('react').useRef }));
