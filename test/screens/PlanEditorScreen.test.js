@@ -11,7 +11,9 @@ const NEWER_PLAN = createPlan({ activePlan: FIRST_PLAN, exerciseIds: ['mini-squa
 
 const pressButton = async name => {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await act(async () => {
+    fireEvent.press(button);
+  });
 };
 
 const typePrecautions = text => fireEvent.changeText(screen.getByLabelText('Precautions'), text);

@@ -1,6 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { DOSE_MAXIMUMS } from '../../../functions/domain/plans/schema';
-import { FormStepper, FormTextField, Row, Stack } from '../ui';
+import { FormChipGroup, FormStepper, FormTextField, Row, Stack } from '../ui';
+
+const FREQUENCY_PRESETS = [
+  [3, 'dose.threeTimesWeekly'],
+  [7, 'dose.daily'],
+  [14, 'dose.twiceDaily'],
+];
 
 const DoseFields = ({ control }) => {
   const { t } = useTranslation();
@@ -18,6 +24,7 @@ const DoseFields = ({ control }) => {
         </Stack>
       </Row>
       <FormStepper {...getFieldProps('timesPerWeek')} min={1} max={DOSE_MAXIMUMS.timesPerWeek} />
+      <FormChipGroup control={control} name="timesPerWeek" options={FREQUENCY_PRESETS.map(([value, labelKey]) => ({ value, label: t(labelKey) }))} />
     </Stack>
   );
 };

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getExerciseText } from '../../../functions/domain/plans/exerciseText';
 import { COLORS } from '../../theme';
-import { formatDose, formatFrequency } from '../../utils/formatDose';
+import { formatAmount, formatFrequency, formatSide } from '../../utils/formatDose';
 import ExercisePicture from '../exercise/ExercisePicture';
 import { Row, Stack, Text } from '../ui';
 
@@ -15,10 +15,11 @@ const PlanItemSummary = ({ item, hasPicture = true, style }) => {
       <Stack gap="none" isFlexible>
         <Text variant="bodyStrong">{getExerciseText(item.exercise, i18n.language).title}</Text>
         <Text variant="small" isMuted>
-          {formatDose(item)}
+          {formatAmount(item)}
         </Text>
         <Text variant="smallStrong" color={COLORS.action}>
           {formatFrequency(item.timesPerWeek)}
+{item.side && ` · ${formatSide(item.side)}`}
         </Text>
         {Boolean(item.note) && <Text variant="small">“{item.note}”</Text>}
       </Stack>
@@ -27,7 +28,7 @@ const PlanItemSummary = ({ item, hasPicture = true, style }) => {
 };
 
 const styles = StyleSheet.create({
-  picture: { width: 72 },
+  picture: { width: 64 },
 });
 
 export default PlanItemSummary;
