@@ -1,9 +1,12 @@
-import { createSolidImage } from '../../dev/clinic/images.js';
+import { createSolidImage, prescribeWithPhoto } from '../../dev/clinic/images.js';
 import { prescribe } from '../../dev/clinic/plans.js';
 import { expect, test as base } from '../support/browser/fixtures.js';
+import { setAirplaneMode } from '../support/browser/network.js';
 
-const ITEMS = ['heel-slides', 'ankle-pumps', 'mini-squats'].map(exerciseId => ({ exerciseId }));
-const ITEM_TITLES = /^(Heel slides|Ankle pumps|Mini squats)$/;
+const ITEMS = ['heel-slides', 'quad-sets', 'straight-leg-raise'].map(exerciseId => ({
+  exerciseId,
+}));
+const ITEM_TITLES = /^(Heel slides|Thigh squeezes.*|Straight leg raise)$/;
 
 const test = base.extend({
   therapist: async ({ clinic }, provide) => provide(await clinic.addTherapist()),
@@ -31,14 +34,19 @@ const dragItem = async (page, exerciseId, targetExerciseId) => {
   await page.mouse.up();
 };
 
-test('check 5: a saved plan reaches the patient and supersedes the old version', async ({ clinic, therapist, patient, openApp, openEditor }) => {
+test('check 5: a saved plan reaches the patient and supersedes the old version', async ({
+  clinic,
+  therapist,
+  patient,
+  openApp,
+  openEditor,
+}) => {
   await prescribe(clinic, therapist, patient, { items: ITEMS.slice(0, 1) });
   const [patientPage, therapistPage] = await Promise.all([openApp(patient), openEditor()]);
   await expect(patientPage.getByText(ITEM_TITLES)).toHaveCount(1);
 
   await clickButton(therapistPage, 'Add from library');
-  for (const title of ['Ankle pumps', 'Mini squats']) {
-    await therapistPage.getByLabel('Search exercises').fill(title);
+  for (const title of ['Thigh squeezes (quad sets)', 'Straight leg raise']) {
     await therapistPage.getByRole('checkbox', { name: title }).click();
   }
   await clickButton(therapistPage, 'Done (3 in plan)');
@@ -50,7 +58,12 @@ test('check 5: a saved plan reaches the patient and supersedes the old version',
   await expect(therapistPage.getByRole('group', { name: 'Version 1' })).toContainText('Superseded');
 });
 
-test('a six-item plan takes at most 5 taps from Patient Detail', async ({ clinic, therapist, patient, openApp }) => {
+test('a six-item plan takes at most 5 taps from Patient Detail', async ({
+  clinic,
+  therapist,
+  patient,
+  openApp,
+}) => {
   const page = await openApp(therapist, { path: `/patients/${patient.id}` });
   await page.evaluate(() => {
     window.tapCount = 0;
@@ -66,34 +79,75 @@ test('a six-item plan takes at most 5 taps from Patient Detail', async ({ clinic
   expect(await page.evaluate(() => window.tapCount)).toBeLessThanOrEqual(5);
 });
 
-test('the patient sees the order that the therapist dragged', async ({ clinic, therapist, patient, openApp, openEditor }) => {
+test('the patient sees the order that the therapist dragged', async ({
+  clinic,
+  therapist,
+  patient,
+  openApp,
+  openEditor,
+}) => {
   await prescribe(clinic, therapist, patient, { items: ITEMS });
   const page = await openEditor();
 
-  await dragItem(page, 'heel-slides', 'mini-squats');
+  await dragItem(page, 'heel-slides', 'straight-leg-raise');
   await expect(page.getByRole('button', { name: 'Move Heel slides down' })).toBeDisabled();
   await savePlan(page);
 
   const patientPage = await openApp(patient);
-  await expect(patientPage.getByText(ITEM_TITLES)).toHaveText(['Ankle pumps', 'Mini squats', 'Heel slides']);
+  await expect(patientPage.getByText(ITEM_TITLES)).toHaveText([
+    'Thigh squeezes (quad sets)',
+    'Straight leg raise',
+    'Heel slides',
+  ]);
 });
 
-test('an exercise written in the editor is prescribed with its photo', async ({ clinic, openEditor }) => {
+test('an exercise written in the editor is prescribed with its photo', async ({
+  clinic,
+  openEditor,
+}) => {
   const page = await openEditor();
   await clickButton(page, 'Write new');
   await page.getByLabel('Title').fill('Porch steps');
   await page.getByLabel('Steps', { exact: true }).fill('1. Hold the rail.\n2. Step up.');
-  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), clickButton(page, 'Choose photo')]);
-  await fileChooser.setFiles({ name: 'porch.png', mimeType: 'image/png', buffer: await createSolidImage().png().toBuffer() });
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    clickButton(page, 'Choose photo'),
+  ]);
+  await fileChooser.setFiles({
+    name: 'porch.png',
+    mimeType: 'image/png',
+    buffer: await createSolidImage().png().toBuffer(),
+  });
   await expect(page.getByLabel('Photo of the exercise')).toBeVisible();
   await clickButton(page, 'Save exercise');
   await savePlan(page);
 
-  const [[plan], [image]] = await Promise.all([clinic.listRecords('plans'), clinic.listRecords('images')]);
+  const [[plan], [image]] = await Promise.all([
+    clinic.listRecords('plans'),
+    clinic.listRecords('images'),
+  ]);
   expect(plan.items[0].exercise).toMatchObject({
     imageId: image.id,
     text: { en: { title: 'Porch steps', steps: ['Hold the rail.', 'Step up.'] } },
   });
+});
+
+test('a patient sees an exercise photo after an offline restart', async ({
+  clinic,
+  therapist,
+  patient,
+  openApp,
+}) => {
+  const { imageIds } = await prescribeWithPhoto(clinic, therapist, patient);
+  const page = await openApp(patient);
+  await expect
+    .poll(() => page.evaluate(() => Object.keys(localStorage).join()))
+    .toContain(imageIds[0]);
+
+  await setAirplaneMode(page, true);
+  await page.reload();
+
+  await expect(page.getByLabel('Photo of the exercise')).toBeVisible();
 });
 
 test('a saved template keeps an edited dose', async ({ openEditor }) => {

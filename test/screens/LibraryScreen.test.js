@@ -8,16 +8,32 @@ import LibraryScreen from '../../src/screens/therapist/LibraryScreen';
 import { renderScreen } from '../support/jest/renderScreen';
 import { THERAPIST } from '../support/jest/users';
 
-const OWN_EXERCISE = ownExerciseSchema.cast({ title: 'Hallway walk', instructions: 'Walk.', discipline: 'PT', sets: 1, reps: 4, timesPerWeek: 7, isArchived: false });
+const OWN_EXERCISE = ownExerciseSchema.cast({
+  title: 'Hallway walk',
+  instructions: 'Walk.',
+  discipline: 'PT',
+  sets: 1,
+  reps: 4,
+  timesPerWeek: 7,
+  isArchived: false,
+});
 
 const renderAsTherapist = (Screen, options) =>
-  renderScreen(Screen, { user: THERAPIST, documents: { 'exercises/walk': OWN_EXERCISE }, ...options });
+  renderScreen(Screen, {
+    user: THERAPIST,
+    documents: { 'exercises/walk': OWN_EXERCISE },
+    ...options,
+  });
 
 const pressButton = async name => fireEvent.press(await screen.findByLabelText(name));
 
 const pickPhoto = async ({ byteCount, responses }) => {
   const imagePicker = { pickImage: async () => ({ base64: 'AAAA', byteCount }) };
-  renderAsTherapist(LibraryExerciseScreen, { params: { exerciseId: 'walk' }, device: { imagePicker }, responses });
+  renderAsTherapist(LibraryExerciseScreen, {
+    params: { exerciseId: 'walk' },
+    device: { imagePicker },
+    responses,
+  });
   await pressButton('Edit');
   await pressButton('Choose photo');
 };
@@ -51,7 +67,10 @@ describe('an exercise', () => {
     await pressButton('Save exercise');
 
     await waitFor(() =>
-      expect(setDoc).toHaveBeenCalledWith(expect.anything(), expect.objectContaining({ drawingId: 'heel-slides', ownerTherapistId: THERAPIST.id })),
+      expect(setDoc).toHaveBeenCalledWith(
+        expect.anything(),
+        expect.objectContaining({ drawingId: 'heel-slides', ownerTherapistId: THERAPIST.id }),
+      ),
     );
   });
 
@@ -59,7 +78,12 @@ describe('an exercise', () => {
     renderAsTherapist(LibraryExerciseScreen, { params: { exerciseId: 'walk' } });
     await pressButton('Archive');
 
-    await waitFor(() => expect(updateDoc).toHaveBeenCalledWith({ id: 'walk', path: 'exercises/walk' }, { isArchived: true }));
+    await waitFor(() =>
+      expect(updateDoc).toHaveBeenCalledWith(
+        { id: 'walk', path: 'exercises/walk' },
+        { isArchived: true },
+      ),
+    );
   });
 
   test('a photo over 10 MB is refused on the phone', async () => {
@@ -72,7 +96,10 @@ describe('an exercise', () => {
     ['notAnImage', /not an image/],
     ['imageFormatUnsupported', /JPEG, PNG or WebP/],
   ])('the refusal %s has its own message', async (reason, expectedText) => {
-    await pickPhoto({ byteCount: 3, responses: { 'images.uploadExercisePhoto': new Refusal(reason) } });
+    await pickPhoto({
+      byteCount: 3,
+      responses: { 'images.uploadExercisePhoto': new Refusal(reason) },
+    });
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });

@@ -93,7 +93,9 @@ test('a colleague’s plan is replaced after a confirmation', async () => {
 test('a plan is ended after a confirmation', async () => {
   const { endPlan } = await renderEditor();
   await pressButton('End plan');
-  fireEvent.press(within(screen.getByLabelText('End this plan?')).getByRole('button', { name: 'End plan' }));
+  fireEvent.press(
+    within(screen.getByLabelText('End this plan?')).getByRole('button', { name: 'End plan' }),
+  );
 
   await waitFor(() => expect(endPlan.mock.calls).toMatchObject([[{ planId: FIRST_PLAN.id }]]));
 });
@@ -136,7 +138,8 @@ describe('after a lost reply', () => {
     await screen.findByText(/could not reach/);
     return savePlan;
   };
-  const countClientIds = savePlan => new Set(savePlan.mock.calls.map(([input]) => input.clientId)).size;
+  const countClientIds = savePlan =>
+    new Set(savePlan.mock.calls.map(([input]) => input.clientId)).size;
 
   test('a retry reuses the clientId', async () => {
     const savePlan = await submitWithLostReply();

@@ -30,7 +30,9 @@ test('library', async ({ sample, openApp }) => {
 });
 
 test('library exercise', async ({ sample, openApp }) => {
-  const page = await openApp(sample.therapists.pt, { path: '/library-exercise?exerciseId=heel-slides' });
+  const page = await openApp(sample.therapists.pt, {
+    path: '/library-exercise?exerciseId=heel-slides',
+  });
   await captureWhenVisible(page.getByText('How to do it'), 'library-exercise');
   await getButton(page, 'Copy and edit').click();
   await page.getByRole('radio', { name: 'Speech therapy' }).scrollIntoViewIfNeeded();
@@ -41,7 +43,9 @@ test('library exercise', async ({ sample, openApp }) => {
 });
 
 test('plan editor', async ({ sample, openApp }) => {
-  const page = await openApp(sample.therapists.pt, { path: `/plan-editor?patientId=${sample.patients.ruth.id}` });
+  const page = await openApp(sample.therapists.pt, {
+    path: `/plan-editor?patientId=${sample.patients.ruth.id}`,
+  });
   await captureWhenVisible(getButton(page, 'Move Heel slides up'), 'plan-editor');
   await captureSheet(page, /^Heel slides/, 'plan-editor-item');
   await getButton(page, 'Add from library').click();
@@ -56,7 +60,9 @@ test('plan editor', async ({ sample, openApp }) => {
 });
 
 test('first plan', async ({ sample, openApp }) => {
-  const page = await openApp(sample.therapists.pt, { path: `/plan-editor?patientId=${sample.patients.nina.id}` });
+  const page = await openApp(sample.therapists.pt, {
+    path: `/plan-editor?patientId=${sample.patients.nina.id}`,
+  });
   await captureWhenVisible(page.getByText('weeks 6 to 12'), 'plan-editor-empty');
   await page.context().setOffline(true);
   await getButton(page, 'Version history').click();
@@ -70,11 +76,17 @@ test('stale save in Spanish on a small phone', async ({ clinic, openApp }) => {
   const patient = await clinic.addPatient({ language: 'es' });
   await clinic.assign(therapist, patient);
   const plan = await prescribe(clinic, therapist, patient, { templateId: 'balance' });
-  const page = await openApp(therapist, { path: `/plan-editor?patientId=${patient.id}`, viewport: SMALL_PHONE });
+  const page = await openApp(therapist, {
+    path: `/plan-editor?patientId=${patient.id}`,
+    viewport: SMALL_PHONE,
+  });
   await captureWhenVisible(getButton(page, /^Subir/), 'plan-editor-es-320');
   await captureSheet(page, 'segundos', 'plan-editor-item-es-320');
   await getButton(page, /^Subir/).click();
-  await prescribe(clinic, therapist, patient, { templateId: 'balance', items: plan.items.slice(1) });
+  await prescribe(clinic, therapist, patient, {
+    templateId: 'balance',
+    items: plan.items.slice(1),
+  });
   await getButton(page, 'Guardar plan').click();
   await captureWhenVisible(page.getByRole('dialog'), 'plan-editor-outdated-es-320');
   await page.goto('/library');

@@ -24,7 +24,11 @@ const DoseFields = ({ control }) => {
         </Stack>
       </Row>
       <FormStepper {...getFieldProps('timesPerWeek')} min={1} max={DOSE_MAXIMUMS.timesPerWeek} />
-      <FormChipGroup control={control} name="timesPerWeek" options={FREQUENCY_PRESETS.map(([value, labelKey]) => ({ value, label: t(labelKey) }))} />
+      <FormChipGroup
+        control={control}
+        name="timesPerWeek"
+        options={FREQUENCY_PRESETS.map(([value, labelKey]) => ({ value, label: t(labelKey) }))}
+      />
     </Stack>
   );
 };

@@ -19,7 +19,7 @@ const PlanItemSummary = ({ item, hasPicture = true, style }) => {
         </Text>
         <Text variant="smallStrong" color={COLORS.action}>
           {formatFrequency(item.timesPerWeek)}
-{item.side && ` · ${formatSide(item.side)}`}
+          {item.side && ` · ${formatSide(item.side)}`}
         </Text>
         {Boolean(item.note) && <Text variant="small">“{item.note}”</Text>}
       </Stack>

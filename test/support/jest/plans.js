@@ -6,10 +6,16 @@ import { PATIENT, THERAPIST } from './users';
 export const PLAN_DATE = '2027-02-01';
 
 /** A plan as the list actions return it. `activePlan` is the version that it follows. */
-export const createPlan = ({ exerciseIds = ['heel-slides', 'ankle-pumps'], activePlan = null, ...fields } = {}) => {
+export const createPlan = ({
+  exerciseIds = ['heel-slides', 'ankle-pumps'],
+  activePlan = null,
+  ...fields
+} = {}) => {
   const version = (activePlan?.version ?? 0) + 1;
   const id = `plan-${version}`;
-  const exercises = exerciseIds.map(exerciseId => STARTER_EXERCISES.find(exercise => exercise.id === exerciseId));
+  const exercises = exerciseIds.map(exerciseId =>
+    STARTER_EXERCISES.find(exercise => exercise.id === exerciseId),
+  );
   const items = exercises.map(exercise => ({ exerciseId: exercise.id, ...exercise.dose }));
   const input = planFormSchema.cast({ clientId: id, items });
   return {

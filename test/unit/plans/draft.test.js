@@ -1,4 +1,11 @@
-import { applyTemplate, createDraftItem, moveItem, resolveTemplate, toggleExercise, toTemplateItems } from '../../../functions/domain/plans/draft.js';
+import {
+  applyTemplate,
+  createDraftItem,
+  moveItem,
+  resolveTemplate,
+  toggleExercise,
+  toTemplateItems,
+} from '../../../functions/domain/plans/draft.js';
 
 const DOSE = { sets: 2, reps: 10, holdSec: null, timesPerWeek: 7 };
 const [BRIDGE, SQUAT] = ['bridge', 'squat'].map(id => ({ id, dose: DOSE }));
@@ -31,16 +38,24 @@ describe('templates', () => {
   });
 
   test('resolving keeps the template’s dose', () => {
-    expect(resolveTemplate({ items: toTemplateItems([CUSTOM_BRIDGE]) }, [BRIDGE]).items[0].sets).toBe(5);
+    expect(
+      resolveTemplate({ items: toTemplateItems([CUSTOM_BRIDGE]) }, [BRIDGE]).items[0].sets,
+    ).toBe(5);
   });
 
   test('resolving counts exercises that are not in the library', () => {
-    expect(resolveTemplate({ items: [CUSTOM_BRIDGE] }, [SQUAT])).toEqual({ items: [], missingCount: 1 });
+    expect(resolveTemplate({ items: [CUSTOM_BRIDGE] }, [SQUAT])).toEqual({
+      items: [],
+      missingCount: 1,
+    });
   });
 
   test('applying keeps existing items and appends the rest', () => {
     const template = { precautions: '', items: [createDraftItem(SQUAT), createDraftItem(BRIDGE)] };
-    expect(applyTemplate({ precautions: '', items: [CUSTOM_BRIDGE] }, template).items).toEqual([CUSTOM_BRIDGE, createDraftItem(SQUAT)]);
+    expect(applyTemplate({ precautions: '', items: [CUSTOM_BRIDGE] }, template).items).toEqual([
+      CUSTOM_BRIDGE,
+      createDraftItem(SQUAT),
+    ]);
   });
 
   test.each([

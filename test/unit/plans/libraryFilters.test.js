@@ -1,6 +1,15 @@
-import { EMPTY_FILTERS, filterExercises, listAreas } from '../../../functions/domain/plans/libraryFilters.js';
+import {
+  EMPTY_FILTERS,
+  filterExercises,
+  listAreas,
+} from '../../../functions/domain/plans/libraryFilters.js';
 
-const createExercise = (title, fields) => ({ discipline: 'PT', area: null, text: { en: { title } }, ...fields });
+const createExercise = (title, fields) => ({
+  discipline: 'PT',
+  area: null,
+  text: { en: { title } },
+  ...fields,
+});
 
 const EXERCISES = [
   createExercise('Step-ups', { area: 'knee' }),
