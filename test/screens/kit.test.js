@@ -1,0 +1,73 @@
+import { act, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import { Button, ReadAloudButton, Screen, Sheet, TextField } from '../../src/components/ui';
+import { confirmDiscard } from '../../src/utils/confirmDiscard';
+import { fillField, pressButton } from '../support/jest/interactions';
+import { renderScreen } from '../support/jest/renderScreen';
+
+const NoteField = () => {
+  const [text, setText] = useState('');
+  return <TextField label="Note" value={text} onChangeText={setText} />;
+};
+
+const SheetScreen = () => {
+  const [isVisible, setIsVisible] = useState(true);
+  return (
+    <Screen title="Exercises">
+      <Sheet isVisible={isVisible} title="Log" onClose={() => setIsVisible(false)}>
+        <NoteField />
+        <Button label="Ask" onPress={() => { confirmDiscard(); }} />
+      </Sheet>
+    </Screen>
+  );
+};
+
+afterEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
+
+describe('Sheet', () => {
+  test('hides the screen behind it from screen readers', () => {
+    renderScreen(SheetScreen);
+
+    expect(screen.queryByText('Exercises')).toBeNull();
+  });
+
+  test('keeps its state while a dialog covers it', async () => {
+    renderScreen(SheetScreen);
+    await fillField('Note', 'Stiff today');
+    await pressButton('Ask');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Stiff today');
+  });
+
+  test("closes on Android's back button", () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    renderScreen(SheetScreen);
+    const [, pressBack] = addListener.mock.lastCall;
+    act(() => { pressBack(); });
+
+    expect(screen.getByText('Exercises')).toBeOnTheScreen();
+  });
+});
+
+test('Screen shows the Offline banner', () => {
+  renderScreen(() => <Screen title="Exercises" />, { isOnline: false });
+
+  expect(screen.getByText('Offline')).toBeOnTheScreen();
+});
+
+test('ReadAloudButton stops speaking when its screen is left', async () => {
+  const speech = { speak: () => new Promise(() => {}), stop: jest.fn() };
+  const SpeakingScreen = () => (
+    <Screen title="Exercises">
+      <ReadAloudButton text="Bend your knee." />
+    </Screen>
+  );
+  renderScreen(SpeakingScreen, { device: { speech } });
+  await pressButton('Read aloud');
+  await pressButton('Back');
+
+  expect(speech.stop).toHaveBeenCalledTimes(1);
+});
