@@ -1,6 +1,19 @@
 import { expect, signIn, test } from '../support/browser/fixtures.js';
 import { createWrongCode } from '../../dev/clinic/accounts.js';
-import { acceptConsents, confirmIdentity, enterCode, expectSignedIn, fillDetails, getField, NEW_PASSWORD, openAuthMailLink, pressButton, requestCode, startPasswordSignUp, waitForCode } from '../support/browser/accountSteps.js';
+import {
+  acceptConsents,
+  confirmIdentity,
+  enterCode,
+  expectSignedIn,
+  fillDetails,
+  getField,
+  NEW_PASSWORD,
+  openAuthMailLink,
+  pressButton,
+  requestCode,
+  startPasswordSignUp,
+  waitForCode,
+} from '../support/browser/accountSteps.js';
 
 const EMAIL = 'pat.lee+pt@example.com';
 
@@ -18,7 +31,9 @@ test.describe('sign-up', () => {
     await pressButton(page, 'Continue');
     await acceptConsents(page);
 
-    await expect(page.getByText('Your therapist will assign exercises after your first session')).toBeVisible();
+    await expect(
+      page.getByText('Your therapist will assign exercises after your first session'),
+    ).toBeVisible();
   });
 
   test('corrects a mistyped address at the last step, keeping the details', async ({ clinic }) => {
@@ -59,7 +74,9 @@ test.describe('sign-in by mailed code', () => {
     code = await waitForCode(page, clinic, EMAIL);
   });
 
-  test('refuses five wrong codes, then the right one, until a new code is sent', async ({ clinic }) => {
+  test('refuses five wrong codes, then the right one, until a new code is sent', async ({
+    clinic,
+  }) => {
     for (const expectedText of ['4 tries', '3 tries', '2 tries', '1 try', 'Too many wrong tries']) {
       await enterCode(page, createWrongCode(code));
       await expect(page.getByRole('alert')).toContainText(expectedText);

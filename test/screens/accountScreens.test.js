@@ -21,7 +21,8 @@ const confirmIdentity = async () => {
   await pressButton('Continue');
 };
 
-const listInputs = (callAction, actionName) => callAction.mock.calls.filter(([name]) => name === actionName).map(([, input]) => input);
+const listInputs = (callAction, actionName) =>
+  callAction.mock.calls.filter(([name]) => name === actionName).map(([, input]) => input);
 
 describe('ProfileScreen', () => {
   test("lists a patient's care team", async () => {
@@ -40,7 +41,9 @@ describe('ProfileScreen', () => {
 
 describe('EditDetailsScreen', () => {
   test('keeps the input after a failed save', async () => {
-    renderScreen(EditDetailsScreen, { responses: { 'accounts.updateProfile': new Refusal('unreachable') } });
+    renderScreen(EditDetailsScreen, {
+      responses: { 'accounts.updateProfile': new Refusal('unreachable') },
+    });
     await fillField('Full name', 'Patricia Lee');
     await pressButton('Save');
     await screen.findByText(/could not reach/);
@@ -57,11 +60,16 @@ describe('EditDetailsScreen', () => {
   });
 
   test("sends only a therapist's name and phone", async () => {
-    const { callAction } = renderScreen(EditDetailsScreen, { user: THERAPIST, responses: { 'accounts.updateProfile': {} } });
+    const { callAction } = renderScreen(EditDetailsScreen, {
+      user: THERAPIST,
+      responses: { 'accounts.updateProfile': {} },
+    });
     await pressButton('Save');
     await screen.findByText('Your details are saved.');
 
-    expect(listInputs(callAction, 'accounts.updateProfile')).toEqual([{ name: THERAPIST.name, phone: THERAPIST.phone }]);
+    expect(listInputs(callAction, 'accounts.updateProfile')).toEqual([
+      { name: THERAPIST.name, phone: THERAPIST.phone },
+    ]);
   });
 });
 
@@ -82,19 +90,30 @@ describe('ConsentsScreen', () => {
     await pressButton('Withdraw consent');
     await pressButton('Yes, withdraw');
 
-    expect(listInputs(callAction, 'accounts.setConsent')).toMatchObject([{ kind: 'telehealth', isGiven: false }]);
+    expect(listInputs(callAction, 'accounts.setConsent')).toMatchObject([
+      { kind: 'telehealth', isGiven: false },
+    ]);
   });
 
   test('gives a withdrawn consent again', async () => {
     const { callAction } = renderScreen(ConsentsScreen, { user, responses });
     await pressButton('Give consent');
 
-    expect(listInputs(callAction, 'accounts.setConsent')).toMatchObject([{ kind: 'data', isGiven: true }]);
+    expect(listInputs(callAction, 'accounts.setConsent')).toMatchObject([
+      { kind: 'data', isGiven: true },
+    ]);
   });
 });
 
 describe('AccessLogScreen', () => {
-  const event = { actorId: THERAPIST.id, actorName: THERAPIST.name, actorRole: 'therapist', verb: 'read', outcome: 'allowed', at: PATIENT.createdAt };
+  const event = {
+    actorId: THERAPIST.id,
+    actorName: THERAPIST.name,
+    actorRole: 'therapist',
+    verb: 'read',
+    outcome: 'allowed',
+    at: PATIENT.createdAt,
+  };
   const items = ['log', 'plan'].map(recordType => ({ ...event, recordType }));
 
   test.each([
@@ -140,7 +159,10 @@ describe('DeleteAccountScreen', () => {
   });
 
   test('asks for the password again when the sign-in is too old', async () => {
-    renderScreen(DeleteAccountScreen, { auth, responses: { 'accounts.deleteAccount': new Refusal('recentSignInRequired') } });
+    renderScreen(DeleteAccountScreen, {
+      auth,
+      responses: { 'accounts.deleteAccount': new Refusal('recentSignInRequired') },
+    });
     await pressButton('Continue to delete');
     await confirmIdentity();
     await pressButton('Delete my account');

@@ -13,7 +13,10 @@ const UNFINISHED_SIGN_UP = { user: null, login: { uid: 'newcomer', email: EMAIL 
 
 describe('SignInScreen', () => {
   const requestCode = async responses => {
-    const result = renderScreen(SignInScreen, { user: null, responses: { 'accounts.requestSignInCode': {}, ...responses } });
+    const result = renderScreen(SignInScreen, {
+      user: null,
+      responses: { 'accounts.requestSignInCode': {}, ...responses },
+    });
     await fillField('Email', EMAIL);
     fireEvent.press(screen.getByRole('tab', { name: 'Get a code' }));
     await pressButton('Send code');
@@ -40,7 +43,10 @@ describe('SignInScreen', () => {
     const { callAction } = await requestCode({ 'accounts.signInWithCode': { token: 'token' } });
     await fillField('6-digit code', '012345 is your Mendstep code. It works for 10 minutes.');
 
-    expect(callAction).toHaveBeenCalledWith('accounts.signInWithCode', { address: EMAIL, code: '012345' });
+    expect(callAction).toHaveBeenCalledWith('accounts.signInWithCode', {
+      address: EMAIL,
+      code: '012345',
+    });
   });
 
   test('keeps the code when the server cannot be reached', async () => {
@@ -59,7 +65,10 @@ describe('SignInScreen', () => {
   });
 
   test('resumes an unfinished sign-up', async () => {
-    const { getCurrentRoute } = renderScreen(SignInScreen, { ...UNFINISHED_SIGN_UP, routes: ['SignUp'] });
+    const { getCurrentRoute } = renderScreen(SignInScreen, {
+      ...UNFINISHED_SIGN_UP,
+      routes: ['SignUp'],
+    });
 
     await waitFor(() => expect(getCurrentRoute().name).toBe('SignUp'));
   });

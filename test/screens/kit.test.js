@@ -1,8 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import { Button, ReadAloudButton, Screen, Sheet, TextField } from '../../src/components/ui';
-import { confirmDiscard } from '../../src/utils/confirmDiscard';
+import { ReadAloudButton, Screen, Sheet, TextField } from '../../src/components/ui';
 import { fillField, pressButton } from '../support/jest/interactions';
 import { renderScreen } from '../support/jest/renderScreen';
 
@@ -11,13 +10,17 @@ const NoteField = () => {
   return <TextField label="Note" value={text} onChangeText={setText} />;
 };
 
-const SheetScreen = () => {
+const SheetScreen = ({ route }) => {
   const [isVisible, setIsVisible] = useState(true);
   return (
     <Screen title="Exercises">
-      <Sheet isVisible={isVisible} title="Log" onClose={() => setIsVisible(false)}>
+      <Sheet
+        isVisible={isVisible}
+        isDirty={route.params?.isDirty}
+        title="Log"
+        onClose={() => setIsVisible(false)}
+      >
         <NoteField />
-        <Button label="Ask" onPress={() => { confirmDiscard(); }} />
       </Sheet>
     </Screen>
   );
@@ -32,10 +35,10 @@ describe('Sheet', () => {
     expect(screen.queryByText('Exercises')).toBeNull();
   });
 
-  test('keeps its state while a dialog covers it', async () => {
-    renderScreen(SheetScreen);
+  test('keeps its state while the discard question covers it', async () => {
+    renderScreen(SheetScreen, { params: { isDirty: true } });
     await fillField('Note', 'Stiff today');
-    await pressButton('Ask');
+    await pressButton('Close');
     await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Stiff today');
@@ -46,7 +49,9 @@ describe('Sheet', () => {
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     renderScreen(SheetScreen);
     const [, pressBack] = addListener.mock.lastCall;
-    act(() => { pressBack(); });
+    act(() => {
+      pressBack();
+    });
 
     expect(screen.getByText('Exercises')).toBeOnTheScreen();
   });

@@ -1,6 +1,15 @@
 import { sampleTest as test } from '../support/browser/fixtures.js';
 import { createWrongCode, setConsent } from '../../dev/clinic/accounts.js';
-import { confirmIdentity, enterCode, fillDetails, getField, pressButton, requestCode, startPasswordSignUp, waitForCode } from '../support/browser/accountSteps.js';
+import {
+  confirmIdentity,
+  enterCode,
+  fillDetails,
+  getField,
+  pressButton,
+  requestCode,
+  startPasswordSignUp,
+  waitForCode,
+} from '../support/browser/accountSteps.js';
 import { captureScreen } from '../support/browser/captureScreen.js';
 
 const SMALL_PHONE = { width: 320, height: 640 };

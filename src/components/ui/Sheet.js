@@ -3,25 +3,41 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, RADII, SIZES, SPACING } from '../../theme';
+import { confirmDiscard } from '../../utils/confirmDiscard';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
 import Row from './Row';
 import Stack from './Stack';
 import Text from './Text';
 
-/** A bottom sheet. With `isScrollable={false}` it takes the full height, for a PagedList child. */
-const Sheet = ({ isVisible = true, title, onClose, footer, isScrollable = true, children }) => {
+/**
+ * A bottom sheet. While `isDirty`, dismissing it asks first. With `isScrollable={false}` it takes
+ * the full height, for a PagedList child.
+ */
+const Sheet = ({
+  isVisible = true,
+  title,
+  onClose,
+  footer,
+  isDirty = false,
+  isScrollable = true,
+  children,
+}) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isScreenFocused = useIsFocused();
   if (!isVisible || !isScreenFocused) return null;
+
+  const dismissSheet = async () => {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  };
 
   return (
     <Overlay
       role="dialog"
       label={title}
       position="flex-end"
-      onClose={onClose}
+      onClose={dismissSheet}
       style={[styles.sheet, !isScrollable && styles.fullHeight, { paddingBottom: insets.bottom }]}
     >
       <Row style={styles.header}>
@@ -34,7 +50,7 @@ const Sheet = ({ isVisible = true, title, onClose, footer, isScrollable = true, 
         >
           {title}
         </Text>
-        <IconButton icon="close" label={t('common.close')} onPress={() => onClose()} />
+        <IconButton icon="close" label={t('common.close')} onPress={dismissSheet} />
       </Row>
       {isScrollable ? (
         <ScrollView

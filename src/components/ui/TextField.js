@@ -11,6 +11,7 @@ const TextField = ({ label, hint, errorText, trailing, onFocus, onBlur, style, .
       <View style={[styles.box, isFocused && styles.focused, Boolean(errorText) && styles.invalid]}>
         <TextInput
           aria-label={label}
+          accessibilityHint={errorText}
           placeholderTextColor={COLORS.textSecondary}
           onFocus={event => {
             setIsFocused(true);

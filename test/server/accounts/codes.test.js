@@ -1,4 +1,9 @@
-import { createWrongCode, requestSignInCode, SIGN_UP_INPUT, verifyPhone } from '../../../dev/clinic/accounts.js';
+import {
+  createWrongCode,
+  requestSignInCode,
+  SIGN_UP_INPUT,
+  verifyPhone,
+} from '../../../dev/clinic/accounts.js';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../functions/domain/time.js';
 import { createTestClinic } from '../../support/testClinic.js';
 
@@ -18,7 +23,8 @@ beforeEach(async () => {
 
 const requestCode = address => clinic.call(null, 'accounts.requestSignInCode', { address });
 
-const submitCode = (code, address = EMAIL) => clinic.call(null, 'accounts.signInWithCode', { address, code });
+const submitCode = (code, address = EMAIL) =>
+  clinic.call(null, 'accounts.signInWithCode', { address, code });
 
 const signInByCode = async address => submitCode(await requestSignInCode(clinic, address), address);
 
@@ -26,7 +32,14 @@ const getTokenUid = ({ token }) => JSON.parse(Buffer.from(token.split('.')[1], '
 
 /** Starts `count` requests at once, and resolves to 'ok' or the refusal reason of each. */
 const runConcurrently = (count, sendRequest) =>
-  Promise.all(Array.from({ length: count }, () => sendRequest().then(() => 'ok', error => error.reason)));
+  Promise.all(
+    Array.from({ length: count }, () =>
+      sendRequest().then(
+        () => 'ok',
+        error => error.reason,
+      ),
+    ),
+  );
 
 describe('requesting a code', () => {
   test('gives known and unknown addresses the same reply', async () => {
@@ -44,7 +57,9 @@ describe('requesting a code', () => {
   test("writes in the account's language", async () => {
     const { email } = await clinic.addPatient({ language: 'es' });
     await requestCode(email);
-    expect(await clinic.listRecords('devMail')).toMatchObject([{ subject: 'Su código de Mendstep' }]);
+    expect(await clinic.listRecords('devMail')).toMatchObject([
+      { subject: 'Su código de Mendstep' },
+    ]);
   });
 
   test('shares one limit among spellings of an address', async () => {
@@ -131,7 +146,8 @@ describe('submitting a code', () => {
 
   test('accepts the right code on the fifth attempt', async () => {
     const code = await requestSignInCode(clinic, EMAIL);
-    for (let index = 0; index < 4; index += 1) await submitCode(createWrongCode(code)).catch(() => {});
+    for (let index = 0; index < 4; index += 1)
+      await submitCode(createWrongCode(code)).catch(() => {});
     expect(getTokenUid(await submitCode(code))).toBe(patient.id);
   });
 
@@ -182,7 +198,10 @@ describe('proving a never-verified address', () => {
   });
 
   test('stops an earlier session from completing sign-up', async () => {
-    const { uid } = await clinic.auth.createUser({ email: UNKNOWN_EMAIL, password: 'first-password' });
+    const { uid } = await clinic.auth.createUser({
+      email: UNKNOWN_EMAIL,
+      password: 'first-password',
+    });
     await signInByCode(UNKNOWN_EMAIL);
     const caller = { id: uid, email: UNKNOWN_EMAIL, login: EARLIER_LOGIN };
     const request = clinic.call(caller, 'accounts.completeSignUp', SIGN_UP_INPUT);

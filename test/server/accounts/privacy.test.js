@@ -64,13 +64,23 @@ describe('consents', () => {
 });
 
 describe('listAccessEvents', () => {
-  const readLogs = (user, patientId = patient.id) => clinic.call(user, 'monitoring.listLogs', { patientId });
+  const readLogs = (user, patientId = patient.id) =>
+    clinic.call(user, 'monitoring.listLogs', { patientId });
   const listEvents = async () => (await clinic.call(patient, 'accounts.listAccessEvents')).items;
 
   test('names the reader and no patient', async () => {
     await readLogs(therapist);
     expect(await listEvents()).toEqual([
-      { id: expect.any(String), actorId: therapist.id, actorName: therapist.name, actorRole: 'therapist', verb: 'read', recordType: 'log', outcome: 'allowed', at: NOW },
+      {
+        id: expect.any(String),
+        actorId: therapist.id,
+        actorName: therapist.name,
+        actorRole: 'therapist',
+        verb: 'read',
+        recordType: 'log',
+        outcome: 'allowed',
+        at: NOW,
+      },
     ]);
   });
 
@@ -97,17 +107,23 @@ describe('deleteAccount', () => {
 
   test('needs a sign-in within five minutes', async () => {
     const login = { auth_time: (NOW - 6 * MINUTE_MS) / SECOND_MS };
-    await expect(deleteAccount({ ...patient, login })).rejects.toMatchObject({ reason: 'recentSignInRequired' });
+    await expect(deleteAccount({ ...patient, login })).rejects.toMatchObject({
+      reason: 'recentSignInRequired',
+    });
   });
 
   test('removes the login', async () => {
     await deleteAccount(patient);
-    await expect(clinic.auth.getUser(patient.id)).rejects.toMatchObject({ code: 'auth/user-not-found' });
+    await expect(clinic.auth.getUser(patient.id)).rejects.toMatchObject({
+      code: 'auth/user-not-found',
+    });
   });
 
   test('refuses the still-valid token at once', async () => {
     await deleteAccount(patient);
-    await expect(clinic.call(patient, 'accounts.getProfile')).rejects.toMatchObject({ reason: 'accountInactive' });
+    await expect(clinic.call(patient, 'accounts.getProfile')).rejects.toMatchObject({
+      reason: 'accountInactive',
+    });
   });
 
   test.each(['tickets', 'deviceTokens'])("removes only the user's %s", async collection => {
@@ -145,6 +161,8 @@ describe('deleteAccount', () => {
     vi.spyOn(clinic.auth, 'deleteUser').mockRejectedValueOnce(new Error('HTTP 503'));
     await deleteAccount(patient);
     await clinic.runSweep('purgeDeletedAccounts');
-    await expect(clinic.auth.getUser(patient.id)).rejects.toMatchObject({ code: 'auth/user-not-found' });
+    await expect(clinic.auth.getUser(patient.id)).rejects.toMatchObject({
+      code: 'auth/user-not-found',
+    });
   });
 });

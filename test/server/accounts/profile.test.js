@@ -44,11 +44,15 @@ describe('updateProfile', () => {
   });
 
   test("refuses a change to a therapist's disciplines", async () => {
-    await expect(updateProfile(therapist, { disciplines: ['SLP'] })).rejects.toMatchObject({ reason: 'accessDenied' });
+    await expect(updateProfile(therapist, { disciplines: ['SLP'] })).rejects.toMatchObject({
+      reason: 'accessDenied',
+    });
   });
 
   test("refuses to clear a patient's phone", async () => {
-    await expect(updateProfile(patient, { phone: '' })).rejects.toMatchObject({ reason: 'required' });
+    await expect(updateProfile(patient, { phone: '' })).rejects.toMatchObject({
+      reason: 'required',
+    });
   });
 
   test("clears a therapist's phone", async () => {
@@ -58,7 +62,9 @@ describe('updateProfile', () => {
   });
 
   test('refuses a birth date in the future', async () => {
-    await expect(updateProfile(patient, { dob: '2190-01-01' })).rejects.toMatchObject({ reason: 'birthDateInFuture' });
+    await expect(updateProfile(patient, { dob: '2190-01-01' })).rejects.toMatchObject({
+      reason: 'birthDateInFuture',
+    });
   });
 });
 
@@ -79,7 +85,9 @@ describe('phone verification', () => {
     await clinic.call(patient, 'accounts.requestPhoneCode');
     const code = await readLatestCode(clinic, patient.phone);
     await updateProfile(patient, { phone: '(202) 555-0188' });
-    await expect(clinic.call(patient, 'accounts.verifyPhone', { code })).rejects.toMatchObject({ reason: 'codeExpired' });
+    await expect(clinic.call(patient, 'accounts.verifyPhone', { code })).rejects.toMatchObject({
+      reason: 'codeExpired',
+    });
   });
 
   test('refuses a number that another account has verified', async () => {
@@ -93,7 +101,9 @@ describe('phone verification', () => {
       await clinic.call(patient, 'accounts.requestPhoneCode');
       await updateProfile(patient, { phone: `+1202555015${index}` });
     }
-    await expect(clinic.call(patient, 'accounts.requestPhoneCode')).rejects.toMatchObject({ reason: 'tooManyCodes' });
+    await expect(clinic.call(patient, 'accounts.requestPhoneCode')).rejects.toMatchObject({
+      reason: 'tooManyCodes',
+    });
   });
 
   test('needs a number', async () => {

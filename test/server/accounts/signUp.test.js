@@ -10,7 +10,8 @@ beforeEach(async () => {
   caller = { id: uid, email };
 });
 
-const completeSignUp = overrides => clinic.call(caller, 'accounts.completeSignUp', { ...SIGN_UP_INPUT, ...overrides });
+const completeSignUp = overrides =>
+  clinic.call(caller, 'accounts.completeSignUp', { ...SIGN_UP_INPUT, ...overrides });
 
 test('stores a normalized patient profile', async () => {
   await completeSignUp({ name: '  Pat   Lee ', dob: 'March 15, 1960' });
@@ -48,7 +49,9 @@ test('refuses a missing consent', async () => {
 });
 
 test("needs a guardian until the 18th birthday in the patient's zone", async () => {
-  await expect(completeSignUp({ dob: '2009-03-15' })).rejects.toMatchObject({ reason: 'guardianRequired' });
+  await expect(completeSignUp({ dob: '2009-03-15' })).rejects.toMatchObject({
+    reason: 'guardianRequired',
+  });
 });
 
 test("records a minor's consents as the guardian's", async () => {

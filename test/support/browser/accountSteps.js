@@ -8,7 +8,8 @@ export const NEW_PASSWORD = 'new knee spring';
 export const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 // Covered screens stay mounted, and may have a field with the same label.
-export const getField = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
+export const getField = (page, label) =>
+  page.getByLabel(label, { exact: true }).filter({ visible: true });
 
 export const expectSignedIn = page => expect(page.getByRole('tab', { name: 'Menu' })).toBeVisible();
 

@@ -40,6 +40,8 @@ test('does not count a denied request as a view', () => {
 });
 
 test('has plain words for every audited record type', () => {
-  const missingTypes = AUDIT_RECORD_TYPES.filter(type => !i18n.exists(`accessLog.recordTypes.${type}`));
+  const missingTypes = AUDIT_RECORD_TYPES.filter(
+    type => !i18n.exists(`accessLog.recordTypes.${type}`),
+  );
   expect(missingTypes).toEqual([]);
 });

@@ -6,7 +6,9 @@ import { formatTimeZone } from '../../../src/utils/formatTimeZone';
 
 describe('describeError', () => {
   test('interpolates the details of a Refusal', () => {
-    expect(describeError(new Refusal('tooLong', { max: 120 }))).toBe('Use 120 characters or fewer.');
+    expect(describeError(new Refusal('tooLong', { max: 120 }))).toBe(
+      'Use 120 characters or fewer.',
+    );
   });
 
   test('reads a field error', () => {
