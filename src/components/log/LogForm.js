@@ -11,13 +11,13 @@ import { createClientId } from '../../utils/clientId';
 import { formatDose } from '../../utils/formatDose';
 import {
   Button,
-  Card,
   ErrorNotice,
   FormNumberScale,
   FormStepper,
   FormTextField,
   Notice,
   Screen,
+  Stack,
 } from '../ui';
 
 const MAX_EXTRA_SETS = 10;
@@ -72,7 +72,7 @@ const LogForm = ({ task, completedSetCount, onSaved }) => {
         </>
       }
     >
-      <Card gap="xl">
+      <Stack gap="xl">
         <FormNumberScale
           control={control}
           name="pain"
@@ -100,7 +100,7 @@ const LogForm = ({ task, completedSetCount, onSaved }) => {
           max={item.sets + MAX_EXTRA_SETS}
         />
         <FormTextField control={control} name="note" label={t('logForm.note')} multiline />
-      </Card>
+      </Stack>
     </Screen>
   );
 };

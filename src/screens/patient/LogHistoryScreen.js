@@ -3,7 +3,7 @@ import { canDeleteLog } from '../../../functions/domain/logs/rules';
 import { MINUTE_MS } from '../../../functions/domain/time';
 import { useDeleteLog, useOwnLogs } from '../../api/services/LogQueue.Service';
 import LogRow from '../../components/log/LogRow';
-import { Button, PagedList, Row, Screen, StatusPill } from '../../components/ui';
+import { Button, PagedList, QueryState, Row, Screen, StatusPill } from '../../components/ui';
 import { useNow } from '../../hooks/useNow';
 import { requestConfirmation, showToast } from '../../store/noticeStore';
 import { describeError } from '../../utils/describeError';
@@ -54,6 +54,8 @@ const LogHistoryScreen = () => {
     <Screen title={t('logHistory.title')} isScrollable={false}>
       <PagedList
         query={logs}
+        // Queued logs fill the list, which would hide that the uploaded ones did not load.
+        footer={logs.items.length > 0 && !logs.data && <QueryState query={logs} />}
         renderItem={renderLog}
         empty={{
           icon: 'history',
