@@ -95,6 +95,22 @@ test('record outcome', async ({ sample, openApp }) => {
   await captureWhenVisible(page, 'A change that matters', 'record-outcome-form');
 });
 
+test('outcomes on Patient Detail', async ({ sample, openApp }) => {
+  const { gloria, nina } = sample.patients;
+  const page = await openApp(sample.therapists.pt, { path: `/patients/${gloria.id}` });
+  await page.getByRole('tab', { name: 'Outcomes' }).click();
+  await page.getByText('Baseline', { exact: true }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'outcome-list');
+  await pressButton(page, 'Mark as error');
+  await captureWhenVisible(page, 'Mark this score as an error?', 'outcome-mark-error');
+  await pressButton(page.getByRole('alertdialog'), 'Mark as error');
+  await captureWhenVisible(page, 'Entered in error', 'outcome-list-with-error');
+
+  await page.goto(`/patients/${nina.id}`);
+  await page.getByRole('tab', { name: 'Check-ins' }).click();
+  await captureWhenVisible(page, 'No check-ins yet', 'check-in-list-empty');
+});
+
 test('diagnoses', async ({ sample, openApp }) => {
   const path = `/diagnoses?patientId=${sample.patients.margaret.id}`;
   const page = await openApp(sample.therapists.pt, { path });

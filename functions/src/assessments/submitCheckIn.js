@@ -11,6 +11,14 @@ import { saveCheckIn } from './latestCheckIn.js';
 import { findCreatedRecord } from './repeatedRequest.js';
 import { raiseWarningSignAlert } from './warningSignReports.js';
 
+const consumeDailyLimit = context =>
+  consumeRateLimit(context, {
+    key: `checkIns:${context.patient.id}`,
+    limit: LIMITS.checkInsPerDay,
+    windowMs: DAY_MS,
+    reason: 'tooManyCheckIns',
+  });
+
 /** Stores the answers and applies the fixed rules. `analyzeCheckIn` calls the model afterward. */
 export const submitCheckIn = {
   roles: ['patient'],
@@ -27,12 +35,6 @@ export const submitCheckIn = {
     ]);
     if (existingCheckIn) return existingCheckIn;
 
-    await consumeRateLimit(context, {
-      key: `checkIns:${patient.id}`,
-      limit: LIMITS.checkInsPerDay,
-      windowMs: DAY_MS,
-      reason: 'tooManyCheckIns',
-    });
     const { minimumRisk, riskRuleIds } = assessMinimumRisk(answers, metrics);
     const checkIn = {
       id: clientId,
@@ -53,7 +55,7 @@ export const submitCheckIn = {
       reviewedBy: null,
       createdAt: now,
     };
-    await saveCheckIn(context, checkIn);
+    await Promise.all([consumeDailyLimit(context), saveCheckIn(context, checkIn)]);
     const signIds = listWarningSignIds(answers);
     if (signIds.length > 0)
       await raiseWarningSignAlert(context, { clientId, signIds, checkInId: checkIn.id });

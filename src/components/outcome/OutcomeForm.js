@@ -1,13 +1,12 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { assessChange } from '../../../functions/domain/outcomes/change';
 import { findInstrument } from '../../../functions/domain/outcomes/instruments';
 import { CUSTOM_INSTRUMENT } from '../../../functions/domain/outcomes/measures';
 import { outcomeSchema, parseValidScore } from '../../../functions/domain/outcomes/schema';
 import { useRecordOutcome } from '../../api/services/Outcome.Service';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useStepBack } from '../../hooks/useStepBack';
 import { useUnsavedGuard } from '../../hooks/useUnsavedGuard';
 import { showToast } from '../../store/noticeStore';
@@ -34,17 +33,14 @@ const OutcomeForm = ({ patientId, patientName, today, instrument, series, onBack
   const navigation = useNavigation();
   const recordOutcome = useRecordOutcome();
   const [clientId] = useState(createClientId);
-  const { control, handleSubmit, watch, formState } = useForm({
-    resolver: yupResolver(outcomeSchema),
-    defaultValues: {
-      clientId,
-      patientId,
-      instrument,
-      customMeasure: series?.customMeasure ?? EMPTY_CUSTOM_MEASURE,
-      score: '',
-      date: today,
-      isBaseline: false,
-    },
+  const { control, handleSubmit, watch, formState } = useSchemaForm(outcomeSchema, {
+    clientId,
+    patientId,
+    instrument,
+    customMeasure: series?.customMeasure ?? EMPTY_CUSTOM_MEASURE,
+    score: '',
+    date: today,
+    isBaseline: false,
   });
   const allowLeaving = useUnsavedGuard(formState.isDirty);
   const measure = series ?? findInstrument(instrument);

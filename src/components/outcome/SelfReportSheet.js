@@ -1,9 +1,8 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { selfReportSchema } from '../../../functions/domain/outcomes/schema';
 import { useSelfReportOutcome } from '../../api/services/Outcome.Service';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { showToast } from '../../store/noticeStore';
 import { createClientId } from '../../utils/clientId';
 import { confirmDiscard } from '../../utils/confirmDiscard';
@@ -24,14 +23,11 @@ const SelfReportSheet = ({ instrument, activityNames, onClose }) => {
     control,
     handleSubmit,
     formState: { isDirty },
-  } = useForm({
-    resolver: yupResolver(selfReportSchema),
-    defaultValues: {
-      clientId,
-      instrument,
-      score: null,
-      activities: listDefaultActivities(activityNames),
-    },
+  } = useSchemaForm(selfReportSchema, {
+    clientId,
+    instrument,
+    score: null,
+    activities: listDefaultActivities(activityNames),
   });
 
   const closeSheet = async () => {

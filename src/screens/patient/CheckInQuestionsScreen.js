@@ -1,6 +1,5 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { checkInSchema } from '../../../functions/domain/checkIns/schema';
 import { useSubmitCheckIn, useWarningSignReport } from '../../api/services/CheckIn.Service';
@@ -10,6 +9,7 @@ import WarningAdvice from '../../components/checkIn/WarningAdvice';
 import { Button, ErrorNotice, ProgressBar, Screen } from '../../components/ui';
 import { useCheckInSteps } from '../../hooks/useCheckInSteps';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useStepBack } from '../../hooks/useStepBack';
 import { useUnsavedGuard } from '../../hooks/useUnsavedGuard';
 import { createClientId } from '../../utils/clientId';
@@ -18,9 +18,10 @@ const CheckInQuestionsScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const { disciplines } = useCurrentUser();
   const [clientId] = useState(createClientId);
-  const { control, handleSubmit, formState } = useForm({
-    resolver: yupResolver(checkInSchema),
-    defaultValues: { clientId, answers: {}, note: '' },
+  const { control, handleSubmit, formState } = useSchemaForm(checkInSchema, {
+    clientId,
+    answers: {},
+    note: '',
   });
   const { value: answers, onChange: setAnswers } = useController({
     control,
