@@ -24,7 +24,9 @@ export const useSlotSelection = options => {
     if (!options?.therapist) return [];
     const timeZone = options.therapist.timezone;
     const starts = listSlotStarts(options.freeIntervals, { durationMin, timeZone, now });
-    return groupStartsByDate(starts, timezone);
+    const { visit } = options;
+    const isChange = start => start !== visit?.startAt || durationMin !== visit.durationMin;
+    return groupStartsByDate(starts.filter(isChange), timezone);
   }, [options, durationMin, now, timezone]);
 
   const day = days.find(({ date }) => date === chosenDate) ?? days[0];

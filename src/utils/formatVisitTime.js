@@ -6,6 +6,7 @@ import {
 } from '../../functions/domain/time';
 
 const REFERENCE_SUNDAY = '2023-01-01';
+const NO_BREAK_SPACE = '\u00a0';
 
 /** The abbreviation of `timeZone`, or null when `otherTimeZone` has the same time at `instant`. */
 export const getDifferingZoneName = (instant, timeZone, otherTimeZone) => {
@@ -25,7 +26,10 @@ export const formatVisitStart = (visit, timeFormat) =>
 
 /** Formats an availability time, 'HH:mm', as "9:00 AM". */
 export const formatWallClockTime = (time, language) =>
-  formatInstant(`${REFERENCE_SUNDAY} ${time}`, 'LT', { timeZone: 'UTC', language });
+  formatInstant(`${REFERENCE_SUNDAY} ${time}`, 'LT', { timeZone: 'UTC', language }).replace(
+    ' ',
+    NO_BREAK_SPACE,
+  );
 
 /** For labels: Spanish weekday names are lowercase. */
 export const capitalizeText = text => text.charAt(0).toUpperCase() + text.slice(1);

@@ -25,7 +25,13 @@ const formatCardTime = (date, time) => `${formatCalendarDate(date, 'ddd, MMM D',
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 const getVisibleText = (page, text) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
+  page.getByText(text, { exact: true }).filter({ visible: true }).last();
+
+const openSchedule = async (openApp, user, options) => {
+  const page = await openApp(user, options);
+  await page.getByRole('tab', { name: 'Schedule' }).click();
+  return page;
+};
 
 const selectSlot = async (page, date, time) => {
   const dayName = formatCalendarDate(date, 'dddd, MMMM D', 'en');
@@ -43,7 +49,7 @@ test('check 2: a booked slot shows on both sides and a second booking is rejecte
 }) => {
   const [therapist, patient] = await addPair(clinic);
   const secondPatient = await clinic.addPatient({ name: 'Robin Hale' });
-  const therapistPage = await openApp(therapist, { path: '/schedule' });
+  const therapistPage = await openSchedule(openApp, therapist);
   await therapistPage.getByRole('button', { name: 'Availability' }).click();
   await getButton(therapistPage, 'Add hours on Monday').click();
   await getButton(therapistPage, 'End time, 5:00 PM').click();
@@ -53,8 +59,8 @@ test('check 2: a booked slot shows on both sides and a second booking is rejecte
   await expect(therapistPage.getByText('9:00 AM – 10:00 AM')).toBeVisible();
   await getButton(therapistPage, 'Back').click();
 
-  const patientPage = await openApp(patient, { path: '/schedule' });
-  const secondPage = await openApp(secondPatient, { path: '/schedule' });
+  const patientPage = await openSchedule(openApp, patient);
+  const secondPage = await openSchedule(openApp, secondPatient);
   for (const page of [patientPage, secondPage]) {
     await getButton(page, 'Book').click();
     await selectSlot(page, MONDAY, '9:00 AM');
@@ -96,7 +102,7 @@ test('a patient moves a visit, adds it to the calendar and cancels it', async ({
   await setAvailability(clinic, therapist, createWindows('09:00', '12:00', [1]));
   const startAt = toZonedMoment(`${MONDAY} 09:00`, NEW_YORK).valueOf();
   await bookVisit(clinic, therapist, patient, { startAt });
-  const page = await openApp(patient, { path: '/schedule' });
+  const page = await openSchedule(openApp, patient);
 
   await getButton(page, 'Reschedule').click();
   await selectSlot(page, MONDAY, '11:00 AM');
@@ -123,7 +129,7 @@ test('Monday 02:30 in New York is Sunday 23:30 on every screen in Los Angeles', 
   const timezone = 'America/Los_Angeles';
   const [therapist, patient] = await addPair(clinic, { timezone });
   await setAvailability(clinic, therapist, createWindows('02:30', '03:00', [1]));
-  const page = await openApp(patient, { path: '/schedule', timezoneId: timezone });
+  const page = await openSchedule(openApp, patient, { timezoneId: timezone });
   const sunday = addDays(MONDAY, -1);
 
   await getButton(page, 'Book').click();
@@ -131,13 +137,15 @@ test('Monday 02:30 in New York is Sunday 23:30 on every screen in Los Angeles', 
   await expect(page.getByRole('dialog')).toContainText(/Sunday.*11:30 PM P[SD]T/);
   await getButton(page, 'Confirm booking').click();
 
-  await expect(page.getByText(new RegExp(formatCardTime(sunday, '11:30 PM P[SD]T')))).toBeVisible();
+  await expect(
+    getVisibleText(page, new RegExp(formatCardTime(sunday, '11:30 PM P[SD]T'))),
+  ).toBeVisible();
 });
 
 test("a therapist's Schedule shows a status change without a push", async ({ clinic, openApp }) => {
   const [therapist, patient] = await addPair(clinic);
   const visit = await bookVisit(clinic, therapist, patient, { startAt: Date.now() });
-  const page = await openApp(therapist, { path: '/schedule' });
+  const page = await openSchedule(openApp, therapist);
   await expect(getVisibleText(page, 'Booked')).toBeVisible();
 
   await applyVisitEvents(clinic, [visit], ['patientJoined']);

@@ -81,10 +81,11 @@ test('empty, error and offline states', async ({ clinic, openApp }) => {
   const page = await openApp(await clinic.addPatient(), { path: '/schedule' });
   await captureWithText(page, 'No upcoming visits', 'schedule-empty');
   await page.route('**/visits', route => route.abort());
-  await page.getByRole('tab', { name: 'Past' }).click();
-  await captureScreen(page, 'visits-schedule-loading');
-  await captureWithText(page, 'We could not load this', 'schedule-error');
   await clickButton(page, 'Book');
+  await captureScreen(page, 'visits-booking-loading');
+  await captureWithText(page, 'We could not load this', 'booking-error');
+  await clickButton(page, 'Back');
   await page.context().setOffline(true);
-  await captureWithText(page, 'Offline', 'booking-offline');
+  await page.getByRole('tab', { name: 'Past' }).click();
+  await captureWithText(page, 'No connection', 'schedule-offline');
 });

@@ -29,8 +29,8 @@ const BlockedDateCard = ({ date, visits, isDisabled, onUnblock }) => {
           key={visit.id}
           icon="calendar-alert"
           tone="attention"
-          title={`${formatTime(visit.startAt)} · ${visit.patientName}`}
-          subtitle={t('availability.stillBooked')}
+          title={visit.patientName}
+          subtitle={t('availability.stillBooked', { time: formatTime(visit.startAt) })}
           onPress={() => navigation.navigate('Booking', { appointmentId: visit.id })}
         />
       ))}

@@ -69,12 +69,14 @@ const DayStrip = ({ days, today, selectedDate, onSelect }) => {
         <IconButton
           icon="chevron-left"
           variant="tinted"
+          style={styles.arrow}
           label={t('booking.earlierDays')}
           onPress={() => scrollBy(-SCROLL_DISTANCE)}
         />
         <IconButton
           icon="chevron-right"
           variant="tinted"
+          style={styles.arrow}
           label={t('booking.laterDays')}
           onPress={() => scrollBy(SCROLL_DISTANCE)}
         />
@@ -96,6 +98,7 @@ const DayStrip = ({ days, today, selectedDate, onSelect }) => {
 
 const styles = StyleSheet.create({
   title: { flex: 1 },
+  arrow: { borderWidth: 1, borderColor: COLORS.tintBorder },
   day: {
     alignItems: 'center',
     minWidth: DAY_WIDTH,

@@ -9,7 +9,7 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useIsOnline } from '../../store/connectivityStore';
 import JoinButton from '../call/JoinButton';
 import MessageTherapistButton from '../message/MessageTherapistButton';
-import { Button, IconButton, Notice, Row } from '../ui';
+import { Button, IconButton, Row, Text } from '../ui';
 
 const OpenVisitActions = ({ visit, now, isExporting, onCancel, onExport }) => {
   const { t } = useTranslation();
@@ -50,9 +50,12 @@ const OpenVisitActions = ({ visit, now, isExporting, onCancel, onExport }) => {
         </Row>
       )}
       {cancelRefusalReason === 'visitTooSoonToChange' && (
-        <Notice tone="neutral" message={t('errors.visitTooSoonToChange')}>
+        <>
+          <Text variant="small" isMuted>
+            {t('errors.visitTooSoonToChange')}
+          </Text>
           <MessageTherapistButton therapistId={visit.therapistId} />
-        </Notice>
+        </>
       )}
       {role === 'patient' && visit.startAt > now && (
         <Button variant="text" isDisabled={!isOnline} isLoading={isExporting} {...exportProps} />

@@ -58,6 +58,11 @@ const SlotForm = ({ mode, subtitle, query, mutation, buildInput, children }) => 
     setDraft(createDraft(options, selection, role));
   };
 
+  // The sheet stays open during a save, because it shows the error if the save fails.
+  const closeConfirmation = () => {
+    if (!mutation.isPending) setDraft(null);
+  };
+
   const handleSuccess = () => {
     setDraft(null);
     showToast(t(`booking.${mode}.done`));
@@ -121,7 +126,7 @@ const SlotForm = ({ mode, subtitle, query, mutation, buildInput, children }) => 
           isSaving={mutation.isPending}
           error={mutation.error}
           onConfirm={saveDraft}
-          onClose={() => setDraft(null)}
+          onClose={closeConfirmation}
         />
       )}
     </Screen>
