@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import {
   applyVisitEvents,
   bookVisit,
+  createBookingInput,
   createWindows,
   setAvailability,
 } from '../../dev/clinic/visits.js';
@@ -19,6 +20,7 @@ const NEW_YORK = 'America/New_York';
 
 // The Monday after next is always more than 24 hours away.
 const MONDAY = addDays(getWeekStart(getDateInZone(Date.now(), NEW_YORK)), 14);
+const MONDAY_NINE = toZonedMoment(`${MONDAY} 09:00`, NEW_YORK).valueOf();
 
 const formatCardTime = (date, time) => `${formatCalendarDate(date, 'ddd, MMM D', 'en')} · ${time}`;
 
@@ -43,12 +45,8 @@ const selectSlot = async (page, date, time) => {
 const addPair = (clinic, patientProfile) =>
   Promise.all([clinic.addTherapist(), clinic.addPatient(patientProfile)]);
 
-test('check 2: a booked slot shows on both sides and a second booking is rejected', async ({
-  clinic,
-  openApp,
-}) => {
+test('check 2: a booked Monday 09:00 slot shows on both sides', async ({ clinic, openApp }) => {
   const [therapist, patient] = await addPair(clinic);
-  const secondPatient = await clinic.addPatient({ name: 'Robin Hale' });
   const therapistPage = await openSchedule(openApp, therapist);
   await therapistPage.getByRole('button', { name: 'Availability' }).click();
   await getButton(therapistPage, 'Add hours on Monday').click();
@@ -60,22 +58,29 @@ test('check 2: a booked slot shows on both sides and a second booking is rejecte
   await getButton(therapistPage, 'Back').click();
 
   const patientPage = await openSchedule(openApp, patient);
-  const secondPage = await openSchedule(openApp, secondPatient);
-  for (const page of [patientPage, secondPage]) {
-    await getButton(page, 'Book').click();
-    await selectSlot(page, MONDAY, '9:00 AM');
-  }
-
+  await getButton(patientPage, 'Book').click();
+  await selectSlot(patientPage, MONDAY, '9:00 AM');
   await getButton(patientPage, 'Confirm booking').click();
   for (const page of [patientPage, therapistPage]) {
     await expect(getVisibleText(page, 'Booked')).toBeVisible();
     await expect(getVisibleText(page, formatCardTime(MONDAY, '9:00 AM'))).toBeVisible();
   }
+});
 
-  await getButton(secondPage, 'Confirm booking').click();
-  await expect(secondPage.getByText('That time was just taken')).toBeVisible();
-  await getButton(secondPage, 'Choose another time').click();
-  await expect(secondPage.getByRole('radio', { name: '9:00 AM' })).toBeHidden();
+test('check 2: a second booking at the same time is rejected', async ({ clinic, openApp }) => {
+  const [therapist, patient] = await addPair(clinic);
+  await setAvailability(clinic, therapist, createWindows('09:00', '12:00', [1]));
+  const page = await openSchedule(openApp, await clinic.addPatient());
+  await getButton(page, 'Book').click();
+  await selectSlot(page, MONDAY, '9:00 AM');
+  const firstBooking = createBookingInput(therapist, patient, { startAt: MONDAY_NINE });
+  await clinic.call(patient, 'visits.bookVisit', firstBooking);
+
+  await getButton(page, 'Confirm booking').click();
+
+  await expect(page.getByText('That time was just taken')).toBeVisible();
+  await getButton(page, 'Choose another time').click();
+  await expect(page.getByRole('radio', { name: '9:00 AM' })).toBeHidden();
   expect(await clinic.listRecords('appointments')).toHaveLength(1);
 });
 
@@ -100,8 +105,7 @@ test('a patient moves a visit, adds it to the calendar and cancels it', async ({
 }) => {
   const [therapist, patient] = await addPair(clinic);
   await setAvailability(clinic, therapist, createWindows('09:00', '12:00', [1]));
-  const startAt = toZonedMoment(`${MONDAY} 09:00`, NEW_YORK).valueOf();
-  await bookVisit(clinic, therapist, patient, { startAt });
+  await bookVisit(clinic, therapist, patient, { startAt: MONDAY_NINE });
   const page = await openSchedule(openApp, patient);
 
   await getButton(page, 'Reschedule').click();

@@ -1,12 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setDoc } from 'firebase/firestore';
 import AvailabilityScreen from '../../src/screens/therapist/AvailabilityScreen';
+import { pressButton } from '../support/jest/interactions';
 import { renderScreen } from '../support/jest/renderScreen';
 import { THERAPIST } from '../support/jest/users';
 
 const MONDAY_MORNING = { weekday: 1, start: '09:00', end: '12:00' };
-
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
 
 const expectSaved = fields =>
   waitFor(() =>

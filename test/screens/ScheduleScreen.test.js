@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Refusal } from '../../functions/domain/Refusal';
 import { DAY_MS, HOUR_MS } from '../../functions/domain/time';
 import NextVisitCard from '../../src/components/visit/NextVisitCard';
 import ScheduleScreen from '../../src/screens/ScheduleScreen';
+import { pressButton } from '../support/jest/interactions';
 import { renderScreen } from '../support/jest/renderScreen';
 import { PATIENT, THERAPIST } from '../support/jest/users';
 
@@ -27,8 +28,6 @@ const renderSchedule = (visit, { responses, ...options } = {}) =>
     routes: ['SessionNote', 'Thread'],
     ...options,
   });
-
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('offers a patient a message instead of Cancel inside 24 hours', async () => {
   renderSchedule(createVisit({ startAt: Date.now() + HOUR_MS }));

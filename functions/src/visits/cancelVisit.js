@@ -1,3 +1,4 @@
+import { getThreadId } from '../../domain/messages/thread.js';
 import { Refusal } from '../../domain/Refusal.js';
 import { getCancelRefusalReason } from '../../domain/visits/changePolicy.js';
 import { visitIdSchema } from '../../domain/visits/schema.js';
@@ -21,7 +22,7 @@ const shouldUndoAssignment = async (context, { patientId, therapistId }) => {
   const [visitCount, planCount, thread] = await Promise.all([
     store.count(visitsQuery.limit(2)),
     store.count(plansQuery.limit(1)),
-    store.get('threads', `${patientId}_${therapistId}`),
+    store.get('threads', getThreadId({ patientId, therapistId })),
   ]);
   return visitCount === 1 && planCount === 0 && !thread?.lastMessageAt;
 };

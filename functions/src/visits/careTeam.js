@@ -1,6 +1,8 @@
 // Reads do not see buffered writes, so both changes return the updated patient for the next call.
+import { getThreadId } from '../../domain/messages/thread.js';
 import { queuePush } from '../core/outbox.js';
 import { updateUser } from '../core/users.js';
+import { revokeThreadAccess } from '../messages/threadAccess.js';
 import { dismissUnsignedNotes } from '../notes/unsigned.js';
 import { cancelFutureVisits } from './cancellation.js';
 
@@ -31,12 +33,13 @@ export const addToCareTeam = async (context, patient, therapistId, { isProvision
 /** Also closes the pair's open visits and revokes their read access to the message thread. */
 export const removeFromCareTeam = async (context, patient, therapistId) => {
   if (!patient.therapistIds.includes(therapistId)) return patient;
+  const parties = { patientId: patient.id, therapistId };
   const [thread] = await Promise.all([
-    context.store.get('threads', `${patient.id}_${therapistId}`),
-    cancelFutureVisits(context, { patientId: patient.id, therapistId }),
-    dismissUnsignedNotes(context, { patientId: patient.id, therapistId }),
+    context.store.get('threads', getThreadId(parties)),
+    cancelFutureVisits(context, parties),
+    dismissUnsignedNotes(context, parties),
   ]);
-  if (thread) context.store.update('threads', thread.id, { openUntil: {} });
+  if (thread) revokeThreadAccess(context, thread);
   const isRetained = id => id !== therapistId;
   return saveCareTeam(context, patient, {
     therapistIds: patient.therapistIds.filter(isRetained),

@@ -3,7 +3,6 @@ import { useSaveAvailability } from '../../api/services/Availability.Service';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useIsOnline } from '../../store/connectivityStore';
 import { showToast } from '../../store/noticeStore';
-import { confirmDiscard } from '../../utils/confirmDiscard';
 import { Button, ErrorNotice, Row, Sheet } from '../ui';
 
 /**
@@ -21,7 +20,6 @@ const AvailabilityFormSheet = ({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const mutation = useSaveAvailability(useCurrentUser().id);
-  const { isDirty } = form.formState;
 
   const saveAvailability = availability =>
     mutation.mutate(availability, {
@@ -30,10 +28,6 @@ const AvailabilityFormSheet = ({
         onClose();
       },
     });
-
-  const requestClose = async () => {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  };
 
   const footer = (
     <>
@@ -60,7 +54,7 @@ const AvailabilityFormSheet = ({
   );
 
   return (
-    <Sheet title={title} footer={footer} onClose={requestClose}>
+    <Sheet title={title} footer={footer} isDirty={form.formState.isDirty} onClose={onClose}>
       {children}
     </Sheet>
   );

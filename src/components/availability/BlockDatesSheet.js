@@ -1,17 +1,16 @@
-import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { listDatesBetween } from '../../../functions/domain/visits/availability';
 import { createBlockedRangeSchema } from '../../../functions/domain/visits/availabilityForms';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { FormDateField } from '../ui';
 import AvailabilityFormSheet from './AvailabilityFormSheet';
 
 const BlockDatesSheet = ({ windows, blockedDates, today, onClose }) => {
   const { t } = useTranslation();
-  const form = useForm({
-    defaultValues: { fromDate: '', toDate: '' },
-    resolver: yupResolver(createBlockedRangeSchema({ today, blockedCount: blockedDates.length })),
-  });
+  const form = useSchemaForm(
+    createBlockedRangeSchema({ today, blockedCount: blockedDates.length }),
+    { fromDate: '', toDate: '' },
+  );
 
   const buildAvailability = ({ fromDate, toDate }) => {
     const addedDates = listDatesBetween(fromDate, toDate || fromDate);

@@ -1,8 +1,8 @@
-import { yupResolver } from '@hookform/resolvers/yup';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { END_OF_DAY, WEEKDAYS } from '../../../functions/domain/visits/availability';
 import { createWindowSchema } from '../../../functions/domain/visits/availabilityForms';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { describeError } from '../../utils/describeError';
 import { formatWeekday } from '../../utils/formatVisitTime';
 import { FormChipGroup } from '../ui';
@@ -20,9 +20,9 @@ const WindowSheet = ({ availability, weekday, hours, onClose }) => {
   const otherWindows = availability.windows.filter(
     other => other.weekday !== weekday || other.start !== hours?.start,
   );
-  const form = useForm({
-    defaultValues: { weekdays: [weekday], ...(hours ?? DEFAULT_HOURS) },
-    resolver: yupResolver(createWindowSchema(otherWindows)),
+  const form = useSchemaForm(createWindowSchema(otherWindows), {
+    weekdays: [weekday],
+    ...(hours ?? DEFAULT_HOURS),
   });
   const { control } = form;
   const startControl = useController({ control, name: 'start', rules: { deps: ['end'] } });

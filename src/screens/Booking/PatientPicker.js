@@ -7,7 +7,7 @@ import { Avatar, ListGroup, ListRow, PagedList, Screen, SearchBox } from '../../
 const compareByName = (first, second) =>
   toSearchText(first.name) < toSearchText(second.name) ? -1 : 1;
 
-const PatientPicker = ({ onSelect }) => {
+const PatientPicker = ({ title, emptyHint, onSelect }) => {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const query = useCaseload();
@@ -26,7 +26,7 @@ const PatientPicker = ({ onSelect }) => {
   );
 
   return (
-    <Screen title={t('booking.patients.title')} isScrollable={false}>
+    <Screen title={title} isScrollable={false}>
       <PagedList
         query={query}
         items={patients}
@@ -41,7 +41,7 @@ const PatientPicker = ({ onSelect }) => {
         empty={{
           icon: 'account-search-outline',
           title: t(searchText ? 'booking.patients.noMatch' : 'booking.patients.empty'),
-          message: t('booking.patients.emptyHint'),
+          message: emptyHint,
         }}
       />
     </Screen>

@@ -104,7 +104,11 @@ describe('removeFromCareTeam', () => {
   });
 
   test('revokes access to the open thread', async () => {
-    await getThreadReference().set({ openUntil: { [therapist.id]: visit.startAt } });
+    await getThreadReference().set({
+      patientId: patient.id,
+      therapistId: therapist.id,
+      openUntil: { [therapist.id]: visit.startAt },
+    });
     await removeTherapist();
     expect((await getThreadReference().get()).get('openUntil')).toEqual({});
   });
