@@ -11,6 +11,7 @@ import {
   POSITIONS,
 } from '../support/browser/calls.js';
 import { expect, test } from '../support/browser/fixtures.js';
+import { backgroundApp, setBiometricOutcome } from '../support/browser/lock.js';
 
 let patient, therapist, visit;
 
@@ -49,6 +50,17 @@ test('a visit from Join to End', async ({ clinic, openApp }) => {
     await getButton(therapistPage, 'Counters').click();
     await getButton(therapistPage, 'Add a rep').click();
     await expect(patientPage.getByLabel('Reps: 1')).toBeVisible();
+  });
+
+  await test.step('the app lock keeps the same connection', async () => {
+    const connectionCount = await countConnections(patientPage);
+    await setBiometricOutcome(patientPage, 'cancel');
+    await backgroundApp(patientPage, 300);
+    await expect(patientPage.getByText('Mendstep is locked')).toBeVisible();
+    await setBiometricOutcome(patientPage, 'accept');
+    await getButton(patientPage, 'Unlock').click();
+    await expect(patientPage.getByText('Connected', { exact: true })).toBeVisible();
+    expect(await countConnections(patientPage)).toBe(connectionCount);
   });
 
   await test.step('End releases the devices and deletes the signals', async () => {
