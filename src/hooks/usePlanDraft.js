@@ -1,7 +1,6 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useCallback, useEffect, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { planFormSchema } from '../../functions/domain/plans/schema';
+import { useSchemaForm } from './useSchemaForm';
 
 const toFormValues = (plan, today) => ({
   items: plan?.items ?? [],
@@ -16,10 +15,7 @@ const toFormValues = (plan, today) => ({
  */
 export const usePlanDraft = (activePlan, today) => {
   const [basePlan, setBasePlan] = useState(activePlan);
-  const form = useForm({
-    resolver: yupResolver(planFormSchema),
-    defaultValues: toFormValues(activePlan, today),
-  });
+  const form = useSchemaForm(planFormSchema, toFormValues(activePlan, today));
   const { reset } = form;
   const { isDirty } = form.formState;
   const isOutdated = basePlan?.id !== activePlan?.id;

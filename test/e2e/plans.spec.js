@@ -26,11 +26,16 @@ const savePlan = async page => {
   await expect(page.getByText('Plan saved')).toBeVisible();
 };
 
-const dragItem = async (page, exerciseId, targetExerciseId) => {
-  await page.getByTestId(`drag-handle-${exerciseId}`).hover();
-  const target = await page.getByTestId(`drag-handle-${targetExerciseId}`).boundingBox();
+const dragItemBelow = async (page, exerciseId, targetExerciseId) => {
+  const handle = page.getByTestId(`drag-handle-${exerciseId}`);
+  const target = page.getByTestId(`drag-handle-${targetExerciseId}`);
+  await handle.hover();
+  const { x, y, width, height } = await target.boundingBox();
   await page.mouse.down();
-  await page.mouse.move(target.x + target.width / 2, target.y + target.height, { steps: 20 });
+  // The active card scales up, which shifts its handle to the left.
+  await expect.poll(async () => (await handle.boundingBox()).x).toBeLessThan(x);
+  await page.mouse.move(x + width / 2, y + height, { steps: 20 });
+  await expect.poll(async () => (await target.boundingBox()).y).toBeLessThan(y);
   await page.mouse.up();
 };
 
@@ -89,7 +94,7 @@ test('the patient sees the order that the therapist dragged', async ({
   await prescribe(clinic, therapist, patient, { items: ITEMS });
   const page = await openEditor();
 
-  await dragItem(page, 'heel-slides', 'straight-leg-raise');
+  await dragItemBelow(page, 'heel-slides', 'straight-leg-raise');
   await expect(page.getByRole('button', { name: 'Move Heel slides down' })).toBeDisabled();
   await savePlan(page);
 

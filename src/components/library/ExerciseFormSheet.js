@@ -1,15 +1,14 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { toLibraryExercise } from '../../../functions/domain/plans/ownExercise';
 import { ownExerciseSchema } from '../../../functions/domain/plans/schema';
 import { useUploadExercisePhoto } from '../../api/services/Image.Service';
 import { useSaveExercise } from '../../api/services/Library.Service';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useIsOnline } from '../../store/connectivityStore';
 import { showToast } from '../../store/noticeStore';
 import { createClientId } from '../../utils/clientId';
-import { confirmDiscard } from '../../utils/confirmDiscard';
 import { Button, ErrorNotice, FormTextField, SectionTitle, Sheet } from '../ui';
 import DoseFields from './DoseFields';
 import ExerciseCategoryFields from './ExerciseCategoryFields';
@@ -31,11 +30,10 @@ const ExerciseFormSheet = ({ exerciseId, initialFields, onSaved, onClose }) => {
   const [id] = useState(() => exerciseId ?? createClientId());
   const saveExercise = useSaveExercise();
   const uploadPhoto = useUploadExercisePhoto();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: yupResolver(ownExerciseSchema),
-    defaultValues: { ...DEFAULT_FIELDS, ...initialFields },
+  const { control, handleSubmit, formState } = useSchemaForm(ownExerciseSchema, {
+    ...DEFAULT_FIELDS,
+    ...initialFields,
   });
-  const { isDirty } = formState;
   const discipline = useWatch({ control, name: 'discipline' });
   const hasWordList = discipline === 'SLP' || Boolean(initialFields.words);
 
@@ -50,14 +48,11 @@ const ExerciseFormSheet = ({ exerciseId, initialFields, onSaved, onClose }) => {
     });
   });
 
-  const requestClose = async () => {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  };
-
   return (
     <Sheet
       title={t(exerciseId ? 'library.form.editTitle' : 'library.form.newTitle')}
-      onClose={requestClose}
+      isDirty={formState.isDirty}
+      onClose={onClose}
       footer={
         <>
           <ErrorNotice error={saveExercise.error} />

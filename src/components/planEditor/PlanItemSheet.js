@@ -1,29 +1,23 @@
-import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getExerciseText } from '../../../functions/domain/plans/exerciseText';
 import { planItemSchema, SIDES } from '../../../functions/domain/plans/schema';
-import { confirmDiscard } from '../../utils/confirmDiscard';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import ExerciseInstructions from '../exercise/ExerciseInstructions';
 import DoseFields from '../library/DoseFields';
 import { Button, FormChipGroup, FormTextField, Row, Sheet } from '../ui';
 
 const PlanItemSheet = ({ item, onSave, onRemove, onClose }) => {
   const { t, i18n } = useTranslation();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: yupResolver(planItemSchema),
-    defaultValues: planItemSchema.cast(item, { stripUnknown: true }),
-  });
-  const { isDirty } = formState;
-
-  const requestClose = async () => {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  };
+  const { control, handleSubmit, formState } = useSchemaForm(
+    planItemSchema,
+    planItemSchema.cast(item, { stripUnknown: true }),
+  );
 
   return (
     <Sheet
       title={getExerciseText(item.exercise, i18n.language).title}
-      onClose={requestClose}
+      isDirty={formState.isDirty}
+      onClose={onClose}
       footer={
         <Row gap="sm" canWrap>
           <Button

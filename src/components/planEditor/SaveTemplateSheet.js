@@ -1,14 +1,12 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { toTemplateItems } from '../../../functions/domain/plans/draft';
 import { templateSchema } from '../../../functions/domain/plans/schema';
 import { useSaveTemplate } from '../../api/services/Library.Service';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useIsOnline } from '../../store/connectivityStore';
 import { showToast } from '../../store/noticeStore';
 import { createClientId } from '../../utils/clientId';
-import { confirmDiscard } from '../../utils/confirmDiscard';
 import { Button, ErrorNotice, FormTextField, Sheet, Text } from '../ui';
 
 const SaveTemplateSheet = ({ discipline, draft, onClose }) => {
@@ -16,16 +14,12 @@ const SaveTemplateSheet = ({ discipline, draft, onClose }) => {
   const isOnline = useIsOnline();
   const [id] = useState(createClientId);
   const saveTemplate = useSaveTemplate();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: yupResolver(templateSchema),
-    defaultValues: {
-      title: '',
-      discipline,
-      precautions: draft.precautions,
-      items: toTemplateItems(draft.items),
-    },
+  const { control, handleSubmit, formState } = useSchemaForm(templateSchema, {
+    title: '',
+    discipline,
+    precautions: draft.precautions,
+    items: toTemplateItems(draft.items),
   });
-  const { errors, isDirty } = formState;
 
   const submitForm = handleSubmit(fields =>
     saveTemplate.mutate(
@@ -39,17 +33,14 @@ const SaveTemplateSheet = ({ discipline, draft, onClose }) => {
     ),
   );
 
-  const requestClose = async () => {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  };
-
   return (
     <Sheet
       title={t('templates.saveAs')}
-      onClose={requestClose}
+      isDirty={formState.isDirty}
+      onClose={onClose}
       footer={
         <>
-          <ErrorNotice error={errors.items ?? saveTemplate.error} />
+          <ErrorNotice error={formState.errors.items ?? saveTemplate.error} />
           <Button
             label={t('templates.save')}
             isLoading={saveTemplate.isPending}

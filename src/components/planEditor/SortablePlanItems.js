@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import Sortable from 'react-native-sortables';
 import { moveItem, removeExercise } from '../../../functions/domain/plans/draft';
-import { SPACING } from '../../theme';
+import { SIZES, SPACING } from '../../theme';
 import PlanItemSheet from './PlanItemSheet';
 import SortablePlanItem from './SortablePlanItem';
 
@@ -38,6 +38,8 @@ const SortablePlanItems = ({ items, scrollRef, onChange }) => {
         rowGap={SPACING.sm}
         customHandle
         dragActivationDelay={0}
+        // Activation takes a frame; the default offset of 5 would cancel a fast drag.
+        dragActivationFailOffset={SIZES.touchTarget}
         enableActiveItemSnap={false}
         activeItemScale={1.02}
         overDrag="vertical"
