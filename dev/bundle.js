@@ -45,6 +45,7 @@ const buildPhoneBundle = platform => {
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${OUTPUT_DIRECTORY}`,
   ]);
   const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
   assertReleaseSources(platform, sources);

@@ -1,6 +1,7 @@
 // The PIN of a phone without a screen lock. Stored form: JSON { userId, pin, attemptCount }.
 // It is not hashed: 10,000 candidates reverse any hash, so secure storage is the protection.
 import { object, ref, string } from 'yup';
+import { createMessage } from '../../functions/domain/fields';
 import { Refusal } from '../../functions/domain/Refusal';
 import { getDevice } from '../config/runtime';
 
@@ -10,11 +11,11 @@ const MAX_ATTEMPTS = 5;
 export const PIN_LENGTH = 4;
 
 export const pinSchema = object({
-  pin: string().matches(new RegExp(`^\\d{${PIN_LENGTH}}$`), 'pinInvalid'),
+  pin: string().matches(new RegExp(`^\\d{${PIN_LENGTH}}$`), createMessage('pinInvalid')),
 });
 
 export const newPinSchema = pinSchema.shape({
-  confirmation: string().oneOf([ref('pin')], 'pinMismatch'),
+  confirmation: string().oneOf([ref('pin')], createMessage('pinMismatch')),
 });
 
 const readRecord = async userId => {

@@ -1,5 +1,6 @@
 import { configureRuntime, getDevice } from '../../../src/config/runtime';
-import { hasPin, savePin, verifyPin } from '../../../src/store/lockPin';
+import { hasPin, newPinSchema, savePin, verifyPin } from '../../../src/store/lockPin';
+import { describeError } from '../../../src/utils/describeError';
 import { createDeviceDouble } from '../../support/jest/deviceDouble';
 
 const USER_ID = 'patient-1';
@@ -46,4 +47,12 @@ test('refuses an attempt that cannot be counted', async () => {
 
 test("ignores another user's PIN", async () => {
   expect(await hasPin('patient-2')).toBe(false);
+});
+
+test.each([
+  [{ pin: '', confirmation: '' }, 'Enter 4 digits.'],
+  [{ pin: '25a0', confirmation: '25a0' }, 'Enter 4 digits.'],
+  [{ pin: '2580', confirmation: '2581' }, 'The two PINs are not the same.'],
+])('refuses the new PIN %j', async (values, expected) => {
+  expect(await newPinSchema.validate(values).catch(describeError)).toBe(expected);
 });
