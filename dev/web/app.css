@@ -54,3 +54,8 @@ textarea {
 #lockable-content[aria-hidden='true'] * {
   visibility: hidden !important;
 }
+
+/* On a phone, a multiline TextInput grows with its text. */
+textarea {
+  field-sizing: content;
+}

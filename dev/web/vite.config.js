@@ -35,6 +35,8 @@ export default defineConfig({
   root,
   cacheDir: path.join(projectRoot, 'out/node_modules/.vite'),
   plugins: [rnw({ exclude: /\/node_modules\/(?!react-native-linear-gradient)/ }), workletsPlugin],
+  // The default list also has `jsnext:main`, which gives moment's locales a second copy of moment.
+  resolve: { mainFields: ['browser', 'module', 'main'] },
   optimizeDeps: { rolldownOptions: { plugins: [workletsPlugin] } },
   build: {
     outDir: path.join(projectRoot, 'out/web'),

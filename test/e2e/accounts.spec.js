@@ -167,6 +167,14 @@ test.describe('Profile', () => {
     await expect(page.getByText('March 15, 1960')).toBeVisible();
   });
 
+  test('choosing Spanish translates texts and month names', async () => {
+    await pressButton(page, /^Language/);
+    await page.getByRole('radio', { name: 'Español' }).click();
+
+    await expect(page.getByRole('heading', { name: 'Perfil' })).toBeVisible();
+    await expect(page.getByText('12 de junio de 1954')).toBeVisible();
+  });
+
   test('a password set after confirming by code signs in', async ({ clinic }) => {
     await pressButton(page, 'Change password');
     await pressButton(page, 'Email me a code');

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useCareTeam } from '../../api/services/Account.Service';
 import { navigateTo } from '../../config/navigationRef';
+import { formatDisciplines } from '../../utils/formatDisciplines';
 import { Avatar, ListGroup, ListRow, QueryState, SectionTitle, SkeletonRows } from '../ui';
 
 const CareTeamSection = () => {
@@ -13,7 +14,7 @@ const CareTeamSection = () => {
       leading={<Avatar name={name} size={40} />}
       title={name}
       subtitle={t('profile.therapistCredentials', {
-        disciplines: disciplines.map(discipline => t(`disciplines.${discipline}`)).join(', '),
+        disciplines: formatDisciplines(disciplines),
         states: licenseStates.join(', '),
       })}
     />

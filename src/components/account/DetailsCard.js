@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { formatPhone } from '../../../functions/domain/formatPhone';
 import { getRegionName } from '../../../functions/domain/regions';
 import { formatCalendarDate } from '../../../functions/domain/time';
+import { formatDisciplines } from '../../utils/formatDisciplines';
 import { Avatar, Button, Card, Row, Stack, Text } from '../ui';
 
 const DetailsCard = ({ user, onEdit }) => {
@@ -12,7 +13,7 @@ const DetailsCard = ({ user, onEdit }) => {
     dob: user.dob && formatCalendarDate(user.dob, 'LL', i18n.language),
     guardian: user.guardianName,
     phone: user.phone && formatPhone(user.phone),
-    disciplines: user.disciplines.map(discipline => t(`disciplines.${discipline}`)).join(', '),
+    disciplines: formatDisciplines(user.disciplines),
     licenseStates: licenseStates.map(state => getRegionName(state, i18n.language)).join(', '),
     boardCertified: isTherapist && t(user.boardCertified ? 'common.yes' : 'common.no'),
   }).filter(([, value]) => value);
