@@ -1,8 +1,7 @@
-import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSavePin } from '../../api/services/Lock.Service';
 import { useEndSession } from '../../api/services/Session.Service';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { newPinSchema } from '../../store/lockPin';
 import { Button, Card, ErrorNotice } from '../ui';
 import LockFrame from './LockFrame';
@@ -12,10 +11,7 @@ const PinSetupPanel = ({ userId }) => {
   const { t } = useTranslation();
   const { mutate: savePin, error, isPending } = useSavePin(userId);
   const endSession = useEndSession();
-  const { control, handleSubmit } = useForm({
-    resolver: yupResolver(newPinSchema),
-    defaultValues: { pin: '', confirmation: '' },
-  });
+  const { control, handleSubmit } = useSchemaForm(newPinSchema, { pin: '', confirmation: '' });
   const submitPin = handleSubmit(values => savePin(values));
 
   return (

@@ -1,7 +1,6 @@
-import { yupResolver } from '@hookform/resolvers/yup';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { usePinUnlock } from '../../api/services/Lock.Service';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { pinSchema } from '../../store/lockPin';
 import { Button, Card, ErrorNotice } from '../ui';
 import PinField from './PinField';
@@ -9,10 +8,7 @@ import PinField from './PinField';
 const PinUnlock = ({ userId }) => {
   const { t } = useTranslation();
   const { mutate: unlock, error, isPending } = usePinUnlock(userId);
-  const { control, handleSubmit, reset } = useForm({
-    resolver: yupResolver(pinSchema),
-    defaultValues: { pin: '' },
-  });
+  const { control, handleSubmit, reset } = useSchemaForm(pinSchema, { pin: '' });
   const submitPin = handleSubmit(values => unlock(values, { onError: () => reset() }));
 
   if (error?.reason === 'pinBlocked') return <ErrorNotice error={error} />;
