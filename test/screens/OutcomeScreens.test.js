@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildSeries, describeSeries } from '../../functions/domain/outcomes/series';
 import SelfReportScreen from '../../src/screens/patient/SelfReportScreen';
 import RecordOutcomeScreen from '../../src/screens/therapist/RecordOutcomeScreen';
+import { fillField, pressButton } from '../support/jest/interactions';
 import { renderScreen } from '../support/jest/renderScreen';
 import { PATIENT, THERAPIST } from '../support/jest/users';
 
@@ -15,9 +16,6 @@ const OUTCOME = {
   isBaseline: true,
   isError: false,
 };
-
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
-const typeInto = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 describe('RecordOutcomeScreen', () => {
   const renderForm = async measureName => {
@@ -41,14 +39,14 @@ describe('RecordOutcomeScreen', () => {
   test('previews the change from the baseline', async () => {
     await renderForm('Pain rating (NPRS)');
 
-    typeInto('Score', '4');
+    await fillField('Score', '4');
 
     expect(screen.getByText('3 better than baseline')).toBeOnTheScreen();
   });
 
   test('names the range when a score is outside it', async () => {
     await renderForm('Berg Balance');
-    typeInto('Score', '57');
+    await fillField('Score', '57');
 
     await pressButton('Save');
 
@@ -57,9 +55,9 @@ describe('RecordOutcomeScreen', () => {
 
   test('saves a custom measure', async () => {
     const recordOutcome = await renderForm('A measure of your own');
-    typeInto('Measure name', ' Grip strength ');
-    typeInto('Unit', 'kg');
-    typeInto('Score', '21,5');
+    await fillField('Measure name', ' Grip strength ');
+    await fillField('Unit', 'kg');
+    await fillField('Score', '21,5');
 
     await pressButton('Save');
 

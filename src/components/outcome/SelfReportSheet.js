@@ -5,7 +5,6 @@ import { useSelfReportOutcome } from '../../api/services/Outcome.Service';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { showToast } from '../../store/noticeStore';
 import { createClientId } from '../../utils/clientId';
-import { confirmDiscard } from '../../utils/confirmDiscard';
 import { Button, ErrorNotice, FormNumberScale, Sheet, Text } from '../ui';
 import ActivityFields from './ActivityFields';
 
@@ -30,10 +29,6 @@ const SelfReportSheet = ({ instrument, activityNames, onClose }) => {
     activities: listDefaultActivities(activityNames),
   });
 
-  const closeSheet = async () => {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  };
-
   const saveReport = handleSubmit(input =>
     selfReport.mutate(input, {
       onSuccess: () => {
@@ -46,7 +41,8 @@ const SelfReportSheet = ({ instrument, activityNames, onClose }) => {
   return (
     <Sheet
       title={t(`selfReport.${instrument}.title`)}
-      onClose={closeSheet}
+      isDirty={isDirty}
+      onClose={onClose}
       footer={
         <>
           <ErrorNotice error={selfReport.error} />
