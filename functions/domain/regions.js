@@ -66,7 +66,7 @@ export const STATE_CODES = Object.keys(US_STATES);
 /** A region is a state code or this value, which no license covers. */
 export const OUTSIDE_US = 'outsideUS';
 
-export const REGIONS = [...STATE_CODES, OUTSIDE_US];
+const REGIONS = [...STATE_CODES, OUTSIDE_US];
 
 const REGION_NAMES = {
   ...US_STATES,

@@ -4,6 +4,7 @@ import { EMPTY_SECTIONS } from '../../functions/domain/notes/sections';
 import SessionNoteScreen from '../../src/screens/SessionNote/SessionNoteScreen';
 import VisitNotesScreen from '../../src/screens/patient/VisitNotesScreen';
 import UnsignedNotesScreen from '../../src/screens/therapist/UnsignedNotesScreen';
+import { fillField, pressButton } from '../support/jest/interactions';
 import { renderScreen } from '../support/jest/renderScreen';
 import { PATIENT, THERAPIST } from '../support/jest/users';
 
@@ -46,8 +47,6 @@ const renderNote = ({ user = THERAPIST, overrides, responses } = {}) => {
   });
 };
 
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
-
 test('carrying the last plan forward keeps the typed plan', async () => {
   renderNote({ responses: { 'notes.getPreviousPlan': { plan: 'Walk daily.' } } });
   await pressButton('Carry last plan forward');
@@ -80,7 +79,7 @@ test('a note cannot be signed while the visit is in progress', async () => {
 
 test('a failed signature keeps the typed text', async () => {
   renderNote({ responses: { 'notes.signNote': new Refusal('unreachable') } });
-  fireEvent.changeText(await screen.findByLabelText('Subjective'), 'Less swelling.');
+  await fillField('Subjective', 'Less swelling.');
   await pressButton('Sign note');
   await pressButton('Sign and lock');
   await screen.findByText(/could not reach/);

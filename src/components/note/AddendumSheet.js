@@ -1,13 +1,11 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { addendumFormSchema } from '../../../functions/domain/notes/schema';
 import { useAddAddendum } from '../../api/services/Note.Service';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUnsavedGuard } from '../../hooks/useUnsavedGuard';
 import { showToast } from '../../store/noticeStore';
 import { createClientId } from '../../utils/clientId';
-import { confirmDiscard } from '../../utils/confirmDiscard';
 import { Button, ErrorNotice, FormTextField, Sheet } from '../ui';
 
 const AddendumSheet = ({ appointmentId, onClose }) => {
@@ -18,10 +16,7 @@ const AddendumSheet = ({ appointmentId, onClose }) => {
     control,
     handleSubmit,
     formState: { isDirty },
-  } = useForm({
-    resolver: yupResolver(addendumFormSchema),
-    defaultValues: { text: '' },
-  });
+  } = useSchemaForm(addendumFormSchema, { text: '' });
   useUnsavedGuard(isDirty);
 
   const submitAddendum = handleSubmit(({ text }) =>
@@ -38,14 +33,11 @@ const AddendumSheet = ({ appointmentId, onClose }) => {
     ),
   );
 
-  const requestClose = async () => {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  };
-
   return (
     <Sheet
       title={t('note.addendum.add')}
-      onClose={requestClose}
+      isDirty={isDirty}
+      onClose={onClose}
       footer={
         <Button
           icon="draw-pen"

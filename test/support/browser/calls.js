@@ -5,12 +5,12 @@ export const POSITIONS = {
   cincinnati: { latitude: 39.0975, longitude: -84.5125, accuracy: 20 },
 };
 
-export const CALL_OPTIONS = {
+const CALL_OPTIONS = {
   permissions: ['camera', 'microphone', 'geolocation'],
   geolocation: POSITIONS.albany,
 };
 
-export const getCallPath = visit => `/live-session?appointmentId=${visit.id}`;
+const getCallPath = visit => `/live-session?appointmentId=${visit.id}`;
 
 export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 
