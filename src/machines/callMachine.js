@@ -13,6 +13,7 @@ import { getNextPhase, isFinalPhase } from './callPhases';
 const INITIAL_STATE = {
   phase: 'joining',
   error: null,
+  visitStatus: null,
   presence: null,
   localStream: null,
   remoteStream: null,
@@ -61,10 +62,10 @@ export const createCallMachine = ({ role, room, webrtc }) => {
   };
 
   /** The only way to a final phase, so that the camera and microphone are always released. */
-  const finishCall = (event, error = null) => {
+  const finishCall = (event, outcome) => {
     if (isFinished()) return;
     const { localStream } = getState();
-    applyEvent(event, { error, localStream: null, remoteStream: null });
+    applyEvent(event, { ...outcome, localStream: null, remoteStream: null });
     connection.close();
     if (localStream) {
       webrtc.releaseStream(localStream);
@@ -84,9 +85,9 @@ export const createCallMachine = ({ role, room, webrtc }) => {
     channelOpen: sendStatus,
     message: ({ text }) => receiveStatus(text),
     sessionReplaced: () => finishCall('sessionReplaced'),
-    visitClosed: () => finishCall('visitClosed'),
+    visitClosed: ({ visitStatus }) => finishCall('visitClosed', { visitStatus }),
     refused: ({ error }) =>
-      error.reason === 'visitClosed' ? finishCall('visitClosed') : finishCall('failed', error),
+      error.reason === 'visitClosed' ? finishCall('visitClosed') : finishCall('failed', { error }),
   };
 
   const connection = createCallConnection({
@@ -131,7 +132,7 @@ export const createCallMachine = ({ role, room, webrtc }) => {
     start: async ({ hasVideo }) => {
       const stream = await captureStream({ hasVideo, requiredKind: 'audio' });
       if (!stream) {
-        finishCall('failed', new Refusal('mediaUnavailable'));
+        finishCall('failed', { error: new Refusal('mediaUnavailable') });
         return;
       }
       webrtc.startCallAudio();

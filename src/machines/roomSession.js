@@ -5,8 +5,8 @@ import { createPeerSession } from './peerSession';
 /**
  * One admission to the room. It follows the presence on the appointment and keeps one peer session
  * open to the other party's current session id. `onEvent` receives that peer session's events and
- * { type: 'held' | 'released' | 'peerPresent' | 'peerAbsent' | 'sessionReplaced' | 'visitClosed' }
- * and { type: 'presence', presence }.
+ * { type: 'held' | 'released' | 'peerPresent' | 'peerAbsent' | 'sessionReplaced' },
+ * { type: 'presence', presence } and { type: 'visitClosed', visitStatus }.
  */
 export const openRoomSession = ({
   role,
@@ -64,7 +64,9 @@ export const openRoomSession = ({
   };
 
   const applyVisit = visit =>
-    isVisitOpen(visit) ? applyPresence(getPresence(visit)) : onEvent({ type: 'visitClosed' });
+    isVisitOpen(visit)
+      ? applyPresence(getPresence(visit))
+      : onEvent({ type: 'visitClosed', visitStatus: visit.status });
 
   const applySignals = nextSignals => {
     signals = nextSignals;

@@ -13,10 +13,11 @@ const createPermissions = deniedName => ({
   openSettings: jest.fn(),
 });
 
-const renderSession = ({ user = PATIENT, deniedName, responses, isOnline } = {}) =>
+const renderSession = ({ user = PATIENT, deniedName, responses, documents, isOnline } = {}) =>
   renderScreen(LiveSessionScreen, {
     user,
     isOnline,
+    documents,
     params: { appointmentId: 'visit-1' },
     device: { webrtc: createWebrtcDouble(), permissions: createPermissions(deniedName) },
     responses: {
@@ -88,4 +89,10 @@ test('a refused join shows the reason', async () => {
   renderSession({ responses: { 'calls.joinRoom': new Refusal('joinTooEarly', { minutes: 10 }) } });
   await joinAsPatient();
   expect(await screen.findByText('You can join 10 minutes before the start.')).toBeOnTheScreen();
+});
+
+test('a waiting patient is told that the visit was cancelled', async () => {
+  renderSession({ documents: { 'appointments/visit-1': { status: 'cancelled' } } });
+  await joinAsPatient();
+  expect(await screen.findByText('The visit was cancelled')).toBeOnTheScreen();
 });

@@ -22,12 +22,12 @@ const ActiveCall = ({ appointmentId, hasVideo, peerName, detailsQuery, onFinish 
   const { machine, call } = useCall({ appointmentId, hasVideo });
   const [chosenDrawer, setChosenDrawer] = useState(null);
 
-  const { phase, error, presence, counters } = call;
+  const { phase, error, visitStatus, presence, counters } = call;
   const isFinished = isFinalPhase(phase);
   const isPatientHeld = presence?.isPatientHeld;
   const drawer = isTherapist && isPatientHeld ? (chosenDrawer ?? 'licensure') : chosenDrawer;
 
-  const reportFinish = useEffectEvent(() => onFinish({ phase, error }));
+  const reportFinish = useEffectEvent(() => onFinish({ phase, error, visitStatus }));
   useEffect(() => {
     if (isFinished) reportFinish();
   }, [isFinished]);

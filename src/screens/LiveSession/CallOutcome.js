@@ -5,7 +5,14 @@ import { Button } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { describeError } from '../../utils/describeError';
 
-const CallOutcome = ({ appointmentId, outcome: { phase, error }, peerName, onRejoin }) => {
+const CLOSED_VISIT_TITLES = { cancelled: 'call.outcome.cancelled', no_show: 'call.outcome.noShow' };
+
+const CallOutcome = ({
+  appointmentId,
+  outcome: { phase, error, visitStatus },
+  peerName,
+  onRejoin,
+}) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role } = useCurrentUser();
@@ -15,7 +22,7 @@ const CallOutcome = ({ appointmentId, outcome: { phase, error }, peerName, onRej
   return (
     <CallMessage
       personName={peerName}
-      title={t(`call.outcome.${phase}.title`)}
+      title={t(CLOSED_VISIT_TITLES[visitStatus] ?? `call.outcome.${phase}.title`)}
       message={describeError(error) ?? t(`call.outcome.${phase}.message`)}
     >
       {!isEnded && <Button icon="video-outline" label={t('call.rejoin')} onPress={onRejoin} />}
