@@ -1,6 +1,6 @@
 // Availability is wall-clock time in the therapist's zone:
 // `{ windows: [{ weekday, start: 'HH:mm', end: 'HH:mm' }], blockedDates: ['YYYY-MM-DD'] }`.
-import { addDays, countDaysBetween, getWeekday, toZonedMoment } from '../time.js';
+import { addDays, countDaysBetween, DAY_MS, HOUR_MS, MINUTE_MS, toZonedMoment } from '../time.js';
 import { mergeIntervals } from './intervals.js';
 
 /** In display order; 0 is Sunday. */
@@ -34,26 +34,40 @@ export const listDatesBetween = (fromDate, toDate) =>
     addDays(fromDate, index),
   );
 
-const toInstant = (date, time, timeZone) => {
-  const [year, month, day] = date.split('-').map(Number);
+const toInstant = (time, { date, startAt, endAt }, timeZone) => {
   const [hour, minute] = time.split(':').map(Number);
-  const zoned = toZonedMoment([year, month - 1, day, hour, minute], timeZone);
+  // A day without a clock change needs no zone lookup.
+  if (endAt - startAt === DAY_MS) return startAt + hour * HOUR_MS + minute * MINUTE_MS;
+  const zoned = toZonedMoment(`${date} ${time}`, timeZone);
   // moment reads a skipped 02:30 as 03:30, but the window's boundary is the clock change at 03:00.
   const isSkipped = zoned.hour() !== hour % 24;
   return (isSkipped ? zoned.startOf('hour') : zoned).valueOf();
 };
 
-/** The therapist's working intervals on the dates `fromDate` to `toDate` of `timeZone`. */
-export const listWorkingIntervals = ({ windows, blockedDates }, { fromDate, toDate, timeZone }) => {
-  const listIntervalsOnDate = date => {
-    const weekday = getWeekday(date);
-    return windows
-      .filter(entry => entry.weekday === weekday)
+/** `{ date, weekday, startAt, endAt }` of each date from `fromDate` to `toDate`. */
+const listDays = ({ fromDate, toDate, timeZone }) => {
+  const dates = listDatesBetween(fromDate, addDays(toDate, 1));
+  const midnights = dates.map(date => {
+    const [year, month, day] = date.split('-').map(Number);
+    return toZonedMoment([year, month - 1, day], timeZone);
+  });
+  return dates.slice(0, -1).map((date, index) => ({
+    date,
+    weekday: midnights[index].day(),
+    startAt: midnights[index].valueOf(),
+    endAt: midnights[index + 1].valueOf(),
+  }));
+};
+
+/** The therapist's working intervals in `range`: `{ fromDate, toDate, timeZone }`. */
+export const listWorkingIntervals = ({ windows, blockedDates }, range) => {
+  const listIntervalsOnDay = day =>
+    windows
+      .filter(entry => entry.weekday === day.weekday)
       .map(({ start, end }) => ({
-        startAt: toInstant(date, start, timeZone),
-        endAt: toInstant(date, end, timeZone),
+        startAt: toInstant(start, day, range.timeZone),
+        endAt: toInstant(end, day, range.timeZone),
       }));
-  };
-  const dates = listDatesBetween(fromDate, toDate).filter(date => !blockedDates.includes(date));
-  return mergeIntervals(dates.flatMap(listIntervalsOnDate));
+  const days = listDays(range).filter(({ date }) => !blockedDates.includes(date));
+  return mergeIntervals(days.flatMap(listIntervalsOnDay));
 };

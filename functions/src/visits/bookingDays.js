@@ -14,7 +14,7 @@ const listUtcDates = ({ startAt, endAt }) =>
 
 const listReservations = days => {
   // A visit that crosses UTC midnight is in two documents under the same key.
-  const intervals = Object.assign({}, ...days.map(day => day?.intervals));
+  const intervals = Object.assign({}, ...days.map(day => day.intervals));
   return Object.entries(intervals).map(([visitId, interval]) => ({ visitId, ...interval }));
 };
 
@@ -37,12 +37,15 @@ export const reserveVisitTime = (context, visit) =>
 export const releaseVisitTime = (context, visit) =>
   writeReservation(context, visit, FieldValue.delete());
 
-/** The reservations of `userId`, as `{ visitId, startAt, endAt }`, that overlap `intervals`. */
-export const findOverlappingReservations = async (context, userId, intervals) => {
+/** The reservations of `userIds`, as `{ userId, visitId, startAt, endAt }`, in `intervals`. */
+export const findOverlappingReservations = async (context, userIds, intervals) => {
   const dates = [...new Set(intervals.flatMap(listUtcDates))];
-  const dayIds = dates.map(date => getDayId(userId, date));
-  return listReservations(await context.store.getMany('bookingDays', dayIds)).filter(reservation =>
-    intervals.some(interval => doIntervalsOverlap(reservation, interval)),
+  const dayIds = userIds.flatMap(userId => dates.map(date => getDayId(userId, date)));
+  const days = await context.store.getMany('bookingDays', dayIds);
+  return userIds.flatMap(userId =>
+    listReservations(days.filter(day => day?.userId === userId))
+      .filter(reservation => intervals.some(interval => doIntervalsOverlap(reservation, interval)))
+      .map(reservation => ({ ...reservation, userId })),
   );
 };
 
@@ -50,6 +53,7 @@ export const listUpcomingReservations = async (context, userId) => {
   const query = context.db
     .collection('bookingDays')
     .where('userId', '==', userId)
-    .where('date', '>=', getDateInZone(context.now, 'UTC'));
+    .where('date', '>=', getDateInZone(context.now, 'UTC'))
+    .select('intervals');
   return listReservations(await context.store.query(query));
 };

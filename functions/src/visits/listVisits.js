@@ -64,7 +64,7 @@ export const listVisitsOnDates = {
       startAt: getStartOfDate(date, timezone),
       endAt: getStartOfDate(addDays(date, 1), timezone),
     }));
-    const reservations = await findOverlappingReservations(context, id, intervals);
+    const reservations = await findOverlappingReservations(context, [id], intervals);
     const visitIds = reservations
       .sort((first, second) => first.startAt - second.startAt)
       .map(({ visitId }) => visitId);

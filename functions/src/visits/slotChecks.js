@@ -12,22 +12,25 @@ export const assertPatientBookable = patient => {
   if (!patient.consentTelehealth) throw new Refusal('bookingNeedsConsent');
 };
 
-const hasConflict = async (context, userId, visit) => {
+const listBusyPartyIds = async (context, visit) => {
+  const partyIds = [visit.therapistId, visit.patientId];
   const interval = { startAt: visit.startAt, endAt: getEndAt(visit) };
-  const reservations = await findOverlappingReservations(context, userId, [interval]);
-  return reservations.some(({ visitId }) => visitId !== visit.id);
+  const reservations = await findOverlappingReservations(context, partyIds, [interval]);
+  return reservations.filter(({ visitId }) => visitId !== visit.id).map(({ userId }) => userId);
 };
 
 /** Throws a Refusal unless the therapist offers the time of `visit` and both parties are free. */
 export const assertSlotBookable = async (context, visit) => {
-  const [therapist, availability, isTherapistBusy, isPatientBusy] = await Promise.all([
-    context.store.get('users', visit.therapistId),
-    getAvailability(context, visit.therapistId),
-    hasConflict(context, visit.therapistId, visit),
-    hasConflict(context, visit.patientId, visit),
+  const [[therapist, storedAvailability], busyPartyIds] = await Promise.all([
+    context.store.getAll([
+      ['users', visit.therapistId],
+      ['availability', visit.therapistId],
+    ]),
+    listBusyPartyIds(context, visit),
   ]);
+  const availability = parseAvailability(storedAvailability);
   if (!isBookableTherapist(therapist, visit.discipline)) throw new Refusal('therapistNotBookable');
   assertSlotOffered(visit, { availability, timeZone: therapist.timezone, now: context.now });
-  if (isTherapistBusy) throw new Refusal('slotTaken');
-  if (isPatientBusy) throw new Refusal('slotOverlapsPatientVisit');
+  if (busyPartyIds.includes(visit.therapistId)) throw new Refusal('slotTaken');
+  if (busyPartyIds.includes(visit.patientId)) throw new Refusal('slotOverlapsPatientVisit');
 };
