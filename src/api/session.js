@@ -14,14 +14,18 @@ import { queryClient } from './queryClient';
 const STORAGE_KEY = 'session';
 const SESSION_END_REASONS = ['accountInactive', 'sessionEnded'];
 
+// Incremented by each sign-out, so that work in flight cannot revive the ended session.
+let generation = 0;
+
 // A storage or network failure must not block signing in or out.
 const reportError = error => getDevice().crashReporter.report(error);
 
-const applySession = async ({ login, user }) => {
+const applySession = async ({ login, user }, startGeneration = generation) => {
   if (user && user.id !== useSessionStore.getState().user?.id) {
     await restoreOfflineCache(user.id).catch(reportError);
   }
   if (user && user.language !== i18n.language) await i18n.changeLanguage(user.language);
+  if (generation !== startGeneration) return;
   useSessionStore.setState(state => ({
     ...replaceEqualDeep({ login: state.login, user: state.user }, { login, user }),
     endReason: null,
@@ -38,6 +42,7 @@ const restoreSession = async () => {
 /** Loads the profile of the Firebase user. Await it after any sign-in or change of role. */
 export const refreshSession = async () => {
   const { auth } = getBackend();
+  const startGeneration = generation;
   await auth.authStateReady();
   const authUser = auth.currentUser;
   if (!authUser) return null;
@@ -48,7 +53,7 @@ export const refreshSession = async () => {
   const { claims } = await awaitAuth(authUser.getIdTokenResult());
   // The security rules read the role from the token.
   if (user && claims.role !== user.role) await awaitAuth(authUser.getIdToken(true));
-  if (auth.currentUser?.uid !== authUser.uid) return null;
+  if (generation !== startGeneration) return null;
 
   const login = {
     uid: authUser.uid,
@@ -58,7 +63,7 @@ export const refreshSession = async () => {
   };
   const session = { login, user };
   await getDevice().secureStorage.setItem(STORAGE_KEY, JSON.stringify(session)).catch(reportError);
-  await applySession(session);
+  await applySession(session, startGeneration);
   return session;
 };
 
@@ -66,6 +71,7 @@ export const refreshSession = async () => {
 export const endSession = async (endReason = null) => {
   // Deleting the device token needs the sign-in, so it comes first.
   await unregisterPush().catch(reportError);
+  generation += 1;
   answerConfirmation(false);
   useSessionStore.setState({ login: null, user: null, endReason });
   await Promise.all(

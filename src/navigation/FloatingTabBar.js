@@ -33,22 +33,27 @@ const FloatingTabBar = ({ state, descriptors, navigation, insets }) => {
   const translateX = pillIndex.interpolate({ inputRange: [0, 1], outputRange: [0, tabWidth] });
 
   return (
-    <View role="tablist" style={[styles.bar, { width, bottom, left: (windowWidth - width) / 2 }]}>
-      <Animated.View style={[styles.pill, { width: tabWidth, transform: [{ translateX }] }]} />
-      {state.routes.map((route, index) => (
-        <TabButton
-          key={route.key}
-          name={route.name}
-          isSelected={index === state.index}
-          useBadgeCount={descriptors[route.key].options.useBadgeCount}
-          onPress={() => navigation.navigate(route.name)}
-        />
-      ))}
-    </View>
+    <>
+      <View style={[styles.backdrop, { height: bottom + RADII.hero }]} />
+      <View role="tablist" style={[styles.bar, { width, bottom, left: (windowWidth - width) / 2 }]}>
+        <Animated.View style={[styles.pill, { width: tabWidth, transform: [{ translateX }] }]} />
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            name={route.name}
+            isSelected={index === state.index}
+            useBadgeCount={descriptors[route.key].options.useBadgeCount}
+            onPress={() => navigation.navigate(route.name)}
+          />
+        ))}
+      </View>
+    </>
   );
 };
 
 const styles = StyleSheet.create({
+  // Hides the strip of scrolled content that would show, and take taps, below the bar.
+  backdrop: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: COLORS.page },
   bar: {
     ...SHADOWS.floating,
     position: 'absolute',

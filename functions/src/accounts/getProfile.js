@@ -2,6 +2,12 @@ import { object } from 'yup';
 import { updateUser } from '../core/users.js';
 import { setRoleClaim } from './createUser.js';
 
+// The app stores the profile with its session, so chart data is left out.
+const CHART_FIELDS = ['diagnosisCodes', 'lastLocationRegion'];
+
+const toProfile = user =>
+  Object.fromEntries(Object.entries(user).filter(([field]) => !CHART_FIELDS.includes(field)));
+
 // Firebase changes the address when its link is opened. The token may be stale, so Auth decides.
 const syncEmail = async (context, user) => {
   const { email } = await context.auth.getUser(user.id);
@@ -14,7 +20,7 @@ export const getProfile = {
   scope: 'self',
   audit: { verb: 'read', recordType: 'profile' },
   schema: object(),
-  run: ({ actor }) => actor,
+  run: ({ actor }) => actor && toProfile(actor),
   afterCommit: async (context, user) => {
     if (!user) return { user: null };
     const { login } = context;

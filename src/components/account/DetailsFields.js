@@ -53,6 +53,7 @@ const DetailsFields = ({ control, today, isPatient = true }) => {
           hint={t('account.disciplinesHint')}
           options={DISCIPLINES.map(value => ({ value, label: t(`disciplines.${value}`) }))}
           isMultiple
+          isStacked
         />
       )}
     </Card>

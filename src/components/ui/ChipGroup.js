@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import Chip from './Chip';
 import FieldFrame from './FieldFrame';
 import Row from './Row';
@@ -6,7 +7,16 @@ const toggleValue = (values, value) =>
   values.includes(value) ? values.filter(other => other !== value) : [...values, value];
 
 /** `options` is [{ value, label, icon? }]. With `isMultiple`, `value` is an array. */
-const ChipGroup = ({ label, hint, errorText, options, value, onChange, isMultiple = false }) => (
+const ChipGroup = ({
+  label,
+  hint,
+  errorText,
+  options,
+  value,
+  onChange,
+  isMultiple = false,
+  isStacked = false,
+}) => (
   <FieldFrame label={label} hint={hint} errorText={errorText}>
     <Row role={isMultiple ? 'group' : 'radiogroup'} aria-label={label} gap="sm" canWrap>
       {options.map(option => {
@@ -19,6 +29,7 @@ const ChipGroup = ({ label, hint, errorText, options, value, onChange, isMultipl
             label={option.label}
             icon={isMultiple ? checkboxIcon : option.icon}
             isSelected={isSelected}
+            style={isStacked && styles.stacked}
             onPress={() => onChange(isMultiple ? toggleValue(value, option.value) : option.value)}
           />
         );
@@ -26,5 +37,9 @@ const ChipGroup = ({ label, hint, errorText, options, value, onChange, isMultipl
     </Row>
   </FieldFrame>
 );
+
+const styles = StyleSheet.create({
+  stacked: { width: '100%', justifyContent: 'flex-start' },
+});
 
 export default ChipGroup;

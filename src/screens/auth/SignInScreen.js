@@ -30,7 +30,7 @@ const SignInScreen = ({ navigation }) => {
       <Row justify="flex-end" style={styles.language}>
         <LanguageToggle />
       </Row>
-      <Stack justify="center" style={styles.column}>
+      <Stack>
         <Stack gap="xs" align="center" style={styles.brand}>
           <BrandMark size={64} />
           <Text role="heading" variant="display" color={COLORS.action}>
@@ -71,7 +71,6 @@ const SignInScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
   language: { marginVertical: -SPACING.md, marginRight: -SPACING.md },
-  column: { flexGrow: 1 },
   brand: { marginBottom: SPACING.sm },
 });
 
