@@ -5,6 +5,7 @@ import { ownExerciseSchema } from '../../functions/domain/plans/schema';
 import { Refusal } from '../../functions/domain/Refusal';
 import LibraryExerciseScreen from '../../src/screens/therapist/LibraryExerciseScreen';
 import LibraryScreen from '../../src/screens/therapist/LibraryScreen';
+import { pressButton } from '../support/jest/interactions';
 import { renderScreen } from '../support/jest/renderScreen';
 import { THERAPIST } from '../support/jest/users';
 
@@ -24,8 +25,6 @@ const renderAsTherapist = (Screen, options) =>
     documents: { 'exercises/walk': OWN_EXERCISE },
     ...options,
   });
-
-const pressButton = async name => fireEvent.press(await screen.findByLabelText(name));
 
 const pickPhoto = async ({ byteCount, responses }) => {
   const imagePicker = { pickImage: async () => ({ base64: 'AAAA', byteCount }) };

@@ -9,6 +9,7 @@ import { PATIENT, THERAPIST } from '../support/jest/users';
 const FIRST_PLAN = createPlan();
 const NEWER_PLAN = createPlan({ activePlan: FIRST_PLAN, exerciseIds: ['mini-squats'] });
 
+// Does not await the handler, which stays pending while a confirmation is open.
 const pressButton = async name => {
   const button = await screen.findByRole('button', { name });
   await act(async () => {
