@@ -60,6 +60,6 @@ export const compareFirstAndLast = points => {
 export const getScoreAxis = ({ min, max }, scores) => {
   if (min !== null && max !== null) return { min, max };
   const [lowest, highest] = [Math.min(0, ...scores), Math.max(0, ...scores)];
-  const step = 10 ** Math.floor(Math.log10((highest - lowest || 1) / 2));
+  const step = 2 * 10 ** Math.floor(Math.log10((highest - lowest || 1) / 5));
   return { min: Math.floor(lowest / step) * step, max: (Math.floor(highest / step) + 1) * step };
 };

@@ -6,7 +6,7 @@ import { Text } from '../ui';
 import { createAxisProps, Y_AXIS_WIDTH } from './chartStyle';
 import DateAxis from './DateAxis';
 
-const MAX_BAR_WIDTH = 44;
+const MAX_COLUMN_WIDTH = 72;
 const BAR_WIDTH_RATIO = 0.72;
 const VALUE_LABEL_WIDTH = 23;
 
@@ -19,8 +19,11 @@ const renderValueLabel = percent => (
 /** `bars` is [{ date, percent, isPartial }], drawn on an axis from 0 to 100. */
 const BarPlot = ({ bars, width, referenceValue, referenceColor }) => {
   const plotWidth = width - Y_AXIS_WIDTH;
-  const columnWidth = plotWidth / bars.length;
-  const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth * BAR_WIDTH_RATIO);
+  const columnWidth = Math.min(MAX_COLUMN_WIDTH, plotWidth / bars.length);
+  const barWidth = columnWidth * BAR_WIDTH_RATIO;
+  const spacing = columnWidth - barWidth;
+  // gifted-charts applies `initialSpacing` to two nested views, so an empty bar indents instead.
+  const spacerBar = { value: 0, barWidth: spacing / 2, spacing: 0, barBorderWidth: 0 };
   const labelInterval = Math.ceil(VALUE_LABEL_WIDTH / columnWidth);
   const data = bars.map(({ percent, isPartial }, index) => {
     const hasLabel = (bars.length - 1 - index) % labelInterval === 0;
@@ -35,12 +38,12 @@ const BarPlot = ({ bars, width, referenceValue, referenceColor }) => {
     <>
       <BarChart
         {...createAxisProps({ plotWidth, referenceValue, referenceColor })}
-        data={data}
+        data={[spacerBar, ...data]}
         maxValue={100}
         yAxisLabelTexts={['0', '50', '100']}
         barWidth={barWidth}
-        spacing={columnWidth - barWidth}
-        initialSpacing={(columnWidth - barWidth) / 2}
+        spacing={spacing}
+        initialSpacing={0}
         barBorderRadius={RADII.chip}
         barBorderWidth={1.5}
         barBorderColor={COLORS.action}

@@ -23,13 +23,12 @@ const LogRow = ({ log, timeZone, children }) => {
       <Stack gap="none">
         <Text variant="bodyStrong">{log.title[language]}</Text>
         <Text variant="small" isMuted>
-          {formatRelativeDay(log.loggedAt)} · {formatTime(log.loggedAt)}
+          {formatRelativeDay(log.loggedAt)} · {formatTime(log.loggedAt)} · {setsLabel}
         </Text>
       </Stack>
       <Row gap="sm" canWrap>
         <StatusPill label={t('logRow.pain', { pain: log.pain })} {...painStyle} />
         <StatusPill label={t('logRow.difficulty', { difficulty: log.difficulty })} />
-        <StatusPill label={setsLabel} />
       </Row>
       {Boolean(log.note) && <Text>{log.note}</Text>}
       {children}
