@@ -2,7 +2,7 @@
 import { DISCIPLINES } from '../people.js';
 import { isPlanInForce } from '../plans/schedule.js';
 import { DAYS_PER_WEEK } from './dates.js';
-import { calculateMean, calculateSum, roundToTenth } from './statistics.js';
+import { roundToTenth } from './statistics.js';
 
 export const LOW_ADHERENCE_PERCENT = 50;
 
@@ -56,16 +56,24 @@ const toPercent = (doneCount, dueCount) => {
  * averaged over the days that had a plan. `percent` is null when no day had one.
  */
 export const calculateAdherence = (activity, dates) => {
-  const periodsByDay = dates
-    .map(date => getPeriodsInForce(activity, date))
-    .filter(periods => periods.length > 0);
-  const planDayCount = periodsByDay.length;
+  const periodsInWindow = new Set();
+  let planDayCount = 0;
+  let weeklyCountSum = 0;
+  for (const date of dates) {
+    const periods = getPeriodsInForce(activity, date);
+    if (periods.length > 0) planDayCount += 1;
+    for (const period of periods) {
+      periodsInWindow.add(period);
+      weeklyCountSum += period.weeklyCount;
+    }
+  }
   if (planDayCount === 0) return { percent: null, doneCount: 0, dueCount: 0, planDayCount };
 
-  const dueCount = calculateMean(
-    periodsByDay.map(periods => calculateSum(periods.map(period => period.weeklyCount))),
-  );
-  const doneCount = getLogTotals(selectPlans(activity, periodsByDay.flat()), dates).logCount;
+  const dueCount = weeklyCountSum / planDayCount;
+  const doneCount = getLogTotals(
+    { days: activity.days, periods: [...periodsInWindow] },
+    dates,
+  ).logCount;
   return {
     percent: toPercent(doneCount, dueCount),
     doneCount,

@@ -1,37 +1,7 @@
-import { compareLogs, isHighPain } from '../../domain/logs/rules.js';
+import { isHighPain } from '../../domain/logs/rules.js';
 import { findNewPainPairs, getPairId } from '../../domain/monitoring/alerts.js';
 import { getAlertId, raiseAlerts } from './alerts.js';
-
-const removeDuplicates = logs => [...new Map(logs.map(log => [log.id, log])).values()];
-
-// `recentLogs` is the tail of all logs, so one earlier log of the exercise implies the rest.
-const hasNeighborsIn = (recentLogs, log) =>
-  recentLogs.some(
-    other =>
-      other.id !== log.id && other.exerciseId === log.exerciseId && compareLogs(other, log) < 0,
-  );
-
-/** Stored logs, including those adjacent to each of `logs`, overall and within its exercise. */
-const loadNeighbors = async ({ db, store, patient }, { recentLogs }, logs) => {
-  const uncoveredLogs = logs.filter(log => !hasNeighborsIn(recentLogs, log));
-  if (uncoveredLogs.length === 0) return recentLogs;
-
-  const instants = uncoveredLogs.map(log => log.loggedAt);
-  const [startAt, endAt] = [Math.min(...instants), Math.max(...instants)];
-  const patientQuery = db.collection('logs').where('patientId', '==', patient.id);
-  const exerciseQueries = [...new Set(uncoveredLogs.map(log => log.exerciseId))].map(exerciseId =>
-    patientQuery.where('exerciseId', '==', exerciseId),
-  );
-  const queries = [
-    patientQuery.where('loggedAt', '>=', startAt).where('loggedAt', '<=', endAt),
-    ...[patientQuery, ...exerciseQueries].flatMap(query => [
-      query.where('loggedAt', '<', startAt).orderBy('loggedAt', 'desc').limit(1),
-      query.where('loggedAt', '>', endAt).orderBy('loggedAt').limit(1),
-    ]),
-  ];
-  const results = await Promise.all(queries.map(query => store.query(query)));
-  return removeDuplicates([...recentLogs, ...results.flat()]);
-};
+import { loadNeighbors, removeDuplicates } from './neighbors.js';
 
 const raisePainAlert = async (context, pairs) => {
   // Entries of `recentLogs` have no title.

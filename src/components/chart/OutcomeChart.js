@@ -23,7 +23,7 @@ const OutcomeChart = ({ series, fromDate = '' }) => {
   };
   return (
     <ChartCard
-      icon="clipboard-pulse-outline"
+      icon="ruler"
       title={series.name[language]}
       summary={t(change ? 'charts.outcome.changed' : 'charts.outcome.baselineOnly', figures)}
       badge={change && <OutcomeChange change={change} />}

@@ -45,7 +45,7 @@ const PatientActions = ({ patientId }) => {
       <Row gap="sm" align="stretch" style={pairStyle}>
         {renderTile({
           key: 'recordOutcome',
-          icon: 'clipboard-plus-outline',
+          icon: 'ruler',
           route: 'RecordOutcome',
         })}
         {renderTile({ key: 'bookVisit', icon: 'calendar-plus-outline', route: 'Booking' })}

@@ -6,8 +6,8 @@ import { Icon, Row, Text, Touchable } from '../ui';
 const SECTION_ICONS = {
   overview: 'chart-box-outline',
   logs: 'format-list-checks',
-  checkIns: 'comment-check-outline',
-  outcomes: 'clipboard-pulse-outline',
+  checkIns: 'clipboard-pulse-outline',
+  outcomes: 'ruler',
   notes: 'file-document-outline',
 };
 

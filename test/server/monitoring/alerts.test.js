@@ -69,6 +69,15 @@ describe.each([
   });
 });
 
+test.each([
+  ['earlier', ['2027-02-01', '2027-03-01']],
+  ['later', ['2027-03-01', '2027-02-01']],
+])('high scores a month apart are consecutive when the %s one arrives first', async (_, dates) => {
+  fixture.setDate('2027-03-02');
+  for (const date of dates) await fixture.addLogs([{ loggedAt: getNoon(date), pain: 8 }]);
+  expect(await listPainPairs()).toEqual([[8, 8]]);
+});
+
 describe('an open pain alert', () => {
   let alert, secondLog;
 
