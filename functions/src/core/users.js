@@ -1,3 +1,4 @@
+import { listSearchPrefixes } from '../../domain/admin/search.js';
 import { toSearchText } from '../../domain/text.js';
 
 // Copied into the patient's summary so that Caseload reads one document per patient.
@@ -13,7 +14,9 @@ const SUMMARY_FIELDS = [
 
 /** The only writer of `users/{uid}`. Keeps `searchName` and the summary's copy current. */
 export const updateUser = ({ store }, user, changes) => {
-  const searchFields = changes.name ? { searchName: toSearchText(changes.name) } : {};
+  const searchFields = changes.name
+    ? { searchName: toSearchText(changes.name), searchPrefixes: listSearchPrefixes(changes.name) }
+    : {};
   store.merge('users', user.id, { ...changes, ...searchFields });
   const summaryEntries = Object.entries(changes).filter(([key]) => SUMMARY_FIELDS.includes(key));
   if (user.role === 'patient' && summaryEntries.length > 0) {
