@@ -1,4 +1,5 @@
 import { summarizePeriodOutcomes } from '../../domain/records/outcomes.js';
+import { listPlanEvents } from '../../domain/records/planEvents.js';
 import { isInPeriod, reportSchema, resolveReportPeriod } from '../../domain/records/report.js';
 import { isVisitOpen } from '../../domain/visits/states.js';
 import { getOutcomeSeries } from '../assessments/outcomeSeries.js';
@@ -39,8 +40,7 @@ const loadReport = async (context, input, { toDate }) => {
     therapists,
     outcomes: summarizePeriodOutcomes(outcomeSeries, period),
     visits: visits.filter(visit => !isVisitOpen(visit) && isInPeriod(toDate(visit.startAt), period)),
-    savedPlans: plans.filter(plan => isInPeriod(toDate(plan.createdAt), period)),
-    endedPlans: plans.filter(plan => plan.status === 'ended' && isInPeriod(plan.effectiveTo, period)),
+    planEvents: listPlanEvents(plans, patient.timezone).filter(event => isInPeriod(event.date, period)),
   };
 };
 

@@ -1,1 +1,3 @@
-export default {};
+import MyRecordScreen from '../../screens/menu/MyRecordScreen';
+
+export default { patient: { MyRecord: MyRecordScreen } };

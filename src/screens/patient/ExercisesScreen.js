@@ -7,13 +7,16 @@ import NoPlanState from '../../components/program/NoPlanState';
 import PlanNotices from '../../components/program/PlanNotices';
 import TaskList from '../../components/program/TaskList';
 import UpcomingDay from '../../components/program/UpcomingDay';
+import ShareProgramButton from '../../components/record/ShareProgramButton';
 import { ListGroup, ListRow, Notice, QueryState, Screen, SectionTitle } from '../../components/ui';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useQueuedLogCount } from '../../store/logQueueStore';
 
 const UPCOMING_DAY_OFFSETS = [1, 2, 3, 4, 5, 6];
 
 const ExercisesScreen = ({ navigation }) => {
   const { t } = useTranslation();
+  const patientId = useCurrentUser().id;
   const home = useHome();
   const queuedCount = useQueuedLogCount();
 
@@ -35,6 +38,7 @@ const ExercisesScreen = ({ navigation }) => {
         {upcomingDates.map(date => (
           <UpcomingDay key={date} date={date} tasks={getAgenda(program, date).dueTasks} />
         ))}
+        <ShareProgramButton patientId={patientId} />
       </>
     );
   };

@@ -2,10 +2,13 @@ import { buildCarePlans } from './carePlan.js';
 import { buildQuestionnaireResponse, buildRiskAssessment } from './checkIns.js';
 import { buildCommunication } from './communication.js';
 import { buildConsents } from './consents.js';
-import { getFullUrl, toIsoString } from './elements.js';
+import { toIsoString } from './elements.js';
 import { buildLogObservations, buildOutcomeObservation } from './observations.js';
 import { buildConditions, buildPatient, buildPractitioner } from './people.js';
 import { buildAppointment, buildDocumentReference } from './visits.js';
+
+// Relative references resolve against this base. Mendstep has no FHIR server, so it is reserved.
+const BASE_URL = 'https://mendstep.invalid/fhir';
 
 // FHIR's JSON allows no null, empty string or empty array.
 const omitEmptyValue = (_key, value) => (value === null || value?.length === 0 ? undefined : value);
@@ -32,7 +35,7 @@ export const serializeBundle = (chart, format) => {
     language: format.language,
     type: 'collection',
     timestamp: toIsoString(chart.now),
-    entry: buildResources(chart, format).map(resource => ({ fullUrl: getFullUrl(resource.id), resource })),
+    entry: buildResources(chart, format).map(resource => ({ fullUrl: `${BASE_URL}/${resource.resourceType}/${resource.id}`, resource })),
   };
   return Buffer.from(JSON.stringify(bundle, omitEmptyValue));
 };

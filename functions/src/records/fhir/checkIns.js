@@ -35,6 +35,6 @@ export const buildRiskAssessment = (checkIn, { t }) =>
     subject: createReference('Patient', checkIn.patientId),
     occurrenceDateTime: toIsoString(checkIn.createdAt),
     basis: [createReference('QuestionnaireResponse', checkIn.id)],
-    prediction: [{ qualitativeRisk: { text: t(`document.record.risk.${checkIn.risk}`) } }],
-    note: createNotes(checkIn.summary),
+    // Not a `prediction`: Medplum's validator fails rule ras-2 for one with no probability.
+    note: [t(`document.record.risk.${checkIn.risk}`), checkIn.summary].flatMap(createNotes),
   });

@@ -11,8 +11,6 @@ export const toIsoString = instant => new Date(instant).toISOString();
 const getResourceId = (resourceType, recordId) =>
   createNameUuid(`${resourceType}/${recordId}`, ID_NAMESPACE);
 
-export const getFullUrl = resourceId => `urn:uuid:${resourceId}`;
-
 export const createResource = (resourceType, recordId, elements) => ({
   resourceType,
   id: getResourceId(resourceType, recordId),
@@ -20,7 +18,7 @@ export const createResource = (resourceType, recordId, elements) => ({
 });
 
 export const createReference = (resourceType, recordId) => ({
-  reference: getFullUrl(getResourceId(resourceType, recordId)),
+  reference: `${resourceType}/${getResourceId(resourceType, recordId)}`,
 });
 
 export const createUserReference = (userId, patientId) =>

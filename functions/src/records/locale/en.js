@@ -10,7 +10,7 @@ export default {
       "datesWithEnd": "Version {{version}}, from {{from}} to {{to}}",
       "precautions": "Precautions",
       "safety": "If pain reaches {{pain}} out of 10, stop and contact your therapist. In an emergency, call 911.",
-      "tickHint": "Check a box each time you finish an exercise.",
+      "tickHint": "Check a box each time you finish an exercise. Log it in Mendstep too, so your therapist can see it.",
       "weekOf": "Week of ______________",
       "therapistNote": "From your therapist"
     },
@@ -27,9 +27,9 @@ export default {
         "period": "Period",
         "dob": "Date of birth",
         "diagnoses": "Current diagnoses",
-        "careTeam": "Current care team",
-        "created": "Report created"
+        "careTeam": "Current care team"
       },
+      "created": "Created in Mendstep on {{time}}. Not signed by a therapist.",
       "figures": {
         "adherence": "Adherence, full weeks",
         "pain": "Mean pain, 0–10",
@@ -73,9 +73,9 @@ export default {
       "checkInNote": "Note for the therapist",
       "riskMethod": "Fixed rules and an AI summary, for the therapist to review. Not a diagnosis.",
       "risk": {
-        "low": "Low",
-        "medium": "Medium",
-        "high": "High"
+        "low": "Low risk",
+        "medium": "Medium risk",
+        "high": "High risk"
       },
       "photo": "Photo",
       "photoOmitted": "Photo left out for lack of space. It is still in Messages.",

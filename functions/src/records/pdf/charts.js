@@ -4,7 +4,7 @@ import { LOW_ADHERENCE_PERCENT } from '../../../domain/monitoring/adherence.js';
 import { countDaysBetween } from '../../../domain/time.js';
 import { COLORS, CONTENT_WIDTH } from './layout.js';
 
-const HEIGHT = 124;
+const HEIGHT = 114;
 const PLOT = { left: 32, right: CONTENT_WIDTH - 4, top: 16, bottom: HEIGHT - 26 };
 const PLOT_WIDTH = PLOT.right - PLOT.left;
 const BAR_WIDTH = 28;
@@ -18,15 +18,15 @@ const drawLabel = (text, x, y, anchor = 'middle', color = COLORS.muted) =>
 const drawHorizontalLine = (y, attributes) => `<path d="M${PLOT.left} ${y}H${PLOT.right}" ${attributes}/>`;
 
 const createChart = ({ max, unit, threshold }, marks) => {
-  const grid = [0, max / 2, max].flatMap(value => [
-    drawHorizontalLine(getY(value, max), `stroke="${COLORS.line}" stroke-width="0.5"`),
-    drawLabel(`${value}${unit}`, PLOT.left - 6, getY(value, max) + 3, 'end'),
-  ]);
+  const axis = [
+    drawHorizontalLine(PLOT.bottom, `stroke="${COLORS.line}"`),
+    ...[0, threshold, max].map(value => drawLabel(`${value}${unit}`, PLOT.left - 6, getY(value, max) + 3, 'end')),
+  ];
   const thresholdLine = drawHorizontalLine(
     getY(threshold, max),
     `stroke="${COLORS.attention}" stroke-width="0.8" stroke-dasharray="4 3"`,
   );
-  const elements = [...grid, thresholdLine, ...marks].join('');
+  const elements = [...axis, thresholdLine, ...marks].join('');
   return { svg: `<svg width="${CONTENT_WIDTH}" height="${HEIGHT}">${elements}</svg>` };
 };
 

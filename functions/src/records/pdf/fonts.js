@@ -41,10 +41,9 @@ const splitByFont = text => {
 export const assignFonts = node => {
   if (Array.isArray(node)) return node.map(assignFonts);
   if (node === null || typeof node !== 'object') return node;
-  return Object.fromEntries(
-    Object.entries(node).map(([key, value]) => [
-      key,
-      key === 'text' && typeof value === 'string' ? splitByFont(value) : assignFonts(value),
-    ]),
-  );
+  if (typeof node.text === 'string') {
+    // Runs nested in another text array do not inherit `bold`.
+    return { ...node, text: splitByFont(node.text).map(run => ({ ...run, bold: node.bold })) };
+  }
+  return Object.fromEntries(Object.entries(node).map(([key, value]) => [key, assignFonts(value)]));
 };

@@ -24,8 +24,8 @@ const TABLE_LAYOUT = {
   hLineColor: () => COLORS.line,
   paddingLeft: () => CELL_PADDING,
   paddingRight: () => CELL_PADDING,
-  paddingTop: () => 5,
-  paddingBottom: () => 3,
+  paddingTop: () => 4,
+  paddingBottom: () => 2,
 };
 
 export const createTitle = (title, subtitle) => ({
@@ -48,7 +48,7 @@ export const createHeading = (text, fontSize = 14) => ({
   fontSize,
   bold: true,
   color: COLORS.accent,
-  margin: [0, 16, 0, 4],
+  margin: [0, 14, 0, 3],
   headlineLevel: 1,
 });
 

@@ -15,7 +15,7 @@ const buildPrecautions = ({ precautions }, { t }) => {
   return createPanel(
     [
       { text: t('document.program.precautions'), bold: true, color: COLORS.attention },
-      ...paragraphs.filter(Boolean).map(text => ({ text })),
+      ...paragraphs.filter(Boolean).map(text => ({ text, marginTop: 3 })),
     ],
     COLORS.attentionTint,
   );
@@ -41,7 +41,7 @@ const buildPlan = (plan, { patient, therapists, photos }, format) => {
 export const buildProgramDocument = (program, format) => ({
   kind: 'program',
   patient: program.patient,
-  fontSize: 15,
+  fontSize: 16,
   content: program.plans.map((plan, index) => ({
     stack: buildPlan(plan, program, format),
     pageBreak: index > 0 ? 'before' : undefined,

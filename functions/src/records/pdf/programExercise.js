@@ -26,7 +26,7 @@ const buildSteps = (steps, picture) => {
   };
 };
 
-const buildLabeledText = (label, text) => ({ text: [{ text: `${label}: `, bold: true }, { text }] });
+const buildLabeledText = (label, text) => ({ text: [{ text: `${label}: `, bold: true }, { text }], fontSize: 14 });
 
 /** `number` matches the item's row in the week grid. pdfmake splits a block taller than a page. */
 export const buildExercise = (item, { number, photos }, format) => {

@@ -6,7 +6,7 @@ import { buildAdherenceChart, buildPainChart } from './charts.js';
 import { COLORS, createDetailTable, createHeading, createMutedText, createPanel, createTitle } from './layout.js';
 import { buildOutcomeTable, buildPlanChangeTable, buildVisitTable } from './reportTables.js';
 
-const buildDetails = ({ patient, period, therapists, now }, format) => {
+const buildDetails = ({ patient, period, therapists }, format) => {
   const { t, formatDate, language } = format;
   const describeTherapist = ({ name, disciplines }) => [name, ...disciplines].join(', ');
   const values = {
@@ -14,7 +14,6 @@ const buildDetails = ({ patient, period, therapists, now }, format) => {
     dob: formatDate(patient.dob),
     diagnoses: patient.diagnosisCodes.map(code => formatDiagnosis(code, language)).join('\n'),
     careTeam: patient.therapistIds.map(id => describeTherapist(therapists[id])).join('; '),
-    created: formatTimestamp(now, format),
   };
   return createDetailTable(
     Object.entries(values).map(([key, value]) => ({
@@ -53,9 +52,8 @@ const buildPain = ({ summary, period }, format) => [
 ];
 
 export const buildReportDocument = (report, format) => {
-  const { patient, summary, outcomes, visits, savedPlans, endedPlans } = report;
+  const { patient, summary, outcomes, visits, planEvents } = report;
   const { t } = format;
-  const hasPlanChanges = savedPlans.length + endedPlans.length > 0;
   const buildSection = (key, body) => [
     createHeading(t(`document.report.sections.${key}`)),
     body || createMutedText(t('document.report.nothingInPeriod')),
@@ -74,7 +72,8 @@ export const buildReportDocument = (report, format) => {
       buildChartSection('adherence', summary.weeks.length > 0 && buildAdherence(summary, format)),
       buildChartSection('pain', summary.painPoints.length > 0 && buildPain(report, format)),
       buildSection('visits', visits.length > 0 && buildVisitTable(report, format)),
-      buildSection('plans', hasPlanChanges && buildPlanChangeTable(report, format)),
+      buildSection('plans', planEvents.length > 0 && buildPlanChangeTable(report, format)),
+      { ...createMutedText(t('document.report.created', { time: formatTimestamp(report.now, format) })), marginTop: 12 },
     ],
   };
 };

@@ -65,18 +65,10 @@ const listChangeLines = (plan, format) => {
   });
 };
 
-export const buildPlanChangeTable = ({ savedPlans, endedPlans, therapists }, format) => {
+export const buildPlanChangeTable = ({ planEvents, therapists }, format) => {
   const { t } = format;
-  const events = [
-    ...savedPlans.map(plan => ({ plan, date: format.toDate(plan.createdAt), lines: listChangeLines(plan, format) })),
-    ...endedPlans.map(plan => ({
-      plan,
-      // A plan that was ended on the day it was saved has an earlier `effectiveTo`.
-      date: [plan.effectiveTo, format.toDate(plan.createdAt)].sort().at(-1),
-      lines: [t('document.report.planEnded')],
-    })),
-  ].sort((first, second) => first.date.localeCompare(second.date));
-  const buildRow = ({ plan, date, lines }) => {
+  const buildRow = ({ kind, plan, date }) => {
+    const lines = kind === 'ended' ? [t('document.report.planEnded')] : listChangeLines(plan, format);
     const discipline = t(`disciplines.${plan.discipline}`);
     const version = t('document.planVersion', { discipline, version: plan.version });
     return [
@@ -92,6 +84,6 @@ export const buildPlanChangeTable = ({ savedPlans, endedPlans, therapists }, for
   return createTable({
     widths: [90, 430],
     headers: createHeaders(['date', 'change'], format),
-    rows: events.map(buildRow),
+    rows: planEvents.map(buildRow),
   });
 };
