@@ -4,6 +4,8 @@ import robotoFonts from 'pdfmake/fonts/Roboto.js';
 
 const INVISIBLE_CHARACTERS = /\p{Default_Ignorable_Code_Point}/gu;
 const LINE_BREAKS = /\r\n|[\r\v\f\u2028\u2029]/g;
+// pdfmake takes quadratic time to wrap a word that is longer than a line.
+const LONG_WORD_PARTS = /\S{200}(?=\S)/gu;
 
 const getFontPath = fileName => fileURLToPath(new URL(`../../../fonts/${fileName}`, import.meta.url));
 
@@ -24,9 +26,11 @@ const createRun = character => {
   return { text: /\s/.test(character) ? ' ' : `[U+${hexadecimal}]`, font: 'Figtree' };
 };
 
+const normalizeText = text => text.normalize('NFC').replace(LINE_BREAKS, '\n').replace(INVISIBLE_CHARACTERS, '').replace(LONG_WORD_PARTS, '$&\n');
+
 const splitByFont = text => {
   const runs = [];
-  for (const character of text.normalize('NFC').replace(LINE_BREAKS, '\n').replace(INVISIBLE_CHARACTERS, '')) {
+  for (const character of normalizeText(text)) {
     const run = createRun(character);
     if (run.font === runs.at(-1)?.font) runs.at(-1).text += run.text;
     else runs.push(run);

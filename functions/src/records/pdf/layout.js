@@ -76,6 +76,7 @@ export const createDetailTable = details =>
 
 export const createPanel = (stack, fillColor = COLORS.tint) => ({
   layout: 'noBorders',
+  unbreakable: true,
   table: { widths: [CONTENT_WIDTH], body: [[{ stack, fillColor, margin: [10, 6, 10, 4] }]] },
   marginTop: 8,
 });

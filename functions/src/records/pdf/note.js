@@ -4,7 +4,7 @@ import { createDetailTable, createHeading, createPanel, createTitle } from './la
 const buildSection = ({ label, value, signature }) => [
   createHeading(label),
   { text: value },
-  ...(signature ? [{ ...createPanel([{ text: signature }]), unbreakable: true }] : []),
+  ...(signature ? [createPanel([{ text: signature }])] : []),
 ];
 
 export const buildNoteDocument = (note, format) => {

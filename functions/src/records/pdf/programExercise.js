@@ -4,7 +4,8 @@ import { getExerciseText } from '../../../domain/plans/exerciseText.js';
 import { COLORS, CONTENT_WIDTH, createPanel } from './layout.js';
 
 const PICTURE_WIDTH = 200;
-const PICTURE_GAP = 16;
+const PICTURE_GAP = 14;
+const STEP_NUMBER_WIDTH = 26;
 
 const buildPicture = ({ imageId, drawingId }, photos, language) => {
   if (imageId) {
@@ -15,15 +16,22 @@ const buildPicture = ({ imageId, drawingId }, photos, language) => {
   return { svg: renderDrawingSvg(drawingId, { language }), width: PICTURE_WIDTH };
 };
 
-const buildSteps = (steps, picture) => {
-  const list = { ol: steps.map(step => ({ text: step, marginBottom: 3 })) };
-  if (!picture) return list;
-  return {
+// Not an `ol`: pdfmake writes its number after the first line, where a screen reader then says it.
+const buildStepList = (steps, width) => ({
+  width,
+  stack: steps.map((step, index) => ({
     columns: [
-      { width: PICTURE_WIDTH + PICTURE_GAP, stack: [picture] },
-      { width: CONTENT_WIDTH - PICTURE_WIDTH - PICTURE_GAP, ...list },
+      { width: STEP_NUMBER_WIDTH, text: `${index + 1}.`, bold: true, color: COLORS.accent },
+      { width: width - STEP_NUMBER_WIDTH, text: step },
     ],
-  };
+    marginBottom: 3,
+  })),
+});
+
+const buildSteps = (steps, picture) => {
+  if (!picture) return buildStepList(steps, CONTENT_WIDTH);
+  const width = PICTURE_WIDTH + PICTURE_GAP;
+  return { columns: [{ width, stack: [picture] }, buildStepList(steps, CONTENT_WIDTH - width)] };
 };
 
 const buildLabeledText = (label, text) => ({ text: [{ text: `${label}: `, bold: true }, { text }], fontSize: 14 });
