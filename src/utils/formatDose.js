@@ -1,20 +1,11 @@
+// The domain's dose formatters, bound to the app's current language.
+import * as dose from '../../functions/domain/format/dose';
 import i18n from '../config/i18n';
 
-const DAILY_FREQUENCY_KEYS = { 7: 'dose.daily', 14: 'dose.twiceDaily' };
+export const formatAmount = item => dose.formatAmount(item, i18n);
 
-export const formatAmount = ({ sets, reps, holdSec }) => {
-  const setsText = i18n.t('dose.sets', { count: sets });
-  const duration = holdSec && i18n.t('dose.seconds', { count: holdSec });
-  if (!reps) return `${setsText} × ${duration}`;
-  const amount = `${setsText} × ${i18n.t('dose.reps', { count: reps })}`;
-  return duration ? i18n.t('dose.withHold', { amount, duration }) : amount;
-};
+export const formatSide = side => dose.formatSide(side, i18n);
 
-export const formatSide = side => i18n.t(`dose.sides.${side ?? 'none'}`);
+export const formatDose = item => dose.formatDose(item, i18n);
 
-/** For example "2 sets × 10 reps · Left side". */
-export const formatDose = item =>
-  item.side ? `${formatAmount(item)} · ${formatSide(item.side)}` : formatAmount(item);
-
-export const formatFrequency = timesPerWeek =>
-  i18n.t(DAILY_FREQUENCY_KEYS[timesPerWeek] ?? 'dose.weekly', { count: timesPerWeek });
+export const formatFrequency = timesPerWeek => dose.formatFrequency(timesPerWeek, i18n);

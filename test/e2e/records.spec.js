@@ -8,7 +8,10 @@ import { readPdfText } from '../support/pdfText.js';
 
 // In the browser, the share sheet is a download.
 const shareFile = async (page, buttonName) => {
-  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, buttonName)]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(page, buttonName),
+  ]);
   return { base64: await readFile(await download.path(), 'base64') };
 };
 
@@ -39,13 +42,15 @@ test('a therapist shares a progress report in Spanish', async ({ openApp }) => {
   await pressButton(page, 'Share progress report');
   await page.getByRole('radio', { name: 'Español' }).click();
 
-  expect(readPdfText(await shareFile(page, 'Share PDF'))).toContain(`Informe de progreso${patient.name}`);
+  expect(readPdfText(await shareFile(page, 'Share PDF'))).toContain(
+    `Informe de progreso${patient.name}`,
+  );
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
 test('a patient downloads the record before deleting the account', async ({ openApp }) => {
   const page = await openApp(patient, { path: '/delete-account' });
-  await page.getByRole('button', { name: /copy/ }).click();
+  await pressButton(page, 'Get a copy first');
   const { base64 } = await shareFile(page, 'Download my record');
 
   expect(JSON.parse(Buffer.from(base64, 'base64')).entry[0].resource).toMatchObject({

@@ -15,7 +15,10 @@ test('findClippedWords reports overflowing, truncated and split words', async ({
   expect(await findClippedWords(page)).toEqual(['desborda', 'oculta', 'partida']);
 });
 
-test('a Spanish phone, 320 wide, goes from sign-up to a logged exercise', async ({ clinic, openApp }) => {
+test('a Spanish phone, 320 wide, goes from sign-up to a logged exercise', async ({
+  clinic,
+  openApp,
+}) => {
   const page = await openApp(null, { locale: 'es-US', viewport: { width: 320, height: 568 } });
   const expectScreen = async text => {
     await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
@@ -51,7 +54,10 @@ test('a Spanish phone, 320 wide, goes from sign-up to a logged exercise', async 
 
   await page.getByRole('tab', { name: 'Ejercicios' }).click();
   await expectScreen('Próximos días');
-  await page.getByRole('button', { name: /^Deslizar el talón/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Deslizar el talón/ })
+    .first()
+    .click();
   await expectScreen('Cómo hacerlo');
   await pressButton(page, 'Completar');
   await expectScreen('¿Cuánto dolor?');

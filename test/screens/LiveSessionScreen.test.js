@@ -94,5 +94,5 @@ test('a refused join shows the reason', async () => {
 test('a waiting patient is told that the visit was cancelled', async () => {
   renderSession({ documents: { 'appointments/visit-1': { status: 'cancelled' } } });
   await joinAsPatient();
-  expect(await screen.findByText('The visit was cancelled')).toBeOnTheScreen();
+  expect(await screen.findByText('The visit was canceled')).toBeOnTheScreen();
 });

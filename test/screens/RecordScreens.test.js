@@ -13,7 +13,8 @@ const renderMyRecord = (action, response, options) =>
 
 const chooseOption = name => fireEventAsync.press(screen.getByRole('radio', { name }));
 
-const waitForSharedFile = device => waitFor(() => expect(device.sharing.shareFile).toHaveBeenCalledWith(FILE));
+const waitForSharedFile = device =>
+  waitFor(() => expect(device.sharing.shareFile).toHaveBeenCalledWith(FILE));
 
 test.each([
   ['Download my record', 'exportRecord'],
@@ -84,13 +85,18 @@ describe('the report sheet', () => {
     const { callAction } = renderMyRecord('exportReport', FILE);
     await enterPeriod('12/15/2026', '11/1/2026');
     await pressButton('Share PDF');
-    expect(await screen.findByText('The last day cannot be before the first day.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('The last day cannot be before the first day.'),
+    ).toBeOnTheScreen();
     expect(callAction).not.toHaveBeenCalled();
   });
 
   test('does not share a report that arrives after the sheet was closed', async () => {
     let resolveReport;
-    const { device } = renderMyRecord('exportReport', () => new Promise(resolve => (resolveReport = resolve)));
+    const { device } = renderMyRecord(
+      'exportReport',
+      () => new Promise(resolve => (resolveReport = resolve)),
+    );
     await pressButton('Share progress report');
     await pressButton('Share PDF');
     await pressButton('Close');

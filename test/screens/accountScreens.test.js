@@ -81,7 +81,7 @@ describe('ConsentsScreen', () => {
     const { callAction } = renderScreen(ConsentsScreen, { user, responses });
     await pressButton('Withdraw consent');
 
-    expect(screen.getByText(/upcoming visits will be cancelled/)).toBeOnTheScreen();
+    expect(screen.getByText(/upcoming visits will be canceled/)).toBeOnTheScreen();
     expect(listInputs(callAction, 'accounts.setConsent')).toEqual([]);
   });
 

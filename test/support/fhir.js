@@ -7,7 +7,9 @@ indexStructureDefinitionBundle(readJson('fhir/r4/profiles-resources.json'));
 export const parseBundle = ({ base64 }) => JSON.parse(Buffer.from(base64, 'base64').toString());
 
 export const listResources = (bundle, resourceType) =>
-  bundle.entry.map(entry => entry.resource).filter(resource => resource.resourceType === resourceType);
+  bundle.entry
+    .map(entry => entry.resource)
+    .filter(resource => resource.resourceType === resourceType);
 
 /** Throws on an R4 validation error, and returns the warnings. */
 export const validateBundle = bundle => validateResource(bundle);

@@ -4,7 +4,9 @@ import { inflateSync } from 'node:zlib';
 const listMatches = (text, pattern) => [...text.matchAll(pattern)].map(match => match.slice(1));
 
 const readStream = object =>
-  inflateSync(Buffer.from(object.match(/stream\n(.*)\nendstream/s)[1], 'latin1')).toString('latin1');
+  inflateSync(Buffer.from(object.match(/stream\n(.*)\nendstream/s)[1], 'latin1')).toString(
+    'latin1',
+  );
 
 const followReference = (objects, object, key) =>
   objects.get(object.match(new RegExp(`/${key} (\\d+) 0 R`))[1]);
@@ -21,7 +23,10 @@ const readGlyphTexts = (objects, font) =>
 const readPageText = (objects, page) => {
   const resources = followReference(objects, page, 'Resources');
   const glyphTextsByFont = Object.fromEntries(
-    listMatches(resources, /\/(F\d+) (\d+) 0 R/g).map(([name, id]) => [name, readGlyphTexts(objects, objects.get(id))]),
+    listMatches(resources, /\/(F\d+) (\d+) 0 R/g).map(([name, id]) => [
+      name,
+      readGlyphTexts(objects, objects.get(id)),
+    ]),
   );
   const content = readStream(followReference(objects, page, 'Contents'));
   const readBlock = ([block]) => {
@@ -29,7 +34,9 @@ const readPageText = (objects, page) => {
     const glyphIds = listMatches(block, /<(\w+)>/g).flatMap(([run]) => run.match(/.{4}/g));
     return glyphIds.map(glyphId => glyphTexts[parseInt(glyphId, 16)]).join('');
   };
-  return listMatches(content, /^BT$(.*?)^ET$/gms).map(readBlock).join('');
+  return listMatches(content, /^BT$(.*?)^ET$/gms)
+    .map(readBlock)
+    .join('');
 };
 
 /** The text of each page, with no separator between paragraphs or cells. */

@@ -49,5 +49,16 @@ export const loadChart = async context => {
     ...notes.flatMap(note => note.addenda.map(addendum => addendum.authorId)),
   ];
   const therapists = Object.values(await getUsersById(context, therapistIds));
-  return { patient, therapists, visits, plans, logs, outcomes, checkIns, consentEvents, notes, messages };
+  return {
+    patient,
+    therapists,
+    visits,
+    plans,
+    logs,
+    outcomes,
+    checkIns,
+    consentEvents,
+    notes,
+    messages,
+  };
 };

@@ -39,8 +39,12 @@ const loadReport = async (context, input, { toDate }) => {
     summary,
     therapists,
     outcomes: summarizePeriodOutcomes(outcomeSeries, period),
-    visits: visits.filter(visit => !isVisitOpen(visit) && isInPeriod(toDate(visit.startAt), period)),
-    planEvents: listPlanEvents(plans, patient.timezone).filter(event => isInPeriod(event.date, period)),
+    visits: visits.filter(
+      visit => !isVisitOpen(visit) && isInPeriod(toDate(visit.startAt), period),
+    ),
+    planEvents: listPlanEvents(plans, patient.timezone).filter(event =>
+      isInPeriod(event.date, period),
+    ),
   };
 };
 

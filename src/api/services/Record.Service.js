@@ -16,7 +16,10 @@ const useFileExport = actionName => {
     mutationFn: input => callAction(actionName, input, { timeoutMs: EXPORT_TIMEOUT_MS }),
     ...options,
   });
-  const sharing = useMutation({ mutationFn: file => getDevice().sharing.shareFile(file), ...options });
+  const sharing = useMutation({
+    mutationFn: file => getDevice().sharing.shareFile(file),
+    ...options,
+  });
   const exportFile = (input, { onShared } = {}) => {
     sharing.reset();
     download.mutate(input, { onSuccess: file => sharing.mutate(file, { onSuccess: onShared }) });

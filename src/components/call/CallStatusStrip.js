@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { formatLocation } from '../../../functions/domain/format/note';
 import { formatClock } from '../../../functions/domain/calls/counters';
 import { useNow } from '../../hooks/useNow';
 import { useIsOnline } from '../../store/connectivityStore';
 import { COLORS, SIZES, SPACING } from '../../theme';
-import { formatLocation } from '../../utils/formatLocation';
 import { Row, Stack, StatusPill, Text } from '../ui';
 
 const STATUS_STYLES = {
@@ -28,7 +28,7 @@ const ElapsedTime = ({ startedAt }) => {
 
 /** The connection in a word, the elapsed time and, for the therapist, the patient's location. */
 const CallStatusStrip = ({ call: { phase, presence }, location, action }) => {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const isOnline = useIsOnline();
   const status = isOnline || phase === 'connected' ? phase : 'offline';
 
@@ -41,7 +41,7 @@ const CallStatusStrip = ({ call: { phase, presence }, location, action }) => {
         </Row>
         {location && (
           <Text variant="caption" color={COLORS.callText}>
-            {formatLocation(location)}
+            {formatLocation(location, i18n)}
           </Text>
         )}
       </Stack>

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { formatLocation } from '../../../functions/domain/format/note';
 import { getRegionName } from '../../../functions/domain/regions';
 import { useConfirmLicensure, useDeclineLicensure } from '../../api/services/Call.Service';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { requestConfirmation } from '../../store/noticeStore';
-import { formatLocation } from '../../utils/formatLocation';
 import { Button, ErrorNotice, Notice, Text } from '../ui';
 
 const LicensureWarning = ({ appointmentId, details: { peerName, location } }) => {
@@ -35,7 +35,7 @@ const LicensureWarning = ({ appointmentId, details: { peerName, location } }) =>
         role="alert"
         tone="attention"
         title={t('licensure.title')}
-        message={t('licensure.message', { location: formatLocation(location), licenses })}
+        message={t('licensure.message', { location: formatLocation(location, i18n), licenses })}
       />
       <ErrorNotice error={confirmation.error ?? cancellation.error} />
       <Button

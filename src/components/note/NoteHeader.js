@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { formatNoteHeader, formatVisitSummary } from '../../../functions/domain/format/note';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { COLORS, SIZES } from '../../theme';
-import { formatNoteHeader, formatVisitSummary } from '../../utils/formatNote';
 import { Card, Icon, IconWell, Row, Stack, Text, Touchable } from '../ui';
 
 const NoteHeader = ({ header, isInitiallyExpanded }) => {
@@ -19,7 +19,7 @@ const NoteHeader = ({ header, isInitiallyExpanded }) => {
           <Stack gap="none" isFlexible>
             <Text variant="bodyStrong">{t('note.header.title')}</Text>
             <Text variant="small" isMuted>
-              {formatVisitSummary(header)}
+              {formatVisitSummary(header, timeFormat)}
             </Text>
           </Stack>
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color={COLORS.textSecondary} />

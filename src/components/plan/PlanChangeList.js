@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { describePlanChange } from '../../../functions/domain/format/planChange';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
-import { describePlanChange } from '../../utils/describePlanChange';
 import { IconWell, Row, Stack, Text } from '../ui';
 
 const CHANGE_ICONS = {
@@ -16,11 +16,11 @@ const CHANGE_ICONS = {
 
 const PlanChangeList = ({ changes }) => {
   const { t } = useTranslation();
-  const { formatDate } = useTimeFormat();
+  const timeFormat = useTimeFormat();
   if (changes.length === 0) return <Text isMuted>{t('planHistory.unchanged')}</Text>;
 
   return changes.map((change, index) => {
-    const { title, details } = describePlanChange(change, formatDate);
+    const { title, details } = describePlanChange(change, timeFormat);
     return (
       <Row key={index} align="flex-start">
         <IconWell size={28} {...CHANGE_ICONS[change.kind]} />

@@ -7,7 +7,12 @@ const ExportButton = ({ fileExport, ...props }) => {
   return (
     <Stack gap="sm">
       <ErrorNotice error={fileExport.error} />
-      <Button variant="outlined" isLoading={fileExport.isPending} isDisabled={!isOnline} {...props} />
+      <Button
+        variant="outlined"
+        isLoading={fileExport.isPending}
+        isDisabled={!isOnline}
+        {...props}
+      />
     </Stack>
   );
 };

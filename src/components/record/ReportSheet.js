@@ -47,8 +47,18 @@ const ReportSheet = ({ patientId, onClose }) => {
       />
       {isCustomRange && (
         <>
-          <FormDateField control={control} name="fromDate" label={t('record.report.fromDate')} maximumDate={today} />
-          <FormDateField control={control} name="toDate" label={t('record.report.toDate')} maximumDate={today} />
+          <FormDateField
+            control={control}
+            name="fromDate"
+            label={t('record.report.fromDate')}
+            maximumDate={today}
+          />
+          <FormDateField
+            control={control}
+            name="toDate"
+            label={t('record.report.toDate')}
+            maximumDate={today}
+          />
         </>
       )}
       <FormChipGroup

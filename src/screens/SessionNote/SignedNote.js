@@ -1,14 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatTimestamp } from '../../../functions/domain/format/dates';
+import { formatSigner } from '../../../functions/domain/format/note';
 import { NOTE_SECTIONS } from '../../../functions/domain/notes/sections';
 import AddendumSheet from '../../components/note/AddendumSheet';
 import NoteHeader from '../../components/note/NoteHeader';
 import UnsignedTextNotice from '../../components/note/UnsignedTextNotice';
+import ShareNoteButton from '../../components/record/ShareNoteButton';
 import { Button, Card, Notice, Screen, Stack, Text } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { COLORS } from '../../theme';
-import { formatSigner, formatTimestamp } from '../../utils/formatNote';
 
 const SignedNote = ({ note, title, subtitle }) => {
   const { t } = useTranslation();
@@ -36,7 +38,7 @@ const SignedNote = ({ note, title, subtitle }) => {
         tone="success"
         icon="lock-outline"
         title={t('note.locked')}
-        message={`${formatSigner(header.signer)}\n${formatTimestamp(note.signedAt, timeFormat)}`}
+        message={`${formatSigner(header.signer, timeFormat)}\n${formatTimestamp(note.signedAt, timeFormat)}`}
       />
       {isTherapist && <UnsignedTextNotice appointmentId={appointmentId} />}
       <Card gap="lg">
@@ -62,6 +64,7 @@ const SignedNote = ({ note, title, subtitle }) => {
           </Text>
         </Card>
       ))}
+      <ShareNoteButton appointmentId={appointmentId} />
       <NoteHeader header={header} isInitiallyExpanded />
       {isAddingAddendum && (
         <AddendumSheet appointmentId={appointmentId} onClose={() => setIsAddingAddendum(false)} />

@@ -4,12 +4,11 @@ import { useAccountDeletion } from '../../api/services/Account.Service';
 import ReauthenticationGate from '../../components/account/ReauthenticationGate';
 import { Button, ErrorNotice, Notice, Screen, Text } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useRouteNames } from '../../hooks/useRouteNames';
 
 const DeleteAccountScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const canExportRecord = useRouteNames().includes('MyRecord');
+  const canExportRecord = user.role === 'patient';
   const deletion = useAccountDeletion(user.id);
   const [hasReadConsequences, setHasReadConsequences] = useState(false);
 

@@ -16,11 +16,18 @@ export const createCarePair = async patientProfile => {
 };
 
 /** Returns the appointment id. */
-export const addSignedNote = async ({ clinic, therapist, patient }, { sections, addenda = [] } = {}) => {
+export const addSignedNote = async (
+  { clinic, therapist, patient },
+  { sections, addenda = [] } = {},
+) => {
   const visit = await createCompletedVisit(clinic, therapist, patient);
   await signNote(clinic, therapist, visit, sections);
   for (const text of addenda) {
-    await clinic.call(therapist, 'notes.addAddendum', { appointmentId: visit.id, clientId: randomUUID(), text });
+    await clinic.call(therapist, 'notes.addAddendum', {
+      appointmentId: visit.id,
+      clientId: randomUUID(),
+      text,
+    });
   }
   return visit.id;
 };

@@ -10,7 +10,8 @@ beforeEach(async () => {
   pair = await createCarePair();
 });
 
-const exportNote = appointmentId => pair.clinic.call(pair.therapist, 'records.exportNote', { appointmentId });
+const exportNote = appointmentId =>
+  pair.clinic.call(pair.therapist, 'records.exportNote', { appointmentId });
 
 const exportNoteText = async note => readPdfText(await exportNote(await addSignedNote(pair, note)));
 
@@ -25,7 +26,9 @@ test('prints where the patient was and how that was found', async () => {
 });
 
 test('keeps every character of the longest section, even with no spaces', async () => {
-  const text = await exportNoteText({ sections: { objective: 'Q'.repeat(LIMITS.noteSectionLength) } });
+  const text = await exportNoteText({
+    sections: { objective: 'Q'.repeat(LIMITS.noteSectionLength) },
+  });
   expect(text.match(/Q/g)).toHaveLength(LIMITS.noteSectionLength);
 });
 
@@ -35,7 +38,11 @@ test.each([
   ['clinical symbols', 'Flexion ≥ 95° ± 5', 'Flexion ≥ 95° ± 5'],
   ['characters that no font has as code points', 'Mrs. 李 👍', 'Mrs. [U+674E] [U+1F44D]'],
   ['a tab as a space', 'Left\t4/5', 'Left 4/5'],
-  ['markup literally', '<b>{{name}}</b> & $t(document.page)', '<b>{{name}}</b> & $t(document.page)'],
+  [
+    'markup literally',
+    '<b>{{name}}</b> & $t(document.page)',
+    '<b>{{name}}</b> & $t(document.page)',
+  ],
 ])('prints %s', async (_kind, subjective, expected) => {
   expect(await exportNoteText({ sections: { subjective } })).toContain(expected);
 });
@@ -43,6 +50,9 @@ test.each([
 test('refuses a draft, also for its author', async () => {
   const { clinic, therapist, patient } = pair;
   const visit = await createCompletedVisit(clinic, therapist, patient);
-  await clinic.call(therapist, 'notes.saveDraft', { appointmentId: visit.id, sections: SAMPLE_SECTIONS });
+  await clinic.call(therapist, 'notes.saveDraft', {
+    appointmentId: visit.id,
+    sections: SAMPLE_SECTIONS,
+  });
   await expect(exportNote(visit.id)).rejects.toMatchObject({ reason: 'noteNotSigned' });
 });

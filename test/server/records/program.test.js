@@ -15,14 +15,20 @@ beforeEach(async () => {
 });
 
 const prescribeHeelSlides = (item, plan) =>
-  prescribe(clinic, therapist, patient, { items: [{ exerciseId: HEEL_SLIDES.id, ...item }], ...plan });
+  prescribe(clinic, therapist, patient, {
+    items: [{ exerciseId: HEEL_SLIDES.id, ...item }],
+    ...plan,
+  });
 
 const prescribeOwnExercise = async fields => {
   const exercise = await addOwnExercise(clinic, therapist, fields);
-  await prescribe(clinic, therapist, patient, { items: [{ exerciseId: exercise.id, sets: 1, reps: 4, timesPerWeek: 7 }] });
+  await prescribe(clinic, therapist, patient, {
+    items: [{ exerciseId: exercise.id, sets: 1, reps: 4, timesPerWeek: 7 }],
+  });
 };
 
-const exportProgram = () => clinic.call(therapist, 'records.exportProgram', { patientId: patient.id });
+const exportProgram = () =>
+  clinic.call(therapist, 'records.exportProgram', { patientId: patient.id });
 
 test('prints the dose, steps, note and precautions', async () => {
   await prescribeHeelSlides(
@@ -39,7 +45,10 @@ test('prints the dose, steps, note and precautions', async () => {
 
 test('names the file by date, not by patient', async () => {
   await prescribeHeelSlides();
-  expect(await exportProgram()).toMatchObject({ fileName: 'mendstep-exercises-2027-02-01.pdf', mimeType: 'application/pdf' });
+  expect(await exportProgram()).toMatchObject({
+    fileName: 'mendstep-exercises-2027-02-01.pdf',
+    mimeType: 'application/pdf',
+  });
 });
 
 test('identifies the patient on every page', async () => {
@@ -71,12 +80,15 @@ test('keeps every step of an exercise that is taller than a page', async () => {
 test.each([
   [3, [0, 0, 1, 0, 1, 0, 1]],
   [9, [1, 1, 2, 1, 1, 2, 1]],
-])('draws boxes for %i sessions a week that began on a Wednesday', async (timesPerWeek, expected) => {
-  clinic.setNow('2027-02-03T15:00:00Z');
-  const plan = await prescribeHeelSlides({ timesPerWeek });
-  const [, [, ...dayCells]] = buildWeekGrid(plan, createDocumentFormat(patient, 'en')).table.body;
-  expect(dayCells.map(cell => cell.canvas?.length ?? 0)).toEqual(expected);
-});
+])(
+  'draws boxes for %i sessions a week that began on a Wednesday',
+  async (timesPerWeek, expected) => {
+    clinic.setNow('2027-02-03T15:00:00Z');
+    const plan = await prescribeHeelSlides({ timesPerWeek });
+    const [, [, ...dayCells]] = buildWeekGrid(plan, createDocumentFormat(patient, 'en')).table.body;
+    expect(dayCells.map(cell => cell.canvas?.length ?? 0)).toEqual(expected);
+  },
+);
 
 test('refuses when there is no active plan', async () => {
   await expect(exportProgram()).rejects.toMatchObject({ reason: 'noProgramToExport' });

@@ -24,7 +24,9 @@ const duplicateRecord = async (collection, count) => {
   const ids = Array.from({ length: count - 1 }, (_, index) => `copy-${index}`);
   while (ids.length > 0) {
     const batch = clinic.db.batch();
-    ids.splice(0, WRITES_PER_BATCH).forEach(id => batch.set(clinic.db.doc(`${collection}/${id}`), record));
+    ids
+      .splice(0, WRITES_PER_BATCH)
+      .forEach(id => batch.set(clinic.db.doc(`${collection}/${id}`), record));
     await batch.commit();
   }
 };
@@ -33,9 +35,14 @@ test('exports two years of logs and 5,000 messages whole, in half of a response'
   const logCount = 730 * 5;
   const plan = await prescribe(clinic, therapist, patient, { templateId: 'knee-replacement' });
   await logExercises(clinic, patient, plan, [{ note: 'Stiff at first, then easier.' }]);
-  await sendMessage(clinic, patient, therapist, { text: 'My knee is swollen after walking. '.repeat(4) });
+  await sendMessage(clinic, patient, therapist, {
+    text: 'My knee is swollen after walking. '.repeat(4),
+  });
   await duplicateRecord('logs', logCount);
-  await duplicateRecord(getMessagesPath({ patientId: patient.id, therapistId: therapist.id }), 5000);
+  await duplicateRecord(
+    getMessagesPath({ patientId: patient.id, therapistId: therapist.id }),
+    5000,
+  );
 
   const file = await clinic.call(patient, 'records.exportRecord');
 
@@ -47,11 +54,15 @@ test('exports two years of logs and 5,000 messages whole, in half of a response'
 
 describe('a message photo', () => {
   const buildWithin = maxBytes =>
-    clinic.transact(context => buildRecordBundle({ ...context, patient }, createDocumentFormat(patient, 'en'), maxBytes));
+    clinic.transact(context =>
+      buildRecordBundle({ ...context, patient }, createDocumentFormat(patient, 'en'), maxBytes),
+    );
 
-  const getAttachment = ({ bytes }) => listResources(JSON.parse(bytes), 'Communication')[0].payload[0].contentAttachment;
+  const getAttachment = ({ bytes }) =>
+    listResources(JSON.parse(bytes), 'Communication')[0].payload[0].contentAttachment;
 
-  const readPhotoWidth = async result => (await sharp(Buffer.from(getAttachment(result).data, 'base64')).metadata()).width;
+  const readPhotoWidth = async result =>
+    (await sharp(Buffer.from(getAttachment(result).data, 'base64')).metadata()).width;
 
   const buildSmallerThan = ({ bytes }) => buildWithin(bytes.length - 100);
 
@@ -79,7 +90,10 @@ describe('a message photo', () => {
   test('is named as left out when the thumbnail does not fit', async () => {
     const result = await buildSmallerThan(await buildSmallerThan(fullResult));
     expect(result.photoSize).toBe('omitted');
-    expect(getAttachment(result)).toEqual({ contentType: 'image/jpeg', title: expect.stringContaining('left out') });
+    expect(getAttachment(result)).toEqual({
+      contentType: 'image/jpeg',
+      title: expect.stringContaining('left out'),
+    });
   });
 
   test('is refused with the record when the text alone does not fit', async () => {

@@ -10,7 +10,10 @@ import { renderPdf } from '../../../functions/src/records/pdf/renderPdf.js';
 const PATIENT = { name: 'Pat Lee', dob: '1960-03-15', timezone: 'America/New_York' };
 
 const renderImage = image =>
-  renderPdf({ kind: 'note', patient: PATIENT, fontSize: 11, content: [{ image }] }, createDocumentFormat(PATIENT, 'en'));
+  renderPdf(
+    { kind: 'note', patient: PATIENT, fontSize: 11, content: [{ image }] },
+    createDocumentFormat(PATIENT, 'en'),
+  );
 
 test('document content cannot read a local file', async ({ onTestFinished }) => {
   const directory = await mkdtemp(join(tmpdir(), 'mendstep-'));
@@ -27,6 +30,8 @@ test('document content cannot request a URL', async ({ onTestFinished }) => {
   onTestFinished(() => server.close());
   await once(server, 'listening');
 
-  await expect(renderImage(`http://127.0.0.1:${server.address().port}/photo.jpg`)).rejects.toThrow(/denied/);
+  await expect(renderImage(`http://127.0.0.1:${server.address().port}/photo.jpg`)).rejects.toThrow(
+    /denied/,
+  );
   expect(handleRequest).not.toHaveBeenCalled();
 });

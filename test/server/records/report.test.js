@@ -17,7 +17,12 @@ beforeEach(async () => {
 const exportReportText = async input => {
   clinic.setNow('2027-03-01T15:00:00Z');
   return readPdfText(
-    await clinic.call(patient, 'records.exportReport', { patientId: patient.id, language: 'en', range: 'all', ...input }),
+    await clinic.call(patient, 'records.exportReport', {
+      patientId: patient.id,
+      language: 'en',
+      range: 'all',
+      ...input,
+    }),
   );
 };
 
@@ -36,28 +41,38 @@ test('computes adherence and pain from the period’s logs only', async () => {
     { loggedAt: '2027-02-08T04:30:00Z', pain: 4 },
     { loggedAt: '2027-02-08T05:30:00Z', pain: 9 },
   ]);
-  expect(await exportReportText(FIRST_WEEK)).toMatch(/50%Adherence.*3\.5Mean pain, 0–10\s?2Exercises logged/);
+  expect(await exportReportText(FIRST_WEEK)).toMatch(
+    /50%Adherence.*3\.5Mean pain, 0–10\s?2Exercises logged/,
+  );
 });
 
 test('lists visits by their date in the patient’s zone', async () => {
   for (const startTime of ['2027-02-08T02:00:00Z', '2027-02-08T15:00:00Z']) {
-    await completeVisits(clinic, [await bookVisit(clinic, therapist, patient, { startAt: Date.parse(startTime) })]);
+    await completeVisits(clinic, [
+      await bookVisit(clinic, therapist, patient, { startAt: Date.parse(startTime) }),
+    ]);
   }
-  expect((await exportReportText(FIRST_WEEK)).match(/Feb \d, 2027Dana Whitfield/g)).toEqual(['Feb 7, 2027Dana Whitfield']);
+  expect((await exportReportText(FIRST_WEEK)).match(/Feb \d, 2027Dana Whitfield/g)).toEqual([
+    'Feb 7, 2027Dana Whitfield',
+  ]);
 });
 
 test('compares an outcome with its baseline and threshold', async () => {
   await recordOutcome(clinic, therapist, patient, { instrument: 'lefs', score: 22 });
   clinic.setNow('2027-02-22T15:00:00Z');
   await recordOutcome(clinic, therapist, patient, { instrument: 'lefs', score: 35 });
-  expect(await exportReportText()).toContain('22Feb 1, 202735Feb 22, 202713 better than baselineMeaningful (9 or more)');
+  expect(await exportReportText()).toContain(
+    '22Feb 1, 202735Feb 22, 202713 better than baselineMeaningful (9 or more)',
+  );
 });
 
 test('describes a plan edit', async () => {
   await prescribeHeelSlides(3);
   clinic.setNow('2027-02-10T15:00:00Z');
   await prescribeHeelSlides(7);
-  expect(await exportReportText()).toMatch(/Feb 10, 2027Physical therapy, version 2.*Every day \(was 3 times a week\)/);
+  expect(await exportReportText()).toMatch(
+    /Feb 10, 2027Physical therapy, version 2.*Every day \(was 3 times a week\)/,
+  );
 });
 
 test('lists the last day of an ended plan', async () => {
@@ -74,5 +89,7 @@ test('explains adherence after data consent is withdrawn', async () => {
 
 test('names diagnoses in the requested language', async () => {
   await addDiagnosis(clinic, therapist, patient, 'Z96.651');
-  expect(await exportReportText({ language: 'es' })).toMatch(/Diagnósticos actuales.*rodilla.*\(Z96\.651\)/i);
+  expect(await exportReportText({ language: 'es' })).toMatch(
+    /Diagnósticos actuales.*rodilla.*\(Z96\.651\)/i,
+  );
 });

@@ -3,11 +3,14 @@ import { ENTRIES, listKeys } from './resources';
 const BRITISH_SPELLINGS =
   /\b(cancell(ed|ing)|labelled|colours?|behaviours?|centres?|licences?|programmes?|practis(e|ing)|grey)\b/i;
 const INFORMAL_PRONOUNS = /(?<!\p{L})(tú|tus?|te|ti|contigo)(?!\p{L})/iu;
-const NON_GLOSSARY_TERMS = /(?<!\p{L})(visitas?|cumplimiento|puntuaci(ón|ones)|condición|app)(?!\p{L})/iu;
+const NON_GLOSSARY_TERMS =
+  /(?<!\p{L})(visitas?|cumplimiento|puntuaci(ón|ones)|condición|app)(?!\p{L})/iu;
 
 // A singular form may spell its count out in one language only.
 const listVariables = (key, text) =>
-  (text.match(/{{.+?}}/g) ?? []).filter(variable => !(key.endsWith('_one') && variable === '{{count}}'));
+  (text.match(/{{.+?}}/g) ?? []).filter(
+    variable => !(key.endsWith('_one') && variable === '{{count}}'),
+  );
 
 const mapVariables = entries =>
   Object.fromEntries(entries.map(([key, text]) => [key, new Set(listVariables(key, text))]));
@@ -38,7 +41,11 @@ describe.each(Object.entries(ENTRIES))('%s texts', (_name, { en, es }) => {
   });
 
   test('every plural has both forms', () => {
-    const listStems = suffix => keys.filter(key => key.endsWith(suffix)).map(key => key.slice(0, -suffix.length)).sort();
+    const listStems = suffix =>
+      keys
+        .filter(key => key.endsWith(suffix))
+        .map(key => key.slice(0, -suffix.length))
+        .sort();
     expect(listStems('_one')).toEqual(listStems('_other'));
   });
 

@@ -10,7 +10,9 @@ const NON_REFUSAL_FILE = 'foresight.js';
 
 const listNodes = directory => {
   const nodes = [];
-  for (const path of readdirSync(directory, { recursive: true }).filter(name => name.endsWith('.js'))) {
+  for (const path of readdirSync(directory, { recursive: true }).filter(name =>
+    name.endsWith('.js'),
+  )) {
     const ast = parseSync(readFileSync(join(directory, path), 'utf8'), PARSER_OPTIONS);
     types.traverseFast(ast, node => {
       nodes.push({ path, node });
@@ -47,14 +49,19 @@ const listReturnedStrings = ({ body }) => {
 
 const getCalleeName = ({ callee }) => callee?.name ?? callee?.property?.name;
 
-const listTranslationKeys = ({ node }) => (getCalleeName(node) === 't' ? listStrings(node.arguments[0]) : []);
+const listTranslationKeys = ({ node }) =>
+  getCalleeName(node) === 't' ? listStrings(node.arguments[0]) : [];
 
 const listReasons = ({ path, node }) => {
   if (path.endsWith(NON_REFUSAL_FILE)) return [];
-  if (['Refusal', 'createMessage'].includes(getCalleeName(node))) return listStrings(node.arguments[0]);
-  if (types.isObjectProperty(node) && REASON_PROPERTIES.includes(node.key.name)) return listStrings(node.value);
-  if (types.isAssignmentPattern(node) && REASON_PROPERTIES.includes(node.left.name)) return listStrings(node.right);
-  if (types.isVariableDeclarator(node) && /^get\w+Reason$/.test(node.id.name)) return listReturnedStrings(node.init);
+  if (['Refusal', 'createMessage'].includes(getCalleeName(node)))
+    return listStrings(node.arguments[0]);
+  if (types.isObjectProperty(node) && REASON_PROPERTIES.includes(node.key.name))
+    return listStrings(node.value);
+  if (types.isAssignmentPattern(node) && REASON_PROPERTIES.includes(node.left.name))
+    return listStrings(node.right);
+  if (types.isVariableDeclarator(node) && /^get\w+Reason$/.test(node.id.name))
+    return listReturnedStrings(node.init);
   return [];
 };
 

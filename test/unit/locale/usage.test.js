@@ -16,7 +16,11 @@ const listUndefinedKeys = (usedKeys, entries) => {
 
 test('the scan finds literal, conditional and template keys', () => {
   expect([...app.keys, ...server.keys]).toEqual(
-    expect.arrayContaining(['record.privacy', 'document.program.datesWithEnd', 'record.report.ranges.*']),
+    expect.arrayContaining([
+      'record.privacy',
+      'document.program.datesWithEnd',
+      'record.report.ranges.*',
+    ]),
   );
 });
 
@@ -35,6 +39,8 @@ test('every key that the server uses has a text', () => {
 });
 
 test('every refusal reason has a sentence', () => {
-  const keys = [app, domain, server].flatMap(({ reasons }) => reasons.map(reason => `errors.${reason}`));
+  const keys = [app, domain, server].flatMap(({ reasons }) =>
+    reasons.map(reason => `errors.${reason}`),
+  );
   expect(listUndefinedKeys(keys, ENTRIES.app.en)).toEqual([]);
 });

@@ -4,10 +4,13 @@ import { listPlanEvents } from '../../../functions/domain/records/planEvents';
 import { reportSchema, resolveReportPeriod } from '../../../functions/domain/records/report';
 
 describe('reportSchema', () => {
-  const validateInput = fields => reportSchema.validate({ patientId: 'p1', language: 'en', range: 'custom', ...fields });
+  const validateInput = fields =>
+    reportSchema.validate({ patientId: 'p1', language: 'en', range: 'custom', ...fields });
 
   test('casts typed dates', async () => {
-    await expect(validateInput({ fromDate: '2/1/2027', toDate: '5 de marzo de 2027' })).resolves.toMatchObject({
+    await expect(
+      validateInput({ fromDate: '2/1/2027', toDate: '5 de marzo de 2027' }),
+    ).resolves.toMatchObject({
       fromDate: '2027-02-01',
       toDate: '2027-03-05',
     });
@@ -26,12 +29,15 @@ describe('reportSchema', () => {
     ['2/30/2027', '2027-03-05', 'invalidDate'],
     ['2027-03-06', '2027-03-05', 'reportDatesReversed'],
   ])('refuses "%s" to "%s" as %s', async (fromDate, toDate, reason) => {
-    await expect(validateInput({ fromDate, toDate })).rejects.toMatchObject({ errors: [{ reason }] });
+    await expect(validateInput({ fromDate, toDate })).rejects.toMatchObject({
+      errors: [{ reason }],
+    });
   });
 });
 
 describe('resolveReportPeriod', () => {
-  const resolvePeriod = input => resolveReportPeriod(input, { firstDate: '2027-02-10', today: '2027-04-07' });
+  const resolvePeriod = input =>
+    resolveReportPeriod(input, { firstDate: '2027-02-10', today: '2027-04-07' });
 
   test.each([
     ['fourWeeks', '2027-03-15'],
@@ -42,7 +48,9 @@ describe('resolveReportPeriod', () => {
   });
 
   test('ends a custom period no later than today', () => {
-    expect(resolvePeriod({ range: 'custom', fromDate: '2027-04-01', toDate: '2027-04-30' })).toEqual({
+    expect(
+      resolvePeriod({ range: 'custom', fromDate: '2027-04-01', toDate: '2027-04-30' }),
+    ).toEqual({
       fromDate: '2027-04-01',
       toDate: '2027-04-07',
     });
@@ -52,23 +60,37 @@ describe('resolveReportPeriod', () => {
     ['2027-04-08', '2027-04-30', 'reportInFuture'],
     ['2027-01-01', '2027-02-09', 'reportBeforeCare'],
   ])('refuses %s to %s as %s', (fromDate, toDate, reason) => {
-    expect(() => resolvePeriod({ range: 'custom', fromDate, toDate })).toThrow(expect.objectContaining({ reason }));
+    expect(() => resolvePeriod({ range: 'custom', fromDate, toDate })).toThrow(
+      expect.objectContaining({ reason }),
+    );
   });
 });
 
 describe('summarizePeriodOutcomes', () => {
   const scoresByDate = { '2027-01-10': 20, '2027-02-10': 25, '2027-03-10': 40 };
   const series = describeSeries(
-    buildSeries(Object.entries(scoresByDate).map(([date, score]) => ({ id: date, instrument: 'lefs', date, score }))),
+    buildSeries(
+      Object.entries(scoresByDate).map(([date, score]) => ({
+        id: date,
+        instrument: 'lefs',
+        date,
+        score,
+      })),
+    ),
   );
-  const summarizeMonth = month => summarizePeriodOutcomes([series], { fromDate: `2027-${month}-01`, toDate: `2027-${month}-28` });
+  const summarizeMonth = month =>
+    summarizePeriodOutcomes([series], { fromDate: `2027-${month}-01`, toDate: `2027-${month}-28` });
 
   test('compares with a baseline from before the period', () => {
-    expect(summarizeMonth('03')).toMatchObject([{ change: { difference: 20, isMeaningful: true } }]);
+    expect(summarizeMonth('03')).toMatchObject([
+      { change: { difference: 20, isMeaningful: true } },
+    ]);
   });
 
   test('ignores scores after the period', () => {
-    expect(summarizeMonth('02')).toMatchObject([{ latest: { score: 25 }, change: { difference: 5 } }]);
+    expect(summarizeMonth('02')).toMatchObject([
+      { latest: { score: 25 }, change: { difference: 5 } },
+    ]);
   });
 
   test('reports no change when the period has only the baseline', () => {
@@ -83,10 +105,15 @@ describe('summarizePeriodOutcomes', () => {
 describe('listPlanEvents', () => {
   const createdAt = Date.parse('2027-02-02T03:00:00Z');
   const listEventDates = plan =>
-    listPlanEvents([{ createdAt, ...plan }], 'America/Los_Angeles').map(({ kind, date }) => [kind, date]);
+    listPlanEvents([{ createdAt, ...plan }], 'America/Los_Angeles').map(({ kind, date }) => [
+      kind,
+      date,
+    ]);
 
   test('dates a save in the patient’s zone', () => {
-    expect(listEventDates({ status: 'active', effectiveTo: null })).toEqual([['saved', '2027-02-01']]);
+    expect(listEventDates({ status: 'active', effectiveTo: null })).toEqual([
+      ['saved', '2027-02-01'],
+    ]);
   });
 
   test('never dates an end before its save', () => {

@@ -35,7 +35,10 @@ export const serializeBundle = (chart, format) => {
     language: format.language,
     type: 'collection',
     timestamp: toIsoString(chart.now),
-    entry: buildResources(chart, format).map(resource => ({ fullUrl: `${BASE_URL}/${resource.resourceType}/${resource.id}`, resource })),
+    entry: buildResources(chart, format).map(resource => ({
+      fullUrl: `${BASE_URL}/${resource.resourceType}/${resource.id}`,
+      resource,
+    })),
   };
   return Buffer.from(JSON.stringify(bundle, omitEmptyValue));
 };

@@ -1,10 +1,18 @@
-import { listAnsweredQuestions, listAnswerLabels, SCALE_MAX } from '../../../domain/checkIns/questions.js';
+import {
+  listAnsweredQuestions,
+  listAnswerLabels,
+  SCALE_MAX,
+} from '../../../domain/checkIns/questions.js';
 import { createNotes, createReference, createResource, toIsoString } from './elements.js';
 
 const buildItem = (question, answer, language) => {
   const text = question.text[language];
   if (question.type === 'scale') {
-    return { linkId: question.id, text: `${text} (0–${SCALE_MAX})`, answer: [{ valueInteger: answer }] };
+    return {
+      linkId: question.id,
+      text: `${text} (0–${SCALE_MAX})`,
+      answer: [{ valueInteger: answer }],
+    };
   }
   const labels = listAnswerLabels(question, answer, language);
   return { linkId: question.id, text, answer: labels.map(valueString => ({ valueString })) };
@@ -16,7 +24,11 @@ export const buildQuestionnaireResponse = (checkIn, { t, language }) => {
     buildItem(question, answers[question.id], language),
   );
   if (note) {
-    items.push({ linkId: 'note', text: t('document.record.checkInNote'), answer: [{ valueString: note }] });
+    items.push({
+      linkId: 'note',
+      text: t('document.record.checkInNote'),
+      answer: [{ valueString: note }],
+    });
   }
   return createResource('QuestionnaireResponse', checkIn.id, {
     status: 'completed',

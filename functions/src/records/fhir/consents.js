@@ -1,5 +1,12 @@
 import { CONSENT_VERSION, CONSENTS } from '../../../domain/accounts/consents.js';
-import { createConcept, createHl7Concept, createReference, createResource, LOINC_SYSTEM, toIsoString } from './elements.js';
+import {
+  createConcept,
+  createHl7Concept,
+  createReference,
+  createResource,
+  LOINC_SYSTEM,
+  toIsoString,
+} from './elements.js';
 
 const PATIENT_CONSENT_CODE = '59284-0';
 const SCOPE_CODES = { telehealth: 'treatment', data: 'patient-privacy' };
@@ -30,6 +37,8 @@ const buildConsent = (event, withdrawal, format) => {
 export const buildConsents = (events, format) =>
   events.flatMap((event, index) => {
     if (!event.isGiven) return [];
-    const withdrawal = events.slice(index).find(later => later.kind === event.kind && !later.isGiven);
+    const withdrawal = events
+      .slice(index)
+      .find(later => later.kind === event.kind && !later.isGiven);
     return [buildConsent(event, withdrawal, format)];
   });

@@ -1,5 +1,14 @@
 import { getMeasure } from '../../../domain/outcomes/measures.js';
-import { createConcept, createHl7Concept, createNotes, createReference, createResource, createUserReference, LOINC_SYSTEM, toIsoString } from './elements.js';
+import {
+  createConcept,
+  createHl7Concept,
+  createNotes,
+  createReference,
+  createResource,
+  createUserReference,
+  LOINC_SYSTEM,
+  toIsoString,
+} from './elements.js';
 
 const PAIN_RATING_CODE = '72514-3';
 

@@ -11,9 +11,14 @@ export const buildPatient = (patient, { t }) =>
     ].filter(contactPoint => contactPoint.value),
     birthDate: patient.dob,
     contact: patient.guardianName && [
-      { relationship: [{ text: t('document.record.guardian') }], name: { text: patient.guardianName } },
+      {
+        relationship: [{ text: t('document.record.guardian') }],
+        name: { text: patient.guardianName },
+      },
     ],
-    communication: [{ language: createConcept('urn:ietf:bcp:47', patient.language), preferred: true }],
+    communication: [
+      { language: createConcept('urn:ietf:bcp:47', patient.language), preferred: true },
+    ],
     generalPractitioner: patient.therapistIds.map(id => createReference('Practitioner', id)),
   });
 
@@ -36,7 +41,11 @@ export const buildConditions = (patient, { language }) =>
     createResource('Condition', `${patient.id}/${code}`, {
       clinicalStatus: createHl7Concept('condition-clinical', 'active'),
       category: [createHl7Concept('condition-category', 'problem-list-item')],
-      code: createConcept('http://hl7.org/fhir/sid/icd-10-cm', code, formatDiagnosis(code, language)),
+      code: createConcept(
+        'http://hl7.org/fhir/sid/icd-10-cm',
+        code,
+        formatDiagnosis(code, language),
+      ),
       subject: createReference('Patient', patient.id),
     }),
   );

@@ -1,5 +1,11 @@
 import { listNoteDetails, listNoteSections } from '../noteContent.js';
-import { createConcept, createReference, createResource, LOINC_SYSTEM, toIsoString } from './elements.js';
+import {
+  createConcept,
+  createReference,
+  createResource,
+  LOINC_SYSTEM,
+  toIsoString,
+} from './elements.js';
 
 const PROGRESS_NOTE_CODE = '11506-3';
 const APPOINTMENT_STATUSES = {

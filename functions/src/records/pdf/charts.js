@@ -15,12 +15,15 @@ const getY = (value, max) => PLOT.bottom - (value / max) * (PLOT.bottom - PLOT.t
 const drawLabel = (text, x, y, anchor = 'middle', color = COLORS.muted) =>
   `<text x="${x}" y="${y}" font-family="Figtree" font-size="9" text-anchor="${anchor}" fill="${color}">${text}</text>`;
 
-const drawHorizontalLine = (y, attributes) => `<path d="M${PLOT.left} ${y}H${PLOT.right}" ${attributes}/>`;
+const drawHorizontalLine = (y, attributes) =>
+  `<path d="M${PLOT.left} ${y}H${PLOT.right}" ${attributes}/>`;
 
 const createChart = ({ max, unit, threshold }, marks) => {
   const axis = [
     drawHorizontalLine(PLOT.bottom, `stroke="${COLORS.line}"`),
-    ...[0, threshold, max].map(value => drawLabel(`${value}${unit}`, PLOT.left - 6, getY(value, max) + 3, 'end')),
+    ...[0, threshold, max].map(value =>
+      drawLabel(`${value}${unit}`, PLOT.left - 6, getY(value, max) + 3, 'end'),
+    ),
   ];
   const thresholdLine = drawHorizontalLine(
     getY(threshold, max),

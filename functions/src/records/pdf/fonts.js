@@ -7,7 +7,8 @@ const LINE_BREAKS = /\r\n|[\r\v\f\u2028\u2029]/g;
 // pdfmake takes quadratic time to wrap a word that is longer than a line.
 const LONG_WORD_PARTS = /\S{200}(?=\S)/gu;
 
-const getFontPath = fileName => fileURLToPath(new URL(`../../../fonts/${fileName}`, import.meta.url));
+const getFontPath = fileName =>
+  fileURLToPath(new URL(`../../../fonts/${fileName}`, import.meta.url));
 
 /** In order of preference. Roboto adds Vietnamese, Greek and Cyrillic. */
 export const FONTS = {
@@ -15,7 +16,10 @@ export const FONTS = {
   ...robotoFonts,
 };
 
-const FONT_FACES = Object.entries(FONTS).map(([name, paths]) => ({ name, face: openSync(paths.normal) }));
+const FONT_FACES = Object.entries(FONTS).map(([name, paths]) => ({
+  name,
+  face: openSync(paths.normal),
+}));
 
 const createRun = character => {
   if (character === '\n') return { text: character, font: 'Figtree' };
@@ -26,7 +30,12 @@ const createRun = character => {
   return { text: /\s/.test(character) ? ' ' : `[U+${hexadecimal}]`, font: 'Figtree' };
 };
 
-const normalizeText = text => text.normalize('NFC').replace(LINE_BREAKS, '\n').replace(INVISIBLE_CHARACTERS, '').replace(LONG_WORD_PARTS, '$&\n');
+const normalizeText = text =>
+  text
+    .normalize('NFC')
+    .replace(LINE_BREAKS, '\n')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(LONG_WORD_PARTS, '$&\n');
 
 const splitByFont = text => {
   const runs = [];

@@ -56,7 +56,9 @@ export const createMutedText = text => ({ text, color: COLORS.muted });
 
 /** `widths` include padding. They are fixed because one long word would widen a flexible column. */
 export const createTable = ({ widths, headers, rows }) => {
-  const headerRows = headers ? [headers.map(cell => ({ bold: true, fillColor: COLORS.tint, ...cell }))] : [];
+  const headerRows = headers
+    ? [headers.map(cell => ({ bold: true, fillColor: COLORS.tint, ...cell }))]
+    : [];
   return {
     layout: TABLE_LAYOUT,
     table: {

@@ -25,14 +25,19 @@ const buildPlan = (plan, { patient, therapists, photos }, format) => {
   const { t } = format;
   return [
     createTitle(t('document.program.title'), patient.name),
-    { text: `${t(`disciplines.${plan.discipline}`)} · ${therapists[plan.therapistId].name}`, bold: true },
+    {
+      text: `${t(`disciplines.${plan.discipline}`)} · ${therapists[plan.therapistId].name}`,
+      bold: true,
+    },
     createMutedText(describePlanDates(plan, format)),
     buildPrecautions(plan, format),
     { text: t('document.program.tickHint'), margin: [0, 12, 0, 6] },
     buildWeekGrid(plan, format),
     {
       pageBreak: 'before',
-      stack: plan.items.map((item, index) => buildExercise(item, { number: index + 1, photos }, format)),
+      stack: plan.items.map((item, index) =>
+        buildExercise(item, { number: index + 1, photos }, format),
+      ),
     },
   ];
 };

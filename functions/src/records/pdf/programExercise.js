@@ -34,7 +34,10 @@ const buildSteps = (steps, picture) => {
   return { columns: [{ width, stack: [picture] }, buildStepList(steps, CONTENT_WIDTH - width)] };
 };
 
-const buildLabeledText = (label, text) => ({ text: [{ text: `${label}: `, bold: true }, { text }], fontSize: 14 });
+const buildLabeledText = (label, text) => ({
+  text: [{ text: `${label}: `, bold: true }, { text }],
+  fontSize: 14,
+});
 
 /** `number` matches the item's row in the week grid. pdfmake splits a block taller than a page. */
 export const buildExercise = (item, { number, photos }, format) => {
@@ -54,7 +57,8 @@ export const buildExercise = (item, { number, photos }, format) => {
           { text: words.join('  ·  '), fontSize: 20 },
         ]),
       item.note && createPanel([buildLabeledText(t('document.program.therapistNote'), item.note)]),
-      stopWhen && createPanel([buildLabeledText(t('instructions.stopWhen'), stopWhen)], COLORS.attentionTint),
+      stopWhen &&
+        createPanel([buildLabeledText(t('instructions.stopWhen'), stopWhen)], COLORS.attentionTint),
     ].filter(Boolean),
   };
 };

@@ -37,7 +37,8 @@ export const renderPdf = ({ kind, patient, fontSize, content }, format) =>
       pageMargins: [PAGE_MARGIN, PAGE_MARGIN, PAGE_MARGIN, FOOTER_HEIGHT],
       defaultStyle: { font: 'Figtree', fontSize, lineHeight: 1.12, color: COLORS.text },
       content: assignFonts(content),
-      footer: (pageNumber, pageCount) => assignFonts(buildFooter(patient, { pageNumber, pageCount }, format)),
+      footer: (pageNumber, pageCount) =>
+        assignFonts(buildFooter(patient, { pageNumber, pageCount }, format)),
       pageBreakBefore: isStrandedHeading,
     })
     .getBuffer();

@@ -3,7 +3,14 @@ import { formatTimestamp } from '../../../domain/format/dates.js';
 import { HIGH_PAIN_THRESHOLD } from '../../../domain/logs/rules.js';
 import { createAdherenceBars, downsamplePoints } from '../../../domain/monitoring/chartData.js';
 import { buildAdherenceChart, buildPainChart } from './charts.js';
-import { COLORS, createDetailTable, createHeading, createMutedText, createPanel, createTitle } from './layout.js';
+import {
+  COLORS,
+  createDetailTable,
+  createHeading,
+  createMutedText,
+  createPanel,
+  createTitle,
+} from './layout.js';
 import { buildOutcomeTable, buildPlanChangeTable, buildVisitTable } from './reportTables.js';
 
 const buildDetails = ({ patient, period, therapists }, format) => {
@@ -67,13 +74,20 @@ export const buildReportDocument = (report, format) => {
       createTitle(t('document.report.title'), patient.name),
       buildDetails(report, format),
       buildFigures(report, format),
-      patient.consentData ? [] : createPanel([{ text: t('document.report.noDataConsent') }], COLORS.attentionTint),
+      patient.consentData
+        ? []
+        : createPanel([{ text: t('document.report.noDataConsent') }], COLORS.attentionTint),
       buildSection('outcomes', outcomes.length > 0 && buildOutcomeTable(outcomes, format)),
       buildChartSection('adherence', summary.weeks.length > 0 && buildAdherence(summary, format)),
       buildChartSection('pain', summary.painPoints.length > 0 && buildPain(report, format)),
       buildSection('visits', visits.length > 0 && buildVisitTable(report, format)),
       buildSection('plans', planEvents.length > 0 && buildPlanChangeTable(report, format)),
-      { ...createMutedText(t('document.report.created', { time: formatTimestamp(report.now, format) })), marginTop: 12 },
+      {
+        ...createMutedText(
+          t('document.report.created', { time: formatTimestamp(report.now, format) }),
+        ),
+        marginTop: 12,
+      },
     ],
   };
 };

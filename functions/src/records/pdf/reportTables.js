@@ -13,10 +13,14 @@ const createCell = (text, caption) => ({
 
 const buildChangeCell = ({ change, meaningfulChange }, { t }) => {
   if (!change) return createMutedText(t('document.report.noFollowUp'));
-  const thresholdKey = change.isMeaningful ? 'document.report.meetsThreshold' : 'document.report.underThreshold';
+  const thresholdKey = change.isMeaningful
+    ? 'document.report.meetsThreshold'
+    : 'document.report.underThreshold';
   return createCell(
     t(`outcome.change.${change.direction}`, { amount: Math.abs(change.difference) }),
-    meaningfulChange !== null && change.direction !== 'same' && t(thresholdKey, { amount: meaningfulChange }),
+    meaningfulChange !== null &&
+      change.direction !== 'same' &&
+      t(thresholdKey, { amount: meaningfulChange }),
   );
 };
 
@@ -24,7 +28,8 @@ export const buildOutcomeTable = (outcomes, format) => {
   const { t, language, formatDate } = format;
   const buildRow = outcome => {
     const range = outcome.unit ? '' : `${outcome.min}–${outcome.max} · `;
-    const buildScoreCell = ({ score, date }) => createCell(formatScore(outcome, score, language), formatDate(date));
+    const buildScoreCell = ({ score, date }) =>
+      createCell(formatScore(outcome, score, language), formatDate(date));
     return [
       createCell(outcome.name[language], range + t(`outcome.direction.${outcome.betterDirection}`)),
       buildScoreCell(outcome.baseline),
@@ -60,7 +65,8 @@ const listChangeLines = (plan, format) => {
   if (plan.changes.length === 0) return [format.t('planHistory.unchanged')];
   return plan.changes.flatMap(change => {
     const { title, details } = describePlanChange(change, format);
-    if (change.kind === 'created') return [title, ...plan.items.map(item => describeItem(item, format))];
+    if (change.kind === 'created')
+      return [title, ...plan.items.map(item => describeItem(item, format))];
     return details.length > 0 ? `${title}: ${details.join('; ')}` : title;
   });
 };
@@ -68,7 +74,8 @@ const listChangeLines = (plan, format) => {
 export const buildPlanChangeTable = ({ planEvents, therapists }, format) => {
   const { t } = format;
   const buildRow = ({ kind, plan, date }) => {
-    const lines = kind === 'ended' ? [t('document.report.planEnded')] : listChangeLines(plan, format);
+    const lines =
+      kind === 'ended' ? [t('document.report.planEnded')] : listChangeLines(plan, format);
     const discipline = t(`disciplines.${plan.discipline}`);
     const version = t('document.planVersion', { discipline, version: plan.version });
     return [

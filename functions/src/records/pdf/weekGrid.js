@@ -39,7 +39,11 @@ export const buildWeekGrid = (plan, format) => {
   const buildRow = (item, index) => [
     {
       stack: [
-        { text: `${index + 1}. ${getExerciseText(item.exercise, language).title}`, fontSize: 15, bold: true },
+        {
+          text: `${index + 1}. ${getExerciseText(item.exercise, language).title}`,
+          fontSize: 15,
+          bold: true,
+        },
         { text: formatDose(item, format), fontSize: 13, lineHeight: 1 },
       ],
     },

@@ -1,3 +1,4 @@
+import shared from '../../../../functions/domain/locale/es';
 import accounts from './accounts.json';
 import admin from './admin.json';
 import assessments from './assessments.json';
@@ -13,6 +14,7 @@ import records from './records.json';
 import visits from './visits.json';
 
 export default [
+  shared,
   accounts,
   admin,
   assessments,
