@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { getParties } from '../../functions/domain/messages/thread.js';
+import { getParties, getThreadId } from '../../functions/domain/messages/thread.js';
+import { HOUR_MS } from '../../functions/domain/time.js';
+
+const BATCH_SIZE = 500;
 
 /** `fields` holds `text`, `imageBase64` or both, and may override `clientId`. */
 export const buildMessageInput = (sender, recipient, fields = { text: 'Hello' }) => ({
@@ -20,4 +23,31 @@ export const fileTicket = async (clinic, user, { id = randomUUID(), category, te
   const ticket = { userId: user.id, category, text, status: 'open', reply: null, createdAt };
   await clinic.db.doc(`tickets/${id}`).create(ticket);
   return { ...ticket, id };
+};
+
+
+/**
+ * Fills an empty thread with `count` read messages, "Message 1" onward, an hour apart. Thousands of
+ * sends would take minutes, so all but the last are written directly.
+ */
+export const fillThread = async (clinic, therapist, patient, count) => {
+  const parties = getParties(patient, therapist.id);
+  const threadReference = clinic.db.collection('threads').doc(getThreadId(parties));
+  const lastSequence = count - 1;
+  for (let firstSequence = 1; firstSequence <= lastSequence; firstSequence += BATCH_SIZE) {
+    const batch = clinic.db.batch();
+    for (let sequence = firstSequence; sequence < Math.min(firstSequence + BATCH_SIZE, count); sequence += 1) {
+      batch.create(threadReference.collection('messages').doc(), {
+        senderId: sequence % 2 === 0 ? patient.id : therapist.id,
+        sequence,
+        text: `Message ${sequence}`,
+        image: null,
+        createdAt: clinic.getNow() - (count - sequence) * HOUR_MS,
+      });
+    }
+    await batch.commit();
+  }
+  const readSequences = { [patient.id]: lastSequence, [therapist.id]: lastSequence };
+  await threadReference.set({ ...parties, lastSequence, readSequences });
+  await markRead(clinic, therapist, await sendMessage(clinic, patient, therapist, { text: `Message ${count}` }));
 };

@@ -24,3 +24,6 @@ export const sendPhoto = async (page, buffer) => {
   await page.getByText('Photo ready to send').waitFor();
   await clickSend(page);
 };
+
+export const scrollMessages = (page, top) =>
+  page.getByTestId('message-list').evaluate((list, offset) => list.scrollBy({ top: offset }), top);
