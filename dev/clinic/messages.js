@@ -25,7 +25,6 @@ export const fileTicket = async (clinic, user, { id = randomUUID(), category, te
   return { ...ticket, id };
 };
 
-
 /**
  * Fills an empty thread with `count` read messages, "Message 1" onward, an hour apart. Thousands of
  * sends would take minutes, so all but the last are written directly.
@@ -36,7 +35,11 @@ export const fillThread = async (clinic, therapist, patient, count) => {
   const lastSequence = count - 1;
   for (let firstSequence = 1; firstSequence <= lastSequence; firstSequence += BATCH_SIZE) {
     const batch = clinic.db.batch();
-    for (let sequence = firstSequence; sequence < Math.min(firstSequence + BATCH_SIZE, count); sequence += 1) {
+    for (
+      let sequence = firstSequence;
+      sequence < Math.min(firstSequence + BATCH_SIZE, count);
+      sequence += 1
+    ) {
       batch.create(threadReference.collection('messages').doc(), {
         senderId: sequence % 2 === 0 ? patient.id : therapist.id,
         sequence,
@@ -49,5 +52,9 @@ export const fillThread = async (clinic, therapist, patient, count) => {
   }
   const readSequences = { [patient.id]: lastSequence, [therapist.id]: lastSequence };
   await threadReference.set({ ...parties, lastSequence, readSequences });
-  await markRead(clinic, therapist, await sendMessage(clinic, patient, therapist, { text: `Message ${count}` }));
+  await markRead(
+    clinic,
+    therapist,
+    await sendMessage(clinic, patient, therapist, { text: `Message ${count}` }),
+  );
 };

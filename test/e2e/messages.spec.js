@@ -3,7 +3,13 @@ import { fillThread, sendMessage } from '../../dev/clinic/messages.js';
 import { DAY_MS } from '../../functions/domain/time.js';
 import { removeFromCareTeam } from '../../functions/src/visits/careTeam.js';
 import { expect, test } from '../support/browser/fixtures.js';
-import { getComposer, getThreadPath, scrollMessages, sendPhoto, sendText } from '../support/browser/thread.js';
+import {
+  getComposer,
+  getThreadPath,
+  scrollMessages,
+  sendPhoto,
+  sendText,
+} from '../support/browser/thread.js';
 
 let patient, therapist;
 
@@ -14,7 +20,8 @@ test.beforeEach(async ({ clinic }) => {
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
-const getBubbleText = (page, text) => page.getByTestId('message-bubble').getByText(text, { exact: true });
+const getBubbleText = (page, text) =>
+  page.getByTestId('message-bubble').getByText(text, { exact: true });
 
 const openThread = (openApp, user) => openApp(user, { path: getThreadPath(patient, therapist) });
 
@@ -36,7 +43,10 @@ test('the tab badge counts a message until it is read', async ({ clinic, openApp
 });
 
 test('a receipt waits until the app returns from the background', async ({ openApp }) => {
-  const [patientPage, therapistPage] = await Promise.all([openThread(openApp, patient), openThread(openApp, therapist)]);
+  const [patientPage, therapistPage] = await Promise.all([
+    openThread(openApp, patient),
+    openThread(openApp, therapist),
+  ]);
   await expect(getComposer(patientPage)).toBeVisible();
   await setVisibility(patientPage, 'hidden');
   await sendText(therapistPage, 'How is the knee?');
@@ -52,7 +62,7 @@ test('a receipt waits until the app returns from the background', async ({ openA
 test('a failed send stays with Retry and is stored once', async ({ openApp }) => {
   const page = await openThread(openApp, patient);
   await expect(getComposer(page)).toBeVisible();
-  await page.route('**/us-central1/messages', route => route.abort(), { times: 1 });
+  await page.route('**/api/messages', route => route.abort(), { times: 1 });
   await sendText(page, 'A little stiff');
   await getButton(page, 'Retry').click();
 
@@ -76,13 +86,18 @@ test('a removed therapist loses the open thread at once', async ({ clinic, openA
   await sendMessage(clinic, patient, therapist);
   await expect(getBubbleText(page, 'Hello')).toBeVisible();
 
-  await clinic.transact(async context => removeFromCareTeam(context, await context.store.get('users', patient.id), therapist.id));
+  await clinic.transact(async context =>
+    removeFromCareTeam(context, await context.store.get('users', patient.id), therapist.id),
+  );
 
   await expect(page.getByText('Access denied')).toBeVisible();
   await expect(page.getByTestId('message-bubble')).toHaveCount(0);
 });
 
-test('a message that arrives below an older page is read only when shown', async ({ clinic, openApp }) => {
+test('a message that arrives below an older page is read only when shown', async ({
+  clinic,
+  openApp,
+}) => {
   await fillThread(clinic, therapist, patient, 50);
   const page = await openThread(openApp, patient);
   await expect(getBubbleText(page, 'Message 50')).toBeInViewport();
@@ -100,20 +115,40 @@ test('a message that arrives below an older page is read only when shown', async
   await expect.poll(countUnread).toBe(0);
 });
 
+test('the newest message stays in view when the keyboard shrinks the list', async ({
+  clinic,
+  openApp,
+}) => {
+  await fillThread(clinic, therapist, patient, 20);
+  const page = await openThread(openApp, patient);
+  await expect(getBubbleText(page, 'Message 20')).toBeInViewport();
+
+  await page.setViewportSize({ width: 390, height: 480 });
+
+  await expect(getBubbleText(page, 'Message 20')).toBeInViewport();
+});
+
 test('tapping a push opens its thread', async ({ clinic, openApp }) => {
   await sendMessage(clinic, therapist, patient);
   const page = await openApp(patient);
   await expect(page.getByRole('tab', { name: 'Messages, 1 unread' })).toBeVisible();
   const [{ kind, targetId, text }] = await clinic.listRecords('outbox');
 
-  await page.evaluate(push => window.mendstepPushGateway.emit(push), { kind, targetId, text, wasTapped: true });
+  await page.evaluate(push => window.mendstepPushGateway.emit(push), {
+    kind,
+    targetId,
+    text,
+    wasTapped: true,
+  });
 
   await expect(getBubbleText(page, 'Hello')).toBeVisible();
 });
 
 test('the device token exists from sign-in to sign-out', async ({ clinic, openApp }) => {
   const page = await openApp(patient, { path: '/menu' });
-  await expect.poll(() => clinic.listRecords('deviceTokens')).toMatchObject([{ userId: patient.id }]);
+  await expect
+    .poll(() => clinic.listRecords('deviceTokens'))
+    .toMatchObject([{ userId: patient.id }]);
 
   await getButton(page, 'Sign out').click();
 

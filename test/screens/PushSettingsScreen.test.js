@@ -9,7 +9,8 @@ const renderWithGateway = (registration = { token: 'token', platform: 'ios' }) =
   return renderScreen(PushSettingsScreen);
 };
 
-const setSwitch = async (name, value) => fireEvent(await screen.findByLabelText(name), 'valueChange', value);
+const setSwitch = async (name, value) =>
+  fireEvent(await screen.findByLabelText(name), 'valueChange', value);
 
 test('a build without push says so', () => {
   jest.spyOn(runtime, 'getPushGateway').mockReturnValue(null);

@@ -33,7 +33,9 @@ test('a ticket carries the server’s time, not the phone’s', async () => {
 });
 
 test('a retry of a write that did arrive succeeds without a second ticket', async () => {
-  setDoc.mockRejectedValueOnce({ code: 'unavailable' }).mockRejectedValueOnce({ code: 'permission-denied' });
+  setDoc
+    .mockRejectedValueOnce({ code: 'unavailable' })
+    .mockRejectedValueOnce({ code: 'permission-denied' });
   submitText('The video freezes.');
   await screen.findByText(/could not reach/);
   pressSubmit();

@@ -1,14 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import MessageTherapistButton from '../../src/components/message/MessageTherapistButton';
 import ChooseRecipientScreen from '../../src/screens/therapist/ChooseRecipientScreen';
 import ThreadListScreen from '../../src/screens/ThreadListScreen';
+import { pressButton } from '../support/jest/interactions';
 import { renderScreen } from '../support/jest/renderScreen';
 import { PATIENT, THERAPIST } from '../support/jest/users';
 
 const PARTIES = { patientId: PATIENT.id, therapistId: THERAPIST.id };
 const THREAD_ROUTE = { name: 'Thread', params: PARTIES };
-
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('a patient with no therapist is led to booking', async () => {
   const { getCurrentRoute } = renderScreen(ThreadListScreen, {
@@ -52,7 +50,9 @@ test('a therapist starts a thread with a patient of the caseload', async () => {
 });
 
 test('"Message your therapist" opens the thread of the only therapist', async () => {
-  const { getCurrentRoute } = renderScreen(() => <MessageTherapistButton />, { routes: ['Thread'] });
+  const { getCurrentRoute } = renderScreen(() => <MessageTherapistButton />, {
+    routes: ['Thread'],
+  });
   await pressButton('Message your therapist');
 
   expect(getCurrentRoute()).toMatchObject(THREAD_ROUTE);

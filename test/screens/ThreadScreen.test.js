@@ -6,12 +6,25 @@ import ThreadScreen from '../../src/screens/Thread/ThreadScreen';
 import { useConnectivityStore } from '../../src/store/connectivityStore';
 import { useLockStore } from '../../src/store/lockStore';
 import { useSessionStore } from '../../src/store/sessionStore';
+import { pressButton } from '../support/jest/interactions';
 import { renderScreen } from '../support/jest/renderScreen';
 import { PATIENT, THERAPIST } from '../support/jest/users';
 
 const PARTIES = { patientId: PATIENT.id, therapistId: THERAPIST.id };
-const MESSAGE = { id: 'first', senderId: THERAPIST.id, sequence: 1, text: 'How is the knee?', image: null, createdAt: Date.UTC(2027, 0, 4, 15) };
-const OPENED_THREAD = { otherParty: THERAPIST, readOnlyReason: null, readSequences: {}, messages: [MESSAGE] };
+const MESSAGE = {
+  id: 'first',
+  senderId: THERAPIST.id,
+  sequence: 1,
+  text: 'How is the knee?',
+  image: null,
+  createdAt: Date.UTC(2027, 0, 4, 15),
+};
+const OPENED_THREAD = {
+  otherParty: THERAPIST,
+  readOnlyReason: null,
+  readSequences: {},
+  messages: [MESSAGE],
+};
 
 const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
@@ -24,11 +37,12 @@ const renderThread = async ({ responses: overrides, ...options } = {}) => {
     ...options,
   });
   await screen.findByText(MESSAGE.text);
-  const listInputs = action => callAction.mock.calls.filter(([name]) => name === `messages.${action}`).map(([, input]) => input);
+  const listInputs = action =>
+    callAction.mock.calls
+      .filter(([name]) => name === `messages.${action}`)
+      .map(([, input]) => input);
   return { responses, listInputs };
 };
-
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
 
 const typeMessage = text => fireEvent.changeText(screen.getByLabelText('Message'), text);
 
@@ -74,7 +88,9 @@ describe('sending', () => {
   });
 
   test('Retry repeats the client id', async () => {
-    const { listInputs } = await renderThread({ responses: { 'messages.sendMessage': new Refusal('unreachable') } });
+    const { listInputs } = await renderThread({
+      responses: { 'messages.sendMessage': new Refusal('unreachable') },
+    });
     typeMessage('Better');
     await pressButton('Send');
     await pressButton('Retry');
@@ -82,6 +98,19 @@ describe('sending', () => {
 
     const [firstInput, retryInput] = listInputs('sendMessage');
     expect(retryInput).toEqual(firstInput);
+  });
+
+  test('a failure after leaving the thread is announced', async () => {
+    let rejectSend;
+    const pendingSend = new Promise((_resolve, reject) => (rejectSend = reject));
+    await renderThread({ responses: { 'messages.sendMessage': () => pendingSend } });
+    typeMessage('Better');
+    await pressButton('Send');
+    await pressButton('Back');
+
+    await act(async () => rejectSend(new Refusal('unreachable')));
+
+    expect(await screen.findByText(/A message was not sent/)).toBeOnTheScreen();
   });
 
   test('Edit returns a failed message to the composer', async () => {
@@ -124,7 +153,11 @@ describe('sending', () => {
 
 describe('access', () => {
   test('a former therapist’s thread has no composer', async () => {
-    await renderThread({ responses: { 'messages.openThread': { ...OPENED_THREAD, readOnlyReason: 'recipientLeftTeam' } } });
+    await renderThread({
+      responses: {
+        'messages.openThread': { ...OPENED_THREAD, readOnlyReason: 'recipientLeftTeam' },
+      },
+    });
 
     expect(screen.getByText(/no longer on your care team/)).toBeOnTheScreen();
     expect(screen.queryByLabelText('Message')).toBeNull();
@@ -142,7 +175,12 @@ describe('access', () => {
 
   test('the open is renewed before it expires, without restarting the listeners', async () => {
     const { listInputs } = await renderThread({
-      responses: { 'messages.openThread': { ...OPENED_THREAD, messages: [{ ...MESSAGE, senderId: PATIENT.id }] } },
+      responses: {
+        'messages.openThread': {
+          ...OPENED_THREAD,
+          messages: [{ ...MESSAGE, senderId: PATIENT.id }],
+        },
+      },
     });
     onSnapshot.mockClear();
 

@@ -32,6 +32,8 @@ test('a patient’s thread', async ({ sample, openApp }) => {
   await captureWithText(page, 'Not sent', 'failed');
   await setAirplaneMode(page, true);
   await captureWithText(page, 'What you typed is kept', 'offline');
+  await clickButton(page, 'Back');
+  await captureWithText(page, 'Not sent', 'inbox-failed');
 });
 
 test('a therapist’s inbox', async ({ sample, openApp }) => {
@@ -41,6 +43,11 @@ test('a therapist’s inbox', async ({ sample, openApp }) => {
   await captureWithText(page, 'Amara Okonkwo', 'recipient');
   await clickButton(page, 'Amara Okonkwo');
   await captureWithText(page, 'No messages yet', 'thread-empty');
+  await clickButton(page, 'Back');
+  await setServerDown(page, true);
+  await clickButton(page, 'Gloria Nakamura');
+  await captureScreen(page, 'messages-thread-loading');
+  await captureWithText(page, 'We could not load this', 'thread-error');
 });
 
 test('a patient with no therapist', async ({ clinic, openApp }) => {

@@ -2,12 +2,15 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { getThreadId, THREAD_OPEN_MS } from '../../../functions/domain/messages/thread';
 import { mergeMessages } from '../../../functions/domain/messages/timeline';
+import i18n from '../../config/i18n';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { showToast } from '../../store/noticeStore';
 import {
   markMessageFailed,
   markMessageSending,
   removePendingMessages,
 } from '../../store/unsentMessageStore';
+import { isThreadOpen } from '../../utils/isThreadOpen';
 import { callAction } from '../client';
 import { useActionMutation } from '../hooks';
 import { queryClient } from '../queryClient';
@@ -89,7 +92,10 @@ export const useSendMessage = (parties, onStored) =>
         attachment ? { timeoutMs: IMAGE_UPLOAD_TIMEOUT_MS } : {},
       ),
     onMutate: markMessageSending,
-    onError: (error, { id }) => markMessageFailed(id, error),
+    onError: (error, { id }) => {
+      markMessageFailed(id, error);
+      if (!isThreadOpen(parties)) showToast(i18n.t('messages.sendFailed'));
+    },
     onSuccess: message => {
       onStored([message]);
       removePendingMessages([message.id]);

@@ -3,6 +3,7 @@ import { useCallback, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReadReceipt } from '../../hooks/useReadReceipt';
+import { useThreadScroll } from '../../hooks/useThreadScroll';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { SHADOWS, SPACING } from '../../theme';
 import { Button } from '../ui';
@@ -11,11 +12,6 @@ import MessageBubble from './MessageBubble';
 import MessageDivider from './MessageDivider';
 import PhotoViewer from './PhotoViewer';
 
-const SCROLL_BEHAVIOR = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.2,
-  animateAutoScrollToBottom: false,
-};
 // A row counts when it is wholly visible, or fills a tenth of the viewport.
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 10 };
 
@@ -26,20 +22,8 @@ const getRowType = row => ((row.image ?? row.attachment) ? 'photo' : 'text');
 const getLastReceivedSequence = rows =>
   rows.reduce((sequence, row) => (row.isOwn ? sequence : Math.max(sequence, row.sequence)), 0);
 
-const isScrolledAway = ({ contentOffset, contentSize, layoutMeasurement }) =>
-  contentSize.height - contentOffset.y - layoutMeasurement.height >
-  layoutMeasurement.height * SCROLL_BEHAVIOR.autoscrollToBottomThreshold;
-
 /** Opens at the first message after `readSequence`, and sends receipts for what it shows. */
-const MessageList = ({
-  listRef,
-  parties,
-  rows,
-  readSequence,
-  otherPartyName,
-  onStartReached,
-  onRetry,
-}) => {
+const MessageList = ({ parties, rows, readSequence, otherPartyName, onStartReached, onRetry }) => {
   const { t } = useTranslation();
   const { formatRelativeDay } = useTimeFormat();
   const { paddingHorizontal } = useContext(ContentPaddingContext);
@@ -48,8 +32,8 @@ const MessageList = ({
   );
   const [firstUnreadId] = useState(rows[firstUnreadIndex]?.id);
   const [viewableSequence, setViewableSequence] = useState(0);
-  const [isAwayFromEnd, setIsAwayFromEnd] = useState(false);
   const [openImageId, setOpenImageId] = useState(null);
+  const { isAwayFromEnd, scrollToEnd, listProps } = useThreadScroll(rows.at(-1));
   useReadReceipt(parties, { viewableSequence, readSequence });
 
   const hasUnreadBelow =
@@ -85,19 +69,17 @@ const MessageList = ({
   return (
     <>
       <FlashList
-        ref={listRef}
+        {...listProps}
         testID="message-list"
         data={rows}
         keyExtractor={getRowId}
         getItemType={getRowType}
         renderItem={renderRow}
         initialScrollIndex={firstUnreadId ? firstUnreadIndex : undefined}
-        maintainVisibleContentPosition={SCROLL_BEHAVIOR}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={handleViewableItemsChanged}
         onStartReached={onStartReached}
         onStartReachedThreshold={1}
-        onScroll={({ nativeEvent }) => setIsAwayFromEnd(isScrolledAway(nativeEvent))}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
       />
@@ -106,7 +88,7 @@ const MessageList = ({
           variant="tinted"
           icon="arrow-down"
           label={t('messages.showNewest')}
-          onPress={() => listRef.current.scrollToEnd({ animated: false })}
+          onPress={scrollToEnd}
           style={styles.newestButton}
         />
       )}

@@ -3,9 +3,10 @@ import { StyleSheet } from 'react-native';
 import { getDateInZone } from '../../../functions/domain/time';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { usePendingMessages } from '../../store/unsentMessageStore';
 import { COLORS, SPACING } from '../../theme';
 import { formatDisciplines } from '../../utils/formatDisciplines';
-import { Avatar, Card, CountBadge, Row, Stack, Text } from '../ui';
+import { Avatar, Card, CountBadge, Row, Stack, StatusPill, Text } from '../ui';
 
 const ThreadCard = ({ thread, onPress }) => {
   const { t } = useTranslation();
@@ -13,6 +14,7 @@ const ThreadCard = ({ thread, onPress }) => {
   const { timeZone, formatTime, formatRelativeDay } = useTimeFormat();
   const { name, disciplines, isAssigned, lastMessageAt, preview, unreadCount } = thread;
   const isUnread = unreadCount > 0;
+  const hasFailedMessage = usePendingMessages(thread.id).some(({ status }) => status === 'failed');
 
   const formatSubtitle = () => {
     if (user.role === 'therapist') return null;
@@ -33,7 +35,10 @@ const ThreadCard = ({ thread, onPress }) => {
   const previewText = formatPreview();
   const timeText = formatLastMessageTime();
   const unreadText = isUnread && t('messages.unreadCount', { count: unreadCount });
-  const label = [name, subtitle, unreadText, timeText, previewText].filter(Boolean).join(', ');
+  const failureText = hasFailedMessage && t('messages.statuses.failed');
+  const label = [name, subtitle, failureText, unreadText, timeText, previewText]
+    .filter(Boolean)
+    .join(', ');
 
   return (
     <Card aria-label={label} tone={isUnread ? 'tint' : undefined} onPress={onPress}>
@@ -61,6 +66,9 @@ const ThreadCard = ({ thread, onPress }) => {
             </Text>
             <CountBadge count={unreadCount} />
           </Row>
+          {failureText && (
+            <StatusPill tone="danger" icon="alert-circle-outline" label={failureText} />
+          )}
         </Stack>
       </Row>
     </Card>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { getReadSequence, getThreadId } from '../../../functions/domain/messages/thread';
@@ -25,7 +25,6 @@ const Conversation = ({ parties, openedThread }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const listRef = useRef(null);
   const threadId = getThreadId(parties);
   const { otherParty, readOnlyReason } = openedThread;
   const { thread, messages, addMessages, hasListenerFailed } = useLiveThread(parties, openedThread);
@@ -47,7 +46,6 @@ const Conversation = ({ parties, openedThread }) => {
       senderId: user.id,
       createdAt: Date.now(),
     });
-    listRef.current?.scrollToEnd({ animated: false });
   };
 
   const loadOlderPage = () => {
@@ -88,7 +86,6 @@ const Conversation = ({ parties, openedThread }) => {
       <View style={styles.messages}>
         {rows.length > 0 ? (
           <MessageList
-            listRef={listRef}
             parties={parties}
             rows={rows}
             readSequence={getReadSequence(thread, user.id)}

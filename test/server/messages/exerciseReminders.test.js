@@ -7,7 +7,8 @@ const REMINDER_TIME = '2027-02-10T01:00Z';
 
 let clinic, patient, plan;
 
-const saveReminderHour = reminderHour => clinic.db.doc(`settings/${patient.id}`).set({ mutedGroups: [], reminderHour });
+const saveReminderHour = reminderHour =>
+  clinic.db.doc(`settings/${patient.id}`).set({ mutedGroups: [], reminderHour });
 
 const countRemindersAfterSweeps = async (...times) => {
   for (const time of times) {
@@ -24,7 +25,9 @@ beforeEach(async () => {
   const therapist = await clinic.addTherapist();
   await clinic.assign(therapist, patient);
   // Due on February 9, 11 and 13.
-  plan = await prescribe(clinic, therapist, patient, { items: [{ exerciseId: 'heel-slides', timesPerWeek: 3 }] });
+  plan = await prescribe(clinic, therapist, patient, {
+    items: [{ exerciseId: 'heel-slides', timesPerWeek: 3 }],
+  });
   await saveReminderHour(17);
 });
 

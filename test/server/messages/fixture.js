@@ -20,6 +20,8 @@ export const createThreadFixture = async () => {
     addAssignedPatient,
     countUnread: user => clinic.transact(context => getUnreadCount(context, user.id)),
     removeTherapist: (patientId = patient.id) =>
-      clinic.transact(async context => removeFromCareTeam(context, await context.store.get('users', patientId), therapist.id)),
+      clinic.transact(async context =>
+        removeFromCareTeam(context, await context.store.get('users', patientId), therapist.id),
+      ),
   };
 };

@@ -5,7 +5,8 @@ import { createThreadFixture } from './fixture.js';
 let clinic, patient, therapist, parties, addAssignedPatient, countUnread, removeTherapist;
 
 beforeEach(async () => {
-  ({ clinic, patient, therapist, parties, addAssignedPatient, countUnread, removeTherapist } = await createThreadFixture());
+  ({ clinic, patient, therapist, parties, addAssignedPatient, countUnread, removeTherapist } =
+    await createThreadFixture());
 });
 
 const sendAsPatient = () => sendMessage(clinic, patient, therapist);
@@ -39,14 +40,19 @@ describe('openThread', () => {
   test('denies a thread with a therapist outside the care team', async () => {
     const { id: therapistId } = await clinic.addTherapist();
 
-    await expect(openThread(patient, { ...parties, therapistId })).rejects.toMatchObject({ reason: 'accessDenied' });
+    await expect(openThread(patient, { ...parties, therapistId })).rejects.toMatchObject({
+      reason: 'accessDenied',
+    });
   });
 
   test('the older page continues where the newest ends', async () => {
     for (let count = 0; count < 32; count += 1) await sendAsPatient();
     const { messages } = await openThread(therapist);
 
-    const olderPage = await clinic.call(therapist, 'messages.listOlderMessages', { ...parties, beforeSequence: messages[0].sequence });
+    const olderPage = await clinic.call(therapist, 'messages.listOlderMessages', {
+      ...parties,
+      beforeSequence: messages[0].sequence,
+    });
 
     expect(olderPage.messages.map(message => message.sequence)).toEqual([1, 2]);
   });
@@ -92,7 +98,9 @@ describe('receipts', () => {
 
 describe('listThreads', () => {
   test('a patient sees their therapist before any message', async () => {
-    expect((await listThreads(patient)).items).toMatchObject([{ name: therapist.name, preview: null }]);
+    expect((await listThreads(patient)).items).toMatchObject([
+      { name: therapist.name, preview: null },
+    ]);
   });
 
   test('a therapist does not see a thread without messages', async () => {
@@ -106,7 +114,10 @@ describe('listThreads', () => {
     await addPatientsWithMessage(20);
     const { nextCursor } = await listThreads(therapist);
 
-    expect(await listThreads(therapist, { cursor: nextCursor })).toMatchObject({ items: [parties], nextCursor: null });
+    expect(await listThreads(therapist, { cursor: nextCursor })).toMatchObject({
+      items: [parties],
+      nextCursor: null,
+    });
   });
 
   test('a page of only former patients is skipped', async () => {
@@ -120,7 +131,9 @@ describe('listThreads', () => {
     await markRead(clinic, therapist, await sendAsPatient());
     const [otherPatient] = await addPatientsWithMessage(1);
 
-    expect((await listThreads(therapist, { filter: 'unread' })).items).toMatchObject([{ patientId: otherPatient.id, unreadCount: 1 }]);
+    expect((await listThreads(therapist, { filter: 'unread' })).items).toMatchObject([
+      { patientId: otherPatient.id, unreadCount: 1 },
+    ]);
   });
 });
 
@@ -139,6 +152,9 @@ describe('after the therapist leaves the care team', () => {
   });
 
   test('the patient keeps a read-only thread', async () => {
-    expect(await openThread(patient)).toMatchObject({ readOnlyReason: 'recipientLeftTeam', messages: [{ text: 'Hello' }] });
+    expect(await openThread(patient)).toMatchObject({
+      readOnlyReason: 'recipientLeftTeam',
+      messages: [{ text: 'Hello' }],
+    });
   });
 });

@@ -6,14 +6,16 @@ import { createThreadFixture } from './fixture.js';
 let clinic, patient, therapist, parties, countUnread, removeTherapist;
 
 beforeEach(async () => {
-  ({ clinic, patient, therapist, parties, countUnread, removeTherapist } = await createThreadFixture());
+  ({ clinic, patient, therapist, parties, countUnread, removeTherapist } =
+    await createThreadFixture());
 });
 
 const sendAsPatient = fields => sendMessage(clinic, patient, therapist, fields);
 
 const sendImage = bytes => sendAsPatient({ imageBase64: bytes.toString('base64') });
 
-const getImage = (user, { image }) => clinic.call(user, 'images.getImage', { imageId: image.id, size: 'full' });
+const getImage = (user, { image }) =>
+  clinic.call(user, 'images.getImage', { imageId: image.id, size: 'full' });
 
 test('a repeated client id changes nothing', async () => {
   const message = await sendAsPatient({ clientId: 'same', text: 'Hello' });
@@ -26,7 +28,9 @@ test('a repeated client id changes nothing', async () => {
 test('the other party’s client id cannot overwrite their message', async () => {
   await sendMessage(clinic, therapist, patient, { clientId: 'same', text: 'Original' });
 
-  await expect(sendAsPatient({ clientId: 'same', text: 'Changed' })).rejects.toMatchObject({ reason: 'accessDenied' });
+  await expect(sendAsPatient({ clientId: 'same', text: 'Changed' })).rejects.toMatchObject({
+    reason: 'accessDenied',
+  });
 });
 
 test('concurrent messages get consecutive sequence numbers', async () => {
@@ -38,11 +42,15 @@ test('concurrent messages get consecutive sequence numbers', async () => {
 test('the push is generic', async () => {
   await sendAsPatient({ text: 'My wound is red' });
 
-  expect(await clinic.listRecords('outbox')).toMatchObject([{ userId: therapist.id, targetId: patient.id, text: 'You have a new message' }]);
+  expect(await clinic.listRecords('outbox')).toMatchObject([
+    { userId: therapist.id, targetId: patient.id, text: 'You have a new message' },
+  ]);
 });
 
 test('a recipient who muted messages gets no push', async () => {
-  await clinic.db.doc(`settings/${therapist.id}`).set({ mutedGroups: ['messages'], reminderHour: null });
+  await clinic.db
+    .doc(`settings/${therapist.id}`)
+    .set({ mutedGroups: ['messages'], reminderHour: null });
   await sendAsPatient();
 
   expect(await clinic.listRecords('outbox')).toEqual([]);
@@ -59,7 +67,10 @@ test('the 61st message in a minute is refused', async () => {
   clinic.setNow(Date.now());
   for (let count = 0; count < 60; count += 1) await sendAsPatient();
 
-  await expect(sendAsPatient()).rejects.toMatchObject({ reason: 'messageRateLimited', details: { limit: 60 } });
+  await expect(sendAsPatient()).rejects.toMatchObject({
+    reason: 'messageRateLimited',
+    details: { limit: 60 },
+  });
 });
 
 test('a former therapist cannot be written to', async () => {

@@ -1,5 +1,11 @@
 import { getMessageTextError, messageSchema } from '../../../functions/domain/messages/schema';
-import { getMessagesPath, getParties, getReadOnlyReason, getReadSequence, sumUnreadCounts } from '../../../functions/domain/messages/thread';
+import {
+  getMessagesPath,
+  getParties,
+  getReadOnlyReason,
+  getReadSequence,
+  sumUnreadCounts,
+} from '../../../functions/domain/messages/thread';
 import { buildMessageRows, mergeMessages } from '../../../functions/domain/messages/timeline';
 import { ticketSchema } from '../../../functions/domain/tickets/form';
 import { PATIENT, THERAPIST } from '../../support/jest/users';
@@ -30,13 +36,18 @@ describe('messageSchema', () => {
   });
 
   test('the error of a long text names the limit', () => {
-    expect(getMessageTextError('x'.repeat(4001)).message).toMatchObject({ reason: 'tooLong', details: { max: 4000 } });
+    expect(getMessageTextError('x'.repeat(4001)).message).toMatchObject({
+      reason: 'tooLong',
+      details: { max: 4000 },
+    });
   });
 });
 
 describe('thread', () => {
   test('both parties get the same path', () => {
-    expect(getMessagesPath(getParties(PATIENT, THERAPIST.id))).toBe(getMessagesPath(getParties(THERAPIST, PATIENT.id)));
+    expect(getMessagesPath(getParties(PATIENT, THERAPIST.id))).toBe(
+      getMessagesPath(getParties(THERAPIST, PATIENT.id)),
+    );
   });
 
   test.each([
@@ -66,23 +77,36 @@ describe('thread', () => {
 
 describe('timeline', () => {
   test('overlapping pages merge in sequence order without duplicates', () => {
-    const merged = mergeMessages([createMessage(2), createMessage(3)], [createMessage(1), createMessage(2)]);
+    const merged = mergeMessages(
+      [createMessage(2), createMessage(3)],
+      [createMessage(1), createMessage(2)],
+    );
     expect(merged.map(message => message.sequence)).toEqual([1, 2, 3]);
   });
 
   test('a receipt covers the messages up to its sequence', () => {
-    const rows = buildRows({ messages: [createMessage(1), createMessage(2)], otherReadSequence: 1 });
+    const rows = buildRows({
+      messages: [createMessage(1), createMessage(2)],
+      otherReadSequence: 1,
+    });
     expect(rows.map(row => row.status)).toEqual(['read', 'sent']);
   });
 
   test('a stored message replaces its pending copy', () => {
     const message = createMessage(1);
-    const rows = buildRows({ messages: [message], pendingMessages: [{ ...message, status: 'failed' }] });
+    const rows = buildRows({
+      messages: [message],
+      pendingMessages: [{ ...message, status: 'failed' }],
+    });
     expect(rows.map(row => row.status)).toEqual(['sent']);
   });
 
   test('days divide in the user’s time zone', () => {
-    const messages = [createMessage(1, '2027-02-09T23:00Z'), createMessage(2, '2027-02-10T04:59Z'), createMessage(3, '2027-02-10T05:00Z')];
+    const messages = [
+      createMessage(1, '2027-02-09T23:00Z'),
+      createMessage(2, '2027-02-10T04:59Z'),
+      createMessage(3, '2027-02-10T05:00Z'),
+    ];
     expect(buildRows({ messages }).map(row => row.isFirstOfDay)).toEqual([true, false, true]);
   });
 });

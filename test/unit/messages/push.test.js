@@ -1,5 +1,10 @@
 import { deleteDoc, setDoc } from 'firebase/firestore';
-import { DEFAULT_SETTINGS, isReminderDue, MUTABLE_GROUPS, setGroupEnabled } from '../../../functions/domain/notifications/settings';
+import {
+  DEFAULT_SETTINGS,
+  isReminderDue,
+  MUTABLE_GROUPS,
+  setGroupEnabled,
+} from '../../../functions/domain/notifications/settings';
 import { PUSH_KINDS } from '../../../functions/domain/push';
 import { registerPush, unregisterPush } from '../../../src/api/pushRegistration';
 import { configureRuntime } from '../../../src/config/runtime';
@@ -16,7 +21,9 @@ describe('push kinds', () => {
   });
 
   test.each([PATIENT, THERAPIST])('a $role can mute every kind that is on by default', user => {
-    const groups = listKindsWithDestination(user).filter(kind => kind !== 'exerciseReminder').map(kind => PUSH_KINDS[kind].group);
+    const groups = listKindsWithDestination(user)
+      .filter(kind => kind !== 'exerciseReminder')
+      .map(kind => PUSH_KINDS[kind].group);
     expect(new Set(MUTABLE_GROUPS[user.role])).toEqual(new Set(groups));
   });
 
@@ -26,7 +33,9 @@ describe('push kinds', () => {
   });
 
   test('enabling a group keeps the others muted', () => {
-    expect(setGroupEnabled({ mutedGroups: ['plans', 'visits'] }, 'plans', true).mutedGroups).toEqual(['visits']);
+    expect(
+      setGroupEnabled({ mutedGroups: ['plans', 'visits'] }, 'plans', true).mutedGroups,
+    ).toEqual(['visits']);
   });
 });
 
@@ -62,7 +71,11 @@ describe('device tokens', () => {
     await registerPush(PATIENT.id);
 
     const [firstReference] = setDoc.mock.calls[0];
-    expect(setDoc).toHaveBeenLastCalledWith(firstReference, { userId: PATIENT.id, token: 'token/1', platform: 'ios' });
+    expect(setDoc).toHaveBeenLastCalledWith(firstReference, {
+      userId: PATIENT.id,
+      token: 'token/1',
+      platform: 'ios',
+    });
   });
 
   test('denied permission saves no token', async () => {
