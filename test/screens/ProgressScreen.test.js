@@ -51,7 +51,7 @@ test('draws a pain chart with one point', async () => {
 test('draws 700 days with the year on the axis', async () => {
   renderProgress(createHistory(createDailyLogs(699, 0), [LONG_PLAN]));
   fireEvent.press(await screen.findByText('All'));
-  expect(await findPlot(/^In a full week, 100%/)).toHaveTextContent(/2026/);
+  expect(await findPlot(/^On average, 100%/)).toHaveTextContent(/2026/);
   expect(await findPlot(/^Pain is about where it started/)).toHaveTextContent(/Feb 28, 2027/);
 });
 
