@@ -7,7 +7,7 @@ export const DAYS_PER_WEEK = 7;
 /** Days since 1970-01-01. */
 export const toEpochDay = date => Date.parse(`${date}T00:00:00Z`) / DAY_MS;
 
-export const fromEpochDay = epochDay => new Date(epochDay * DAY_MS).toISOString().slice(0, 10);
+const fromEpochDay = epochDay => new Date(epochDay * DAY_MS).toISOString().slice(0, 10);
 
 /** Both bounds are inclusive. Empty when `toDate` is before `fromDate`. */
 export const listDates = (fromDate, toDate) => {
