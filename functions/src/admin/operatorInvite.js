@@ -1,0 +1,19 @@
+import { randomUUID } from 'node:crypto';
+import { recordAuditEvent } from '../core/audit.js';
+import { createContext } from '../core/context.js';
+import { createInvite } from './inviteRecords.js';
+
+/** Invites a support agent with no caller: the operator's database credentials authorize it. */
+export const issueOperatorInvite = (services, email) =>
+  createContext(services).transact(async context => {
+    const invite = await createInvite(context, { clientId: randomUUID(), email, role: 'support' });
+    const audit = {
+      action: 'admin.issueOperatorInvite',
+      verb: 'create',
+      recordType: 'invite',
+      recordId: invite.id,
+      patientIds: [],
+    };
+    recordAuditEvent({ ...context, audit }, 'allowed');
+    return invite;
+  });
