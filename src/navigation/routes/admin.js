@@ -1,1 +1,3 @@
-export default {};
+import RedeemInviteScreen from '../../screens/auth/RedeemInviteScreen';
+
+export default { signedOut: { RedeemInvite: RedeemInviteScreen } };
