@@ -2,6 +2,7 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { build } from 'vite';
 
 const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '..');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'out/bundle');
@@ -54,7 +55,20 @@ const buildPhoneBundle = platform => {
   console.log(`${platform}: ${sources.length} modules, ${megabytes} MB of Hermes bytecode`);
 };
 
+const buildConsoleBundle = async () => {
+  const { output } = await build({
+    root: path.join(ROOT_DIRECTORY, 'admin'),
+    logLevel: 'error',
+    // Not admin/dist, which must never hold a build with the placeholder project above.
+    build: { outDir: path.join(OUTPUT_DIRECTORY, 'console') },
+  });
+  const sources = output.flatMap(file => file.moduleIds ?? []);
+  assertReleaseSources('console', sources);
+  console.log(`console: ${sources.length} modules`);
+};
+
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 buildPhoneBundle('ios');
 buildPhoneBundle('android');
+await buildConsoleBundle();

@@ -1,0 +1,16 @@
+export { default as Avatar } from './Avatar';
+export { default as Button } from './Button';
+export { default as Dialog } from './Dialog';
+export { default as EmptyState } from './EmptyState';
+export { default as ErrorNotice } from './ErrorNotice';
+export { default as Field } from './Field';
+export { default as FormDialog } from './FormDialog';
+export { default as Icon } from './Icon';
+export { default as Notice } from './Notice';
+export { default as Page } from './Page';
+export { default as PagedList } from './PagedList';
+export { default as PagedTable } from './PagedTable';
+export { default as SearchBox } from './SearchBox';
+export { default as SegmentedControl } from './SegmentedControl';
+export { default as StatusPill } from './StatusPill';
+export { default as Toast } from './Toast';

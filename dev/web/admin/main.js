@@ -1,0 +1,4 @@
+import { renderConsole } from '../../../admin/renderConsole';
+import { backend } from '../backend';
+
+renderConsole({ backend });
