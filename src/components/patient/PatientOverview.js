@@ -8,6 +8,8 @@ import AdherenceAlertCard from '../alert/AdherenceAlertCard';
 import AlertCard from '../alert/AlertCard';
 import ProgressCharts from '../chart/ProgressCharts';
 import DiagnosisSummary from '../diagnosis/DiagnosisSummary';
+import ShareProgramButton from '../record/ShareProgramButton';
+import ShareReportButton from '../record/ShareReportButton';
 import { EmptyState, Notice, SectionTitle, Stack } from '../ui';
 import { ContentPaddingContext } from '../ui/contentLayout';
 import ExerciseTable from './ExerciseTable';
@@ -22,6 +24,7 @@ const PatientOverview = ({ detail, onRefresh, onOpenSection }) => {
   const contentPadding = useContext(ContentPaddingContext);
   const refreshProps = usePullToRefresh(onRefresh);
   const { patient, alerts, adherenceAlerts, overview } = detail;
+  const hasPlan = overview.exercises.length > 0;
   const openPlanEditor = () => navigation.navigate('PlanEditor', { patientId: patient.id });
   return (
     <ScrollView
@@ -39,7 +42,7 @@ const PatientOverview = ({ detail, onRefresh, onOpenSection }) => {
         ))}
         <DiagnosisSummary patientId={patient.id} codes={patient.diagnosisCodes} />
         {overview.isColleaguePlan && <Notice message={t('patientDetail.colleaguePlan')} />}
-        {overview.exercises.length > 0 ? (
+        {hasPlan ? (
           <>
             <SectionTitle title={t('progress.pastWeek')} />
             <WeekFigures overview={overview} />
@@ -60,13 +63,15 @@ const PatientOverview = ({ detail, onRefresh, onOpenSection }) => {
             <ProgressCharts figures={overview} />
           </>
         )}
-        {overview.exercises.length > 0 && (
+        {hasPlan && (
           <>
             <SectionTitle title={t('patientDetail.exercises')} />
             <ExerciseTable exercises={overview.exercises} />
           </>
         )}
         <PlanTimeline patientId={patient.id} planChanges={overview.planChanges} />
+        {hasChartData(overview) && <ShareReportButton patientId={patient.id} />}
+        {hasPlan && <ShareProgramButton patientId={patient.id} />}
       </Stack>
     </ScrollView>
   );

@@ -4,6 +4,7 @@ import { useProgress } from '../../api/services/Monitoring.Service';
 import ChartSkeleton from '../../components/chart/ChartSkeleton';
 import ProgressCharts from '../../components/chart/ProgressCharts';
 import WeekCard from '../../components/progress/WeekCard';
+import ShareReportButton from '../../components/record/ShareReportButton';
 import { Button, EmptyState, QueryState, Screen } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 
@@ -32,6 +33,7 @@ const ProgressScreen = ({ navigation }) => {
               label={t('progress.addScore')}
               onPress={() => navigation.navigate('RecordOutcome', { patientId: patient.id })}
             />
+            {hasChartData(figures) && <ShareReportButton patientId={patient.id} />}
           </>
         )}
       </QueryState>
