@@ -1,0 +1,33 @@
+import { forEachRecord, queryPage } from '../../../functions/src/core/paging.js';
+import { runInBatch } from '../../../functions/src/core/store.js';
+import { createTestClinic } from '../../support/testClinic.js';
+
+const IDS = ['a', 'b', 'c', 'd', 'e'];
+
+let db;
+beforeEach(async () => {
+  ({ db } = createTestClinic());
+  await Promise.all(IDS.map(id => db.doc(`records/${id}`).set({ at: 1 })));
+});
+
+const visitAll = visitRecord =>
+  runInBatch(db, store =>
+    forEachRecord({ store }, db.collection('records'), { orderBy: 'at', pageSize: 2 }, visitRecord),
+  );
+
+test('records with equal sort values are each visited once across pages', async () => {
+  const visitedIds = [];
+  await visitAll(({ id }) => visitedIds.push(id));
+  expect(visitedIds).toEqual(IDS);
+});
+
+test('a failed record is reported after the others are visited', async () => {
+  const visitRecord = vi.fn().mockRejectedValueOnce(new Error('first record failed'));
+  await expect(visitAll(visitRecord)).rejects.toThrow('first record failed');
+  expect(visitRecord).toHaveBeenCalledTimes(IDS.length);
+});
+
+test('a malformed cursor is refused', async () => {
+  const request = runInBatch(db, store => queryPage({ store }, db.collection('records'), { cursor: 'x' }));
+  await expect(request).rejects.toThrow('invalidValue');
+});
