@@ -53,11 +53,12 @@ export const startEmulators = () => {
       detached: true,
       stdio: ['ignore', 'pipe', 'pipe'],
       env: {
-        ...process.env,
         FUNCTIONS_DISCOVERY_TIMEOUT: '60',
-        // These two keep the CLI offline: no update check, and its notice request stays on loopback.
+        // Keeps the CLI offline, except for its one-time download of the Firestore emulator.
         NO_UPDATE_NOTIFIER: '1',
         HTTPS_PROXY: `http://${HOST}:${PORTS.metadata}`,
+        NO_PROXY: 'storage.googleapis.com',
+        ...process.env,
       },
     },
   );
