@@ -14,18 +14,24 @@ const untestedVersions = listLockedVersions('functions/package-lock.json').filte
   version => !testedVersions.has(version),
 );
 if (untestedVersions.length > 0) {
-  throw new Error(`Run "npm run lock:functions". Untested versions: ${untestedVersions.join(', ')}`);
+  throw new Error(
+    `Run "npm run lock:functions". Untested versions: ${untestedVersions.join(', ')}`,
+  );
 }
 
 const copyDirectory = mkdtempSync(path.join(os.tmpdir(), 'mendstep-functions-'));
 try {
-  cpSync('functions', copyDirectory, { recursive: true, filter: source => path.basename(source) !== 'node_modules' });
+  cpSync('functions', copyDirectory, {
+    recursive: true,
+    filter: source => path.basename(source) !== 'node_modules',
+  });
   // The entry imports some modules lazily, so load each one.
   const modulePaths = readdirSync(path.join(copyDirectory, 'src'), { recursive: true })
     .filter(file => file.endsWith('.js'))
     .map(file => path.join('src', file));
   execFileSync('npm', ['ci', '--loglevel=error'], { cwd: copyDirectory, stdio: 'inherit' });
-  for (const modulePath of ['index.js', ...modulePaths]) await import(path.join(copyDirectory, modulePath));
+  for (const modulePath of ['index.js', ...modulePaths])
+    await import(path.join(copyDirectory, modulePath));
   console.log(`functions: installs alone and loads ${modulePaths.length} modules`);
 } finally {
   rmSync(copyDirectory, { recursive: true });

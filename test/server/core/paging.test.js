@@ -28,6 +28,8 @@ test('a failed record is reported after the others are visited', async () => {
 });
 
 test('a malformed cursor is refused', async () => {
-  const request = runInBatch(db, store => queryPage({ store }, db.collection('records'), { cursor: 'x' }));
+  const request = runInBatch(db, store =>
+    queryPage({ store }, db.collection('records'), { cursor: 'x' }),
+  );
   await expect(request).rejects.toThrow('invalidValue');
 });
