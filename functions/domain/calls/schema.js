@@ -1,18 +1,17 @@
-import { boolean, number, object } from 'yup';
+import { boolean, number } from 'yup';
 import { idField } from '../fields.js';
 import { regionField } from '../regions.js';
+import { visitIdSchema } from '../visits/schema.js';
 
-export const visitReferenceSchema = object({ appointmentId: idField.required() });
-
-export const positionReportSchema = visitReferenceSchema.shape({
+export const positionReportSchema = visitIdSchema.shape({
   latitude: number().min(-90).max(90).required(),
   longitude: number().min(-180).max(180).required(),
   accuracy: number().min(0).required(),
 });
 
-export const visitRegionSchema = visitReferenceSchema.shape({ region: regionField.required() });
+export const visitRegionSchema = visitIdSchema.shape({ region: regionField.required() });
 
-export const leaveRoomSchema = visitReferenceSchema.shape({ sessionId: idField.required() });
+export const leaveRoomSchema = visitIdSchema.shape({ sessionId: idField.required() });
 
 export const joinRoomSchema = leaveRoomSchema.shape({
   hasVideo: boolean().required(),

@@ -1,13 +1,12 @@
+import { isHighPain } from '../logs/rules.js';
 import { listWarningSignIds } from './warningSigns.js';
 
 /** In ascending order. */
 export const RISKS = ['low', 'medium', 'high'];
 
-const HIGH_PAIN = 7;
-
 const RISK_RULES = [
   { id: 'warningSign', risk: 'high', isMet: answers => listWarningSignIds(answers).length > 0 },
-  { id: 'highPain', risk: 'medium', isMet: answers => answers.pain >= HIGH_PAIN },
+  { id: 'highPain', risk: 'medium', isMet: answers => isHighPain(answers.pain) },
   { id: 'painAlert', risk: 'medium', isMet: (answers, metrics) => metrics.hasOpenPainAlert },
   { id: 'worseFunction', risk: 'medium', isMet: answers => answers.functionChange === 'worse' },
 ];

@@ -1,6 +1,7 @@
 // Availability is wall-clock time in the therapist's zone:
 // `{ windows: [{ weekday, start: 'HH:mm', end: 'HH:mm' }], blockedDates: ['YYYY-MM-DD'] }`.
-import { addDays, countDaysBetween, DAY_MS, HOUR_MS, MINUTE_MS, toZonedMoment } from '../time.js';
+import { listDates } from '../monitoring/dates.js';
+import { addDays, DAY_MS, HOUR_MS, MINUTE_MS, toZonedMoment } from '../time.js';
 import { mergeIntervals } from './intervals.js';
 
 /** In display order; 0 is Sunday. */
@@ -28,12 +29,6 @@ export const parseAvailability = stored => ({
   blockedDates: stored?.blockedDates ?? [],
 });
 
-/** Every date from `fromDate` to `toDate`, inclusive. */
-export const listDatesBetween = (fromDate, toDate) =>
-  Array.from({ length: countDaysBetween(fromDate, toDate) + 1 }, (_, index) =>
-    addDays(fromDate, index),
-  );
-
 const toInstant = (time, { date, startAt, endAt }, timeZone) => {
   const [hour, minute] = time.split(':').map(Number);
   // A day without a clock change needs no zone lookup.
@@ -46,7 +41,7 @@ const toInstant = (time, { date, startAt, endAt }, timeZone) => {
 
 /** `{ date, weekday, startAt, endAt }` of each date from `fromDate` to `toDate`. */
 const listDays = ({ fromDate, toDate, timeZone }) => {
-  const dates = listDatesBetween(fromDate, addDays(toDate, 1));
+  const dates = listDates(fromDate, addDays(toDate, 1));
   const midnights = dates.map(date => {
     const [year, month, day] = date.split('-').map(Number);
     return toZonedMoment([year, month - 1, day], timeZone);

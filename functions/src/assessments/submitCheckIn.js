@@ -57,8 +57,7 @@ export const submitCheckIn = {
     };
     await Promise.all([consumeDailyLimit(context), saveCheckIn(context, checkIn)]);
     const signIds = listWarningSignIds(answers);
-    if (signIds.length > 0)
-      await raiseWarningSignAlert(context, { clientId, signIds, checkInId: checkIn.id });
+    if (signIds.length > 0) await raiseWarningSignAlert(context, { clientId, signIds });
     return checkIn;
   },
 };

@@ -9,7 +9,7 @@ import { assertCanSelfReport } from './eligibility.js';
 const REPORTS_PER_HOUR = 30;
 
 /** Alerts the care team to those of `signIds` not yet reported for the check-in `clientId`. */
-export const raiseWarningSignAlert = async (context, { clientId, signIds, checkInId }) => {
+export const raiseWarningSignAlert = async (context, { clientId, signIds }) => {
   const { store, patient, now } = context;
   const lastReport = await store.get('warningSignReports', patient.id);
   const reportedIds = lastReport?.clientId === clientId ? lastReport.signIds : [];
@@ -21,7 +21,7 @@ export const raiseWarningSignAlert = async (context, { clientId, signIds, checkI
     clientId,
     signIds: [...reportedIds, ...newSignIds],
   });
-  const evidence = { id: randomUUID(), at: now, signIds: newSignIds, checkInId };
+  const evidence = { id: randomUUID(), at: now, signIds: newSignIds };
   await raiseAlerts(context, patient, [{ kind: 'warningSign', evidence }]);
 };
 
@@ -38,7 +38,7 @@ export const reportWarningSigns = {
       limit: REPORTS_PER_HOUR,
       windowMs: HOUR_MS,
     });
-    await raiseWarningSignAlert(context, { ...input, checkInId: null });
+    await raiseWarningSignAlert(context, input);
     return { signIds: input.signIds };
   },
 };

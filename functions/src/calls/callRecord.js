@@ -1,16 +1,9 @@
 import { Refusal } from '../../domain/Refusal.js';
-import { getPartyId } from '../../domain/calls/presence.js';
 import { getJoinState, JOIN_LEAD_MINUTES } from '../../domain/visits/joinWindow.js';
-
-export const VISIT_SCOPE = { collection: 'appointments', idField: 'appointmentId' };
-
-/** The guard admits the whole care team; a call and its draft belong to the visit's two parties. */
-export const assertParty = ({ actor, record: visit }) => {
-  if (getPartyId(visit, actor.role) !== actor.id) throw new Refusal('accessDenied');
-};
+import { assertActorIsParty } from '../visits/parties.js';
 
 export const assertCanJoin = context => {
-  assertParty(context);
+  assertActorIsParty(context, context.record);
   const joinState = getJoinState(context.record, context.now);
   if (joinState === 'early') throw new Refusal('joinTooEarly', { minutes: JOIN_LEAD_MINUTES });
   if (joinState === 'closed') throw new Refusal('visitClosed');

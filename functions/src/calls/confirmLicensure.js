@@ -1,7 +1,8 @@
 import { Refusal } from '../../domain/Refusal.js';
 import { getPresence } from '../../domain/calls/presence.js';
 import { visitRegionSchema } from '../../domain/calls/schema.js';
-import { assertCanJoin, getCallRecord, updateCallRecord, VISIT_SCOPE } from './callRecord.js';
+import { VISIT_SCOPE } from '../visits/parties.js';
+import { assertCanJoin, getCallRecord, updateCallRecord } from './callRecord.js';
 import { updatePresence } from './room.js';
 
 /** Releases a held patient. `region` is the one that the therapist was shown. */

@@ -1,15 +1,15 @@
-import { visitReferenceSchema } from '../../domain/calls/schema.js';
+import { visitIdSchema } from '../../domain/visits/schema.js';
+import { assertActorIsParty, VISIT_SCOPE } from '../visits/parties.js';
 import { applyVisitEvent } from '../visits/transitions.js';
-import { assertParty, VISIT_SCOPE } from './callRecord.js';
 import { deleteSignals } from './room.js';
 
 export const endVisit = {
   roles: ['therapist'],
   scope: VISIT_SCOPE,
   audit: { verb: 'update', recordType: 'room' },
-  schema: visitReferenceSchema,
+  schema: visitIdSchema,
   run: async context => {
-    assertParty(context);
+    assertActorIsParty(context, context.record);
     const visit = context.record;
     if (visit.status !== 'completed') await applyVisitEvent(context, visit, 'ended');
     return { roomId: visit.roomId };

@@ -11,8 +11,9 @@ import { joinRoomSchema } from '../../domain/calls/schema.js';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time.js';
 import { queuePush } from '../core/outbox.js';
 import { updateUser } from '../core/users.js';
+import { VISIT_SCOPE } from '../visits/parties.js';
 import { applyVisitEvent } from '../visits/transitions.js';
-import { assertCanJoin, getCallRecord, updateCallRecord, VISIT_SCOPE } from './callRecord.js';
+import { assertCanJoin, getCallRecord, updateCallRecord } from './callRecord.js';
 import { updatePresence } from './room.js';
 
 const TOKEN_LIFETIME_MS = 2 * HOUR_MS;

@@ -1,7 +1,8 @@
 import { areBothPresent, getPresence } from '../../domain/calls/presence.js';
 import { leaveRoomSchema } from '../../domain/calls/schema.js';
 import { isVisitOpen } from '../../domain/visits/states.js';
-import { assertParty, updateCallRecord, VISIT_SCOPE } from './callRecord.js';
+import { assertActorIsParty, VISIT_SCOPE } from '../visits/parties.js';
+import { updateCallRecord } from './callRecord.js';
 import { updatePresence } from './room.js';
 
 /** Leaving does not end the visit. A request for a session that was replaced changes nothing. */
@@ -11,7 +12,7 @@ export const leaveRoom = {
   audit: { verb: 'update', recordType: 'room' },
   schema: leaveRoomSchema,
   run: async (context, { sessionId }) => {
-    assertParty(context);
+    assertActorIsParty(context, context.record);
     const { record: visit, actor, now } = context;
     const presence = getPresence(visit);
     if (!isVisitOpen(visit)) return {};

@@ -1,5 +1,6 @@
 import { positionReportSchema, visitRegionSchema } from '../../domain/calls/schema.js';
-import { assertCanJoin, updateCallRecord, VISIT_SCOPE } from './callRecord.js';
+import { VISIT_SCOPE } from '../visits/parties.js';
+import { assertCanJoin, updateCallRecord } from './callRecord.js';
 
 /** Converts coordinates to a state. The coordinates are never stored. */
 export const reportPosition = {

@@ -1,7 +1,7 @@
 import { Refusal } from '../../domain/Refusal.js';
 import { LIMITS } from '../../domain/limits.js';
 import { addendumSchema } from '../../domain/notes/schema.js';
-import { VISIT_SCOPE } from '../calls/callRecord.js';
+import { VISIT_SCOPE } from '../visits/parties.js';
 import { getAddendaPath } from './noteRecord.js';
 
 /** Each addendum is a document: 50 of the longest would exceed Firestore's 1 MiB in one array. */

@@ -1,7 +1,7 @@
 import { Refusal } from '../../domain/Refusal.js';
-import { visitReferenceSchema } from '../../domain/calls/schema.js';
 import { draftSchema } from '../../domain/notes/schema.js';
-import { VISIT_SCOPE } from '../calls/callRecord.js';
+import { visitIdSchema } from '../../domain/visits/schema.js';
+import { VISIT_SCOPE } from '../visits/parties.js';
 import { createEmptyDraft, getOwnDraft } from './noteRecord.js';
 
 export const saveDraft = {
@@ -27,7 +27,7 @@ export const deleteDraft = {
   roles: ['therapist'],
   scope: VISIT_SCOPE,
   audit: { verb: 'delete', recordType: 'note' },
-  schema: visitReferenceSchema,
+  schema: visitIdSchema,
   run: async context => {
     const { record: visit, store } = context;
     if (await getOwnDraft(context)) {

@@ -1,7 +1,7 @@
 import { Refusal } from '../../domain/Refusal.js';
-import { visitReferenceSchema } from '../../domain/calls/schema.js';
 import { EMPTY_SECTIONS, getSections } from '../../domain/notes/sections.js';
-import { VISIT_SCOPE } from '../calls/callRecord.js';
+import { visitIdSchema } from '../../domain/visits/schema.js';
+import { VISIT_SCOPE } from '../visits/parties.js';
 import { loadCurrentHeader } from './noteRecord.js';
 import { describeSignedNote } from './signedNote.js';
 
@@ -10,7 +10,7 @@ export const getNote = {
   roles: ['patient', 'therapist'],
   scope: VISIT_SCOPE,
   audit: { verb: 'read', recordType: 'note' },
-  schema: visitReferenceSchema,
+  schema: visitIdSchema,
   run: async context => {
     const { record: visit, actor, store } = context;
     const note = await store.get('notes', visit.id);

@@ -1,10 +1,10 @@
-import { visitReferenceSchema } from '../../domain/calls/schema.js';
 import { summarizeOutcomes } from '../../domain/notes/header.js';
 import { getSummaryPeriod, summarizeProgress } from '../../domain/notes/progress.js';
 import { getDateInZone } from '../../domain/time.js';
+import { visitIdSchema } from '../../domain/visits/schema.js';
 import { getOutcomeSeries } from '../assessments/outcomeSeries.js';
-import { VISIT_SCOPE } from '../calls/callRecord.js';
 import { getHistory } from '../monitoring/summary.js';
+import { VISIT_SCOPE } from '../visits/parties.js';
 
 /** The latest earlier visit in the same discipline whose `field` equals `value`. */
 const findPreviousVisit = async ({ db, store, record: visit }, field, value) => {
@@ -25,7 +25,7 @@ export const getProgressSummary = {
   roles: ['therapist'],
   scope: VISIT_SCOPE,
   audit: { verb: 'read', recordType: 'progress' },
-  schema: visitReferenceSchema,
+  schema: visitIdSchema,
   run: async context => {
     const { record: visit, patient } = context;
     const [previousVisit, history, outcomeSeries] = await Promise.all([
@@ -52,7 +52,7 @@ export const getPreviousPlan = {
   roles: ['therapist'],
   scope: VISIT_SCOPE,
   audit: { verb: 'read', recordType: 'note' },
-  schema: visitReferenceSchema,
+  schema: visitIdSchema,
   run: async context => {
     const previousVisit = await findPreviousVisit(context, 'hasSignedNote', true);
     if (!previousVisit) return { plan: '' };

@@ -2,7 +2,8 @@ import { Refusal } from '../../domain/Refusal.js';
 import { buildNoteHeader } from '../../domain/notes/header.js';
 import { EMPTY_SECTIONS } from '../../domain/notes/sections.js';
 import { getOutcomeSeries } from '../assessments/outcomeSeries.js';
-import { assertParty, getCallRecord } from '../calls/callRecord.js';
+import { getCallRecord } from '../calls/callRecord.js';
+import { assertActorIsParty } from '../visits/parties.js';
 
 export const getAddendaPath = appointmentId => `notes/${appointmentId}/addenda`;
 
@@ -19,7 +20,7 @@ export const createEmptyDraft = visit => ({
 
 /** The caller's draft of the visit's note, or null if there is none. */
 export const getOwnDraft = async context => {
-  assertParty(context);
+  assertActorIsParty(context, context.record);
   const note = await context.store.get('notes', context.record.id);
   if (note?.status === 'signed') throw new Refusal('noteSigned');
   return note;

@@ -2,7 +2,7 @@ import { Refusal } from '../../domain/Refusal.js';
 import { signatureSchema } from '../../domain/notes/schema.js';
 import { NOTE_SECTIONS } from '../../domain/notes/sections.js';
 import { isVisitOpen } from '../../domain/visits/states.js';
-import { assertParty, VISIT_SCOPE } from '../calls/callRecord.js';
+import { assertActorIsParty, VISIT_SCOPE } from '../visits/parties.js';
 import { createEmptyDraft, loadCurrentHeader } from './noteRecord.js';
 import { describeSignedNote } from './signedNote.js';
 
@@ -13,7 +13,7 @@ export const signNote = {
   audit: { verb: 'update', recordType: 'note' },
   schema: signatureSchema,
   run: async (context, { sections }) => {
-    assertParty(context);
+    assertActorIsParty(context, context.record);
     const { record: visit, store, now } = context;
     if (isVisitOpen(visit)) throw new Refusal('noteVisitOpen');
     const [storedNote, header] = await Promise.all([

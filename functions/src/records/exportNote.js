@@ -1,5 +1,5 @@
 import { Refusal } from '../../domain/Refusal.js';
-import { visitReferenceSchema } from '../../domain/calls/schema.js';
+import { visitIdSchema } from '../../domain/visits/schema.js';
 import { loadSignedNote } from '../notes/signedNote.js';
 import { VISIT_SCOPE } from '../visits/parties.js';
 import { createDocumentFormat } from './documentFormat.js';
@@ -10,7 +10,7 @@ export const exportNote = {
   roles: ['patient', 'therapist'],
   scope: VISIT_SCOPE,
   audit: { verb: 'export', recordType: 'note' },
-  schema: visitReferenceSchema,
+  schema: visitIdSchema,
   run: async (context, { appointmentId }) => {
     const note = await loadSignedNote(context, appointmentId);
     if (!note) throw new Refusal('noteNotSigned');

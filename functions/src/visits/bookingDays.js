@@ -1,8 +1,8 @@
 // `bookingDays/{userId}_{date}` holds one user's reserved intervals on one date. Bookings lock
 // these documents instead of a query. Dates are UTC, so a change of time zone moves nothing.
 import { FieldValue } from 'firebase-admin/firestore';
+import { listDates } from '../../domain/monitoring/dates.js';
 import { addDays, getDateInZone } from '../../domain/time.js';
-import { listDatesBetween } from '../../domain/visits/availability.js';
 import { doIntervalsOverlap } from '../../domain/visits/intervals.js';
 
 const RETENTION_DAYS = 7;
@@ -10,7 +10,7 @@ const RETENTION_DAYS = 7;
 const getDayId = (userId, date) => `${userId}_${date}`;
 
 const listUtcDates = ({ startAt, endAt }) =>
-  listDatesBetween(getDateInZone(startAt, 'UTC'), getDateInZone(endAt - 1, 'UTC'));
+  listDates(getDateInZone(startAt, 'UTC'), getDateInZone(endAt - 1, 'UTC'));
 
 const listReservations = days => {
   // A visit that crosses UTC midnight is in two documents under the same key.

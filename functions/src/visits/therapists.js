@@ -1,3 +1,4 @@
+import { listLicenseStates } from '../../domain/calls/licensure.js';
 import { therapistListSchema } from '../../domain/visits/schema.js';
 import { queryPage } from '../core/paging.js';
 
@@ -23,7 +24,7 @@ export const toTherapistView = (therapist, patient) => ({
   id: therapist.id,
   name: therapist.name,
   timezone: therapist.timezone,
-  licenseStates: [therapist.licenseState, ...therapist.otherLicenseStates],
+  licenseStates: listLicenseStates(therapist),
   isOnCareTeam: patient.therapistIds.includes(therapist.id),
 });
 

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { listLicenseStates } from '../../../functions/domain/calls/licensure';
 import { formatPhone } from '../../../functions/domain/formatPhone';
 import { getRegionName } from '../../../functions/domain/regions';
 import { formatCalendarDate } from '../../../functions/domain/time';
@@ -8,7 +9,7 @@ import { Avatar, Button, Card, Row, Stack, Text } from '../ui';
 const DetailsCard = ({ user, onEdit }) => {
   const { t, i18n } = useTranslation();
   const isTherapist = user.role === 'therapist';
-  const licenseStates = isTherapist ? [user.licenseState, ...user.otherLicenseStates] : [];
+  const licenseStates = isTherapist ? listLicenseStates(user) : [];
   const details = Object.entries({
     dob: user.dob && formatCalendarDate(user.dob, 'LL', i18n.language),
     guardian: user.guardianName,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { listDatesBetween } from '../../../functions/domain/visits/availability';
+import { listDates } from '../../../functions/domain/monitoring/dates';
 import { createBlockedRangeSchema } from '../../../functions/domain/visits/availabilityForms';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { FormDateField } from '../ui';
@@ -13,7 +13,7 @@ const BlockDatesSheet = ({ windows, blockedDates, today, onClose }) => {
   );
 
   const buildAvailability = ({ fromDate, toDate }) => {
-    const addedDates = listDatesBetween(fromDate, toDate || fromDate);
+    const addedDates = listDates(fromDate, toDate || fromDate);
     return { windows, blockedDates: [...new Set([...blockedDates, ...addedDates])].sort() };
   };
 

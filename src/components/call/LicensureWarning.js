@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { listLicenseStates } from '../../../functions/domain/calls/licensure';
 import { formatLocation } from '../../../functions/domain/format/note';
 import { getRegionName } from '../../../functions/domain/regions';
 import { useConfirmLicensure, useDeclineLicensure } from '../../api/services/Call.Service';
@@ -9,12 +10,12 @@ import { Button, ErrorNotice, Notice, Text } from '../ui';
 
 const LicensureWarning = ({ appointmentId, details: { peerName, location } }) => {
   const { t, i18n } = useTranslation();
-  const { licenseState, otherLicenseStates } = useCurrentUser();
+  const therapist = useCurrentUser();
   const confirmation = useConfirmLicensure();
   const cancellation = useDeclineLicensure();
   useAnnouncement(t('licensure.title'));
 
-  const licenses = [licenseState, ...otherLicenseStates]
+  const licenses = listLicenseStates(therapist)
     .map(state => getRegionName(state, i18n.language))
     .join(', ');
 

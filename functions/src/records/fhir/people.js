@@ -1,3 +1,4 @@
+import { listLicenseStates } from '../../../domain/calls/licensure.js';
 import { formatDiagnosis } from '../../../domain/diagnoses/index.js';
 import { getRegionName } from '../../../domain/regions.js';
 import { createConcept, createHl7Concept, createReference, createResource } from './elements.js';
@@ -28,7 +29,7 @@ export const buildPractitioner = (therapist, { t, language }) => {
     t('document.record.license', { state: getRegionName(state, language) });
   const qualifications = [
     ...therapist.disciplines.map(discipline => t(`disciplines.${discipline}`)),
-    ...[therapist.licenseState, ...therapist.otherLicenseStates].map(describeLicense),
+    ...listLicenseStates(therapist).map(describeLicense),
   ];
   return createResource('Practitioner', therapist.id, {
     name: [{ text: therapist.name }],
