@@ -8,7 +8,7 @@ const EXPORT_TIMEOUT_MS = 3 * MINUTE_MS;
 
 /**
  * Downloads the file that `actionName` returns, then opens the share sheet. The callback of
- * `mutate` does not run after an unmount, so the sheet never opens over an unrelated screen.
+ * `mutate` does not run after an unmount, so closing the screen or signing out cancels sharing.
  */
 const useFileExport = actionName => {
   const options = { gcTime: 0, meta: { skipInvalidation: true } };
