@@ -126,6 +126,9 @@
   background-color: var(--color-sunken);
   color: inherit;
   font: inherit;
+}
+
+textarea {
   resize: vertical;
 }
 
@@ -260,6 +263,7 @@ input:is([type='checkbox'], [type='radio']) {
 .pill {
   display: inline-block;
   padding: var(--space-xs) var(--space-md);
+  border: 1px solid;
   border-radius: var(--radius-pill);
   font: var(--font-label);
   white-space: nowrap;

@@ -214,6 +214,8 @@ dialog::backdrop {
 
   .sidebar {
     position: static;
+    justify-content: space-between;
+    gap: var(--space-md);
     height: auto;
     padding: var(--space-lg);
   }
@@ -221,9 +223,13 @@ dialog::backdrop {
   .sidebar,
   .sidebar nav,
   .sidebar-account {
-    flex: auto;
     flex-flow: row wrap;
     align-items: center;
+  }
+
+  .sidebar nav {
+    flex-basis: 100%;
+    order: 1;
   }
 
   .page {

@@ -2,6 +2,7 @@ import { sampleTest as test } from '../support/browser/fixtures.js';
 import { getField, pressButton } from '../support/browser/accountSteps.js';
 import { captureScreen } from '../support/browser/captureScreen.js';
 import { getRow, inviteTherapist, openConsole, openSection } from '../support/browser/console.js';
+import { setServerDown } from '../support/browser/network.js';
 
 const captureWithText = async (page, name, text) => {
   await page.getByText(text).filter({ visible: true }).first().waitFor();
@@ -78,12 +79,12 @@ test('audit log', async ({ sample, openApp }) => {
   await openSection(page, 'Audit log');
   await captureWithText(page, 'audit-log', 'Show more');
 
-  await page.route('**/us-central1/admin', () => {});
+  await page.route('**/admin', () => {});
   await getField(page, 'Outcome').selectOption('refused');
   await page.getByRole('status', { name: 'Loading' }).waitFor();
   await captureScreen(page, 'admin-loading');
 
-  await page.route('**/us-central1/admin', route => route.abort());
+  await setServerDown(page, true);
   await getField(page, 'Outcome').selectOption('denied');
   await captureWithText(page, 'error', 'We could not load this');
 });

@@ -52,7 +52,7 @@ const DeactivateTherapistDialog = ({ member, onClose }) => {
               excludedIds: [member.id],
               bookableDisciplines: member.credentials.disciplines,
             }}
-            emptyMessage="It takes an active, board-certified therapist of the same discipline."
+            emptyMessage="Invite a board-certified therapist of the same discipline first."
             value={successor}
             onChange={setSuccessor}
           />
