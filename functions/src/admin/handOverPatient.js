@@ -5,6 +5,7 @@ import { releaseVisitTime, reserveVisitTime } from '../visits/bookingDays.js';
 import { addToCareTeam, removeFromCareTeam } from '../visits/careTeam.js';
 import { buildVisitsQuery } from '../visits/queries.js';
 import { assertSlotBookable } from '../visits/slotChecks.js';
+import { transferPlanMonitoring } from './planMonitoring.js';
 
 const listOpenVisits = (context, patient, therapist) =>
   context.store.query(
@@ -47,12 +48,16 @@ const moveVisit = (context, visit, successor) => {
   reserveVisitTime(context, { ...visit, therapistId: successor.id });
 };
 
-const assignSuccessor = async (context, patient, therapist) => {
-  const { handover } = therapist;
-  if (!handover.successorId || patient.status !== 'active') return;
-  const successor = await context.store.get('users', handover.successorId);
-  if (successor.status !== 'active') return;
+/** Null when no successor was named, or when their account or the patient's has been closed. */
+const findSuccessor = async ({ store }, patient, { successorId }) => {
+  if (!successorId || patient.status !== 'active') return null;
+  const successor = await store.get('users', successorId);
+  return successor.status === 'active' ? successor : null;
+};
 
+const assignSuccessor = async (context, { patient, therapist, successor }) => {
+  if (!successor) return;
+  const { handover } = therapist;
   let { movedVisitCount } = handover;
   for (const visit of await listOpenVisits(context, patient, therapist)) {
     if (await canMoveVisit(context, visit, successor)) {
@@ -66,11 +71,12 @@ const assignSuccessor = async (context, patient, therapist) => {
   recordCareTeamEvent(context, handover, patient, 'update');
 };
 
-const removeTherapist = async (context, patient, therapist) => {
+const removeTherapist = async (context, { patient, therapist, successor }) => {
   const { handover } = therapist;
   const [closedVisits] = await Promise.all([
     listOpenVisits(context, patient, therapist),
     removeFromCareTeam(createAgentContext(context, handover), patient, therapist.id),
+    successor && transferPlanMonitoring(context, patient, therapist, successor),
   ]);
   updateUser(context, therapist, {
     handover: {
@@ -92,7 +98,8 @@ export const handOverPatient = async (context, patientId, therapistId) => {
       const userIds = [patientId, therapistId];
       const [patient, therapist] = await transaction.store.getMany('users', userIds);
       if (therapist.handover.isPending && patient.therapistIds.includes(therapistId)) {
-        await runStep(transaction, patient, therapist);
+        const successor = await findSuccessor(transaction, patient, therapist.handover);
+        await runStep(transaction, { patient, therapist, successor });
       }
     });
   }

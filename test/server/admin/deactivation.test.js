@@ -1,11 +1,12 @@
 import { issueInvite } from '../../../dev/clinic/invites.js';
+import { prescribe } from '../../../dev/clinic/plans.js';
 import {
   bookVisit,
   createBookingInput,
   createWindows,
   setAvailability,
 } from '../../../dev/clinic/visits.js';
-import { HOUR_MS, SECOND_MS } from '../../../functions/domain/time.js';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '../../../functions/domain/time.js';
 import { createUser } from '../../../functions/src/accounts/createUser.js';
 import { createSupportFixture, expectRefusal } from './fixture.js';
 
@@ -64,6 +65,7 @@ describe('therapists', () => {
         role: 'patient',
         name: 'Pat Lee',
         language: 'en',
+        timezone: 'America/New_York',
         therapistIds: [therapist.id],
       };
       for (let index = 0; index < patientCount; index += 1) {
@@ -132,6 +134,26 @@ describe('therapists', () => {
     expect(await clinic.listRecords('outbox', { userId: patient.id })).toMatchObject([
       { kind: 'careTeam' },
     ]);
+  });
+
+  describe('with a plan that the patient has stopped following', () => {
+    beforeEach(async () => {
+      clinic.setNow(NOW - 10 * DAY_MS);
+      await prescribe(clinic, therapist, patient, { templateId: 'knee-replacement' });
+      clinic.setNow(NOW);
+      await handOverTo(successor);
+    });
+
+    test('the successor sees the adherence alert', async () => {
+      const { patients } = await clinic.call(successor, 'monitoring.getCaseload');
+      expect(patients).toMatchObject([{ adherencePercent: 0, alertKinds: ['adherence'] }]);
+    });
+
+    test('the plan keeps its author', async () => {
+      expect(await clinic.listRecords('plans')).toMatchObject([
+        { status: 'active', therapistId: therapist.id },
+      ]);
+    });
   });
 
   test('without a successor, visits are cancelled', async () => {

@@ -57,7 +57,11 @@ export default {
   listInvites: async () => ({ cursor: null }),
   listStaff: async () => ({ search: '', cursor: null }),
   listTickets: async () => ({ status: 'open', category: 'bug', cursor: null }),
-  reactivateStaff: deactivateColleague,
+  reactivateStaff: async ({ clinic, supportAgent }) => {
+    const input = await deactivateColleague({ clinic, supportAgent });
+    await clinic.call(supportAgent, 'admin.continueHandover', input);
+    return input;
+  },
   redeemInvite: async ({ clinic, supportAgent, caller }) => {
     if (!caller.role) {
       return buildRedemptionInput(await issueInvite(clinic, supportAgent, { email: caller.email }));
