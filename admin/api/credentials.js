@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { sendPasswordResetEmail, signInWithEmailAndPassword } from 'firebase/auth';
 import { US_TIME_ZONES } from '../../functions/domain/accounts/timeZones';
 import { isValidTimeZone } from '../../functions/domain/time';
-import { awaitAuth } from '../../src/api/authErrors';
+import { awaitAuth, ignoreUnknownAddress } from '../../src/api/authErrors';
 import { redeemInvite } from '../../src/api/inviteRedemption';
 import { getBackend } from '../../src/config/runtime';
 import { openSession } from './session';
@@ -23,10 +23,7 @@ export const useSignIn = () =>
 export const usePasswordReset = () =>
   useMutation({
     mutationFn: ({ email }) =>
-      awaitAuth(sendPasswordResetEmail(getBackend().auth, email)).catch(error => {
-        // An unknown address must look the same as a known one.
-        if (error.reason !== 'wrongCredentials') throw error;
-      }),
+      awaitAuth(sendPasswordResetEmail(getBackend().auth, email)).catch(ignoreUnknownAddress),
   });
 
 export const useInviteRedemption = () =>

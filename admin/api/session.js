@@ -1,12 +1,11 @@
 import { onAuthStateChanged, signOut } from 'firebase/auth';
 import { create } from 'zustand';
 import { Refusal } from '../../functions/domain/Refusal';
+import { SESSION_END_REASONS } from '../../src/api/authErrors';
 import { callAction } from '../../src/api/client';
 import { queryClient } from '../../src/api/queryClient';
 import { getBackend } from '../../src/config/runtime';
 import { getMsUntilIdleTimeout, recordActivity } from './idleTimer';
-
-const SESSION_END_REASONS = ['accountInactive', 'sessionEnded'];
 
 export const useConsoleSession = create(() => ({
   isRestored: false,

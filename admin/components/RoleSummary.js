@@ -1,7 +1,8 @@
+import { listLicenseStates } from '../../functions/domain/calls/licensure';
 import { formatDisciplines } from '../../src/utils/formatDisciplines';
 
-export const formatLicenses = ({ licenseState, otherLicenseStates }) =>
-  `Licensed in ${[licenseState, ...otherLicenseStates].join(', ')}`;
+export const formatLicenses = credentials =>
+  `Licensed in ${listLicenseStates(credentials).join(', ')}`;
 
 /** `credentials` is null for a support agent. */
 const RoleSummary = ({ credentials }) => {

@@ -91,6 +91,12 @@
   gap: var(--space-md);
 }
 
+.sidebar-account .lines > * {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
 .brand {
   display: flex;
   align-items: center;

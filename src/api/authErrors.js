@@ -16,8 +16,15 @@ const REASONS_BY_CODE = {
   'auth/timeout': 'unreachable',
 };
 
+export const SESSION_END_REASONS = ['accountInactive', 'sessionEnded'];
+
 /** Settles a Firebase Auth `request` like `callAction`: it rejects only with a Refusal. */
 export const awaitAuth = request =>
   request.catch(error => {
     throw new Refusal(REASONS_BY_CODE[error.code] ?? 'unknown');
   });
+
+/** For a password reset, where an unknown address must look the same as a known one. */
+export const ignoreUnknownAddress = error => {
+  if (error.reason !== 'wrongCredentials') throw error;
+};

@@ -5,14 +5,13 @@ import { getBackend, getDevice } from '../config/runtime';
 import { answerConfirmation } from '../store/noticeStore';
 import { useSessionStore } from '../store/sessionStore';
 import { getDeviceLanguage } from '../utils/deviceLocale';
-import { awaitAuth } from './authErrors';
+import { awaitAuth, SESSION_END_REASONS } from './authErrors';
 import { callAction } from './client';
 import { clearOfflineCache, restoreOfflineCache } from './offlineCache';
 import { unregisterPush } from './pushRegistration';
 import { queryClient } from './queryClient';
 
 const STORAGE_KEY = 'session';
-const SESSION_END_REASONS = ['accountInactive', 'sessionEnded'];
 
 // Incremented by each sign-out, so that work in flight cannot revive the ended session.
 let generation = 0;

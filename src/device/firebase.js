@@ -11,6 +11,5 @@ export const PHONE_BACKEND_OPTIONS = {
 export const createPhoneBackend = ({ apiKey, projectId }) =>
   createBackend({
     config: { apiKey, projectId },
-    functionsOrigin: `https://us-central1-${projectId}.cloudfunctions.net`,
     ...PHONE_BACKEND_OPTIONS,
   });

@@ -11,7 +11,7 @@ import { Refusal } from '../../../functions/domain/Refusal';
 import i18n from '../../config/i18n';
 import { getBackend } from '../../config/runtime';
 import { useSessionStore } from '../../store/sessionStore';
-import { awaitAuth } from '../authErrors';
+import { awaitAuth, ignoreUnknownAddress } from '../authErrors';
 import { callAction } from '../client';
 import { endSession, refreshSession } from '../session';
 
@@ -51,10 +51,7 @@ export const useLoginDiscard = () =>
 export const usePasswordReset = () =>
   useMutation({
     mutationFn: ({ email }) =>
-      awaitAuth(sendPasswordResetEmail(getLocalizedAuth(), email)).catch(error => {
-        // An unknown address must look the same as a known one.
-        if (error.reason !== 'wrongCredentials') throw error;
-      }),
+      awaitAuth(sendPasswordResetEmail(getLocalizedAuth(), email)).catch(ignoreUnknownAddress),
   });
 
 export const usePasswordChange = () =>
