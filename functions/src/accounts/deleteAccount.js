@@ -1,6 +1,7 @@
 import { object } from 'yup';
 import { Refusal } from '../../domain/Refusal.js';
 import { MINUTE_MS } from '../../domain/time.js';
+import { recordSystemEvent } from '../core/audit.js';
 import { logFailure } from '../core/errors.js';
 import { forEachRecord } from '../core/paging.js';
 import { runInBatch } from '../core/store.js';
@@ -13,14 +14,23 @@ import { getSignInTime } from './sessions.js';
 const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;
 const OWNED_COLLECTIONS = ['deviceTokens', 'tickets', 'outbox'];
 
+const leaveCareTeam = async (context, patientId, therapistId) => {
+  await removeFromCareTeam(context, await context.store.get('users', patientId), therapistId);
+  recordSystemEvent(context, {
+    action: 'accounts.purgeDeletedAccounts',
+    verb: 'update',
+    recordType: 'careTeam',
+    recordId: patientId,
+    patientIds: [patientId],
+  });
+};
+
 const leaveCareTeams = (context, therapistId) => {
   const patients = context.db
     .collection('users')
     .where('therapistIds', 'array-contains', therapistId);
   return forEachRecord(context, patients, {}, ({ id }) =>
-    context.transact(async transaction =>
-      removeFromCareTeam(transaction, await transaction.store.get('users', id), therapistId),
-    ),
+    context.transact(transaction => leaveCareTeam(transaction, id, therapistId)),
   );
 };
 

@@ -1,4 +1,5 @@
 import { applyDeadline } from '../../domain/checkIns/status.js';
+import { recordSystemEvent } from '../core/audit.js';
 import { forEachRecord } from '../core/paging.js';
 import { saveCheckIn } from './latestCheckIn.js';
 
@@ -11,6 +12,13 @@ export const failOverdueCheckIns = {
     return forEachRecord(context, query, { orderBy: 'deadlineAt' }, ({ id }) =>
       context.transact(async transaction => {
         const checkIn = await transaction.store.get('checkIns', id);
+        recordSystemEvent(transaction, {
+          action: 'assessments.failOverdueCheckIns',
+          verb: 'update',
+          recordType: 'checkIn',
+          recordId: id,
+          patientIds: [checkIn.patientId],
+        });
         await saveCheckIn(transaction, applyDeadline(checkIn, transaction.now));
       }),
     );

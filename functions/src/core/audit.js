@@ -10,3 +10,7 @@ export const recordAuditEvent = ({ store, now, login, actor, audit }, outcome, r
     reason,
     at: now,
   });
+
+/** Buffers the event of work that has no caller. `audit` has the fields of `context.audit`. */
+export const recordSystemEvent = ({ store, now }, audit) =>
+  recordAuditEvent({ store, now, audit }, 'allowed');

@@ -1,9 +1,17 @@
+import { recordSystemEvent } from '../core/audit.js';
 import { forEachRecord } from '../core/paging.js';
 import { listAdherenceChanges, syncAdherenceAlerts } from './adherenceAlerts.js';
 import { getRollingWindow, parseSummary } from './summary.js';
 
 const syncPatient = async (context, patientId) => {
   const summary = parseSummary(await context.store.get('summaries', patientId));
+  recordSystemEvent(context, {
+    action: 'monitoring.sweepAdherence',
+    verb: 'update',
+    recordType: 'alert',
+    recordId: patientId,
+    patientIds: [patientId],
+  });
   await syncAdherenceAlerts(context, summary, getRollingWindow(context, summary));
 };
 

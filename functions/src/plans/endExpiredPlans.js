@@ -1,5 +1,6 @@
 import { isPlanActive } from '../../domain/plans/schedule.js';
 import { getDateInZone } from '../../domain/time.js';
+import { recordSystemEvent } from '../core/audit.js';
 import { forEachRecord } from '../core/paging.js';
 import { recordPlanChange } from '../monitoring/planChanges.js';
 import { updatePlan } from './updatePlan.js';
@@ -11,6 +12,13 @@ const endPlanIfExpired = async (context, { id, patientId }) => {
   ]);
   const today = getDateInZone(context.now, patient.timezone);
   if (plan.status !== 'active' || isPlanActive(plan, today)) return;
+  recordSystemEvent(context, {
+    action: 'plans.endExpiredPlans',
+    verb: 'update',
+    recordType: 'plan',
+    recordId: id,
+    patientIds: [patientId],
+  });
   await recordPlanChange(context, patient, [updatePlan(context, plan, { status: 'ended' })]);
 };
 

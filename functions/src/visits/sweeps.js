@@ -1,6 +1,7 @@
 // Each sweep reads a visit again inside its transaction, so a concurrent join or sweep wins.
 import { getDueReminderKind, getNextReminderAt } from '../../domain/visits/reminders.js';
 import { getVisitDeadline, isVisitOverdue, OPEN_STATUSES } from '../../domain/visits/states.js';
+import { recordSystemEvent } from '../core/audit.js';
 import { forEachRecord } from '../core/paging.js';
 import { notifyParties } from './parties.js';
 import { applyVisitEvent } from './transitions.js';
@@ -9,6 +10,13 @@ const closeVisitIfOverdue = async (context, visitId) => {
   const visit = await context.store.get('appointments', visitId);
   if (!isVisitOverdue(visit, context.now)) return;
   const { status } = applyVisitEvent(context, visit, getVisitDeadline(visit).event);
+  recordSystemEvent(context, {
+    action: 'visits.closeOverdueVisits',
+    verb: 'update',
+    recordType: 'appointment',
+    recordId: visitId,
+    patientIds: [visit.patientId],
+  });
   if (status === 'cancelled') await notifyParties(context, [visit], 'visitCancelled');
 };
 
