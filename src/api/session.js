@@ -50,8 +50,10 @@ export const refreshSession = async () => {
   // The verification link is opened outside the app.
   if (!authUser.emailVerified) await awaitAuth(authUser.reload());
   const { claims } = await awaitAuth(authUser.getIdTokenResult());
-  // The security rules read the role from the token.
-  if (user && claims.role !== user.role) await awaitAuth(authUser.getIdToken(true));
+  // The server reads the role and the email verification from the token.
+  const isRoleStale = user && claims.role !== user.role;
+  const isVerificationStale = authUser.emailVerified && !claims.email_verified;
+  if (isRoleStale || isVerificationStale) await awaitAuth(authUser.getIdToken(true));
   if (generation !== startGeneration) return null;
 
   const login = {

@@ -15,7 +15,9 @@ const findAccount = async (context, address) => {
     return { login, user };
   }
   const user = await context.transact(transaction => findUserByVerifiedPhone(transaction, address));
-  return { login: user && (await context.auth.getUser(user.id)), user };
+  const login = user && (await context.auth.getUser(user.id));
+  // A change of email ends SMS sign-in even before `getProfile` has stored it.
+  return user && login.email === user.email ? { login, user } : { login: null, user: null };
 };
 
 /** A code is stored for every address, so no reply shows whether the address has an account. */

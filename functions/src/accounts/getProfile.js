@@ -11,8 +11,11 @@ const toProfile = user =>
 // Firebase changes the address when its link is opened. The token may be stale, so Auth decides.
 const syncEmail = async (context, user) => {
   const { email } = await context.auth.getUser(user.id);
-  await context.transact(async transaction => updateUser(transaction, user, { email }));
-  return { ...user, email };
+  if (email === user.email) return user;
+  // The new address may belong to someone other than the phone's owner.
+  const changes = { email, verifiedPhone: null };
+  await context.transact(async transaction => updateUser(transaction, user, changes));
+  return { ...user, ...changes };
 };
 
 export const getProfile = {

@@ -6,9 +6,11 @@ import { assertCanDeliver, deliverCode } from './codeDelivery.js';
 import { consumeSendLimit, issueCode, redeemCode } from './codes.js';
 import { findUserByVerifiedPhone } from './logins.js';
 
-const getCodeTarget = user => {
-  if (!user.phone) throw new Refusal('phoneMissing');
-  return { purpose: `verifyPhone:${user.id}`, address: user.phone };
+const getCodeTarget = ({ actor, login }) => {
+  // Otherwise whoever registered another person's address keeps SMS sign-in to their account.
+  if (!login.email_verified || login.email !== actor.email) throw new Refusal('emailUnverified');
+  if (!actor.phone) throw new Refusal('phoneMissing');
+  return { purpose: `verifyPhone:${actor.id}`, address: actor.phone };
 };
 
 export const requestPhoneCode = {
@@ -17,7 +19,7 @@ export const requestPhoneCode = {
   audit: { verb: 'create', recordType: 'account' },
   schema: object(),
   run: async context => {
-    const target = getCodeTarget(context.actor);
+    const target = getCodeTarget(context);
     assertCanDeliver(context, target.address);
     // Limited per user as well, or one account could text any number of phones.
     await consumeSendLimit(context, context.actor.id);
@@ -37,7 +39,7 @@ export const verifyPhone = {
   schema: codeSchema,
   run: async (context, { code }) => {
     const { actor } = context;
-    const target = getCodeTarget(actor);
+    const target = getCodeTarget(context);
     if (actor.verifiedPhone === actor.phone) return {};
     await redeemCode(context, target, code);
     if (await findUserByVerifiedPhone(context, actor.phone)) throw new Refusal('phoneInUse');

@@ -38,7 +38,7 @@ const SignInSection = () => {
             subtitle={t('profile.phoneIsVerifiedHint')}
           />
         )}
-        {phone && !verifiedPhone && (
+        {phone && !verifiedPhone && login.isEmailVerified && (
           <ListRow
             icon="cellphone-message"
             title={t('profile.verifyPhone')}

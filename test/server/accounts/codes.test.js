@@ -214,3 +214,29 @@ describe('proving a never-verified address', () => {
     expect((await clinic.auth.getUser(patient.id)).emailVerified).toBe(false);
   });
 });
+
+test.each([
+  ['an unverified email', { email_verified: false }],
+  ['an earlier email', { email: UNKNOWN_EMAIL }],
+])('a token with %s cannot verify a phone', async (_label, login) => {
+  await expect(verifyPhone(clinic, { ...patient, login })).rejects.toThrow('emailUnverified');
+});
+
+describe('a change of email after the phone was verified', () => {
+  let smsCode;
+
+  beforeEach(async () => {
+    await verifyPhone(clinic, patient);
+    smsCode = await requestSignInCode(clinic, patient.phone);
+    await clinic.auth.updateUser(patient.id, { email: UNKNOWN_EMAIL });
+  });
+
+  test('ends SMS sign-in before the profile is read', async () => {
+    await expect(submitCode(smsCode, patient.phone)).rejects.toThrow('codeExpired');
+  });
+
+  test('clears verifiedPhone when the profile is read', async () => {
+    await clinic.call({ ...patient, email: UNKNOWN_EMAIL }, 'accounts.getProfile');
+    expect(await clinic.getRecord('users', patient.id)).toMatchObject({ verifiedPhone: null });
+  });
+});

@@ -54,7 +54,11 @@ test.each(['accountInactive', 'sessionEnded'])('signs out on the refusal %s', as
   await waitForState({ user: null, endReason: reason });
 });
 
-test('refreshes a token that lacks the role claim', async () => {
+test.each([
+  ['role', { email_verified: true }],
+  ['email_verified', { role: 'patient' }],
+])('refreshes a token that lacks the %s claim', async (_claimName, claims) => {
+  auth.currentUser.getIdTokenResult = async () => ({ claims });
   jest.spyOn(client, 'callAction').mockResolvedValue({ user: PATIENT });
   await refreshSession();
   expect(auth.currentUser.getIdToken).toHaveBeenCalledWith(true);
