@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../domain/Refusal.js';
 import { isEmailAddress } from '../../domain/accounts/codes.js';
 import { codeRequestSchema, codeSignInSchema } from '../../domain/accounts/schema.js';
@@ -11,10 +12,10 @@ const PURPOSE = 'signIn';
 const findAccount = async (context, address) => {
   if (isEmailAddress(address)) {
     const login = await findLoginByEmail(context, address);
-    const user = login && (await context.transact(({ store }) => store.get('users', login.uid)));
+    const user = login && (await context.store.get('users', login.uid));
     return { login, user };
   }
-  const user = await context.transact(transaction => findUserByVerifiedPhone(transaction, address));
+  const user = await findUserByVerifiedPhone(context, address);
   const login = user && (await context.auth.getUser(user.id));
   // A change of email ends SMS sign-in even before `getProfile` has stored it.
   return user && login.email === user.email ? { login, user } : { login: null, user: null };
@@ -31,7 +32,7 @@ export const requestSignInCode = {
     return issueCode(context, { purpose: PURPOSE, address });
   },
   afterCommit: async (context, code, { address, language }) => {
-    const { user } = await findAccount(context, address);
+    const { user } = await context.transact(transaction => findAccount(transaction, address));
     const message = { address, code, language: user?.language ?? language };
     if (isEmailAddress(address)) {
       await deliverCode(context, message);
@@ -48,15 +49,25 @@ export const signInWithCode = {
   scope: 'none',
   audit: { verb: 'update', recordType: 'account' },
   schema: codeSignInSchema,
-  run: (context, { address, code }) => redeemCode(context, { purpose: PURPOSE, address }, code),
-  afterCommit: async (context, _result, { address }) => {
-    const { auth } = context;
+  run: async (context, { address, code }) => {
+    await redeemCode(context, { purpose: PURPOSE, address }, code);
     const { login, user } = await findAccount(context, address);
-    if (user && user.status !== 'active') throw new Refusal('accountInactive');
     if (!login && !isEmailAddress(address)) throw new Refusal('codeExpired');
 
-    const { uid, emailVerified } =
-      login ?? (await auth.createUser({ email: address, emailVerified: true }));
+    const uid = login?.uid ?? randomUUID();
+    Object.assign(context.audit, {
+      actorId: uid,
+      actorRole: user?.role ?? null,
+      recordId: uid,
+      patientIds: user?.role === 'patient' ? [uid] : [],
+    });
+    if (user && user.status !== 'active') throw new Refusal('accountInactive');
+    return { uid, login };
+  },
+  afterCommit: async (context, { uid, login }, { address }) => {
+    const { auth } = context;
+    const { emailVerified } =
+      login ?? (await auth.createUser({ uid, email: address, emailVerified: true }));
     const wasPasswordRemoved = isEmailAddress(address) && !emailVerified;
     if (wasPasswordRemoved) await reclaimLogin(context, uid);
     return { token: await auth.createCustomToken(uid), wasPasswordRemoved };

@@ -59,7 +59,11 @@ export const deleteAccount = {
     const { actor, login, now } = context;
     if (now - getSignInTime(login) > MAX_SIGN_IN_AGE_MS) throw new Refusal('recentSignInRequired');
     const party = actor.role === 'patient' ? { patientId: actor.id } : { therapistId: actor.id };
-    await cancelFutureVisits(context, party);
+    const closedVisits = await cancelFutureVisits(context, party);
+    if (actor.role === 'therapist') {
+      context.audit.recordId = actor.id;
+      context.audit.patientIds = [...new Set(closedVisits.map(visit => visit.patientId))];
+    }
     updateUser(context, actor, { status: 'deleted', verifiedPhone: null, isPurgePending: true });
   },
   afterCommit: async context => {

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { DAY_MS, SECOND_MS } from '../../domain/time.js';
+import { recordSystemEvent } from '../core/audit.js';
 import { updateUser } from '../core/users.js';
 
 export const ignoreMissingLogin = error => {
@@ -22,6 +23,13 @@ const revokeAccess = async (context, userId) => {
   // A token's auth_time is in whole seconds.
   const sessionsValidFrom = now - (now % SECOND_MS);
   const user = await store.get('users', userId);
+  recordSystemEvent(context, {
+    action: 'accounts.reclaimLogin',
+    verb: 'update',
+    recordType: 'account',
+    recordId: userId,
+    patientIds: user?.role === 'patient' ? [userId] : [],
+  });
   if (!user) {
     store.set('revokedLogins', userId, { sessionsValidFrom, deleteAt: new Date(now + DAY_MS) });
     return;

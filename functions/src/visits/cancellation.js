@@ -14,12 +14,12 @@ export const closeVisit = (context, visit) =>
 /**
  * Cancels the open visits of `parties`: `{ patientId }`, `{ therapistId }` or both. A visit that
  * is under way is ended instead, so that no room outlives the access to it.
+ * Returns every visit that it closed.
  */
 export const cancelFutureVisits = async (context, parties) => {
   const openVisits = await context.store.query(buildVisitsQuery(context, parties));
-  const cancelledVisits = openVisits
-    .map(visit => closeVisit(context, visit))
-    .filter(visit => visit.status === 'cancelled');
+  const closedVisits = openVisits.map(visit => closeVisit(context, visit));
+  const cancelledVisits = closedVisits.filter(visit => visit.status === 'cancelled');
   await notifyParties(context, cancelledVisits, 'visitCancelled');
-  return cancelledVisits;
+  return closedVisits;
 };

@@ -240,3 +240,26 @@ describe('a change of email after the phone was verified', () => {
     expect(await clinic.getRecord('users', patient.id)).toMatchObject({ verifiedPhone: null });
   });
 });
+
+describe('the audit trail of a code sign-in', () => {
+  const listEvents = action => clinic.listRecords('auditEvents', { action });
+
+  test('names the user', async () => {
+    await signInByCode(EMAIL);
+    expect(await listEvents('accounts.signInWithCode')).toMatchObject([
+      { actorId: patient.id, recordId: patient.id, patientIds: [patient.id] },
+    ]);
+  });
+
+  test('holds only a denial for a deactivated account', async () => {
+    await clinic.db.doc(`users/${patient.id}`).update({ status: 'deactivated' });
+    await expect(signInByCode(EMAIL)).rejects.toThrow('accountInactive');
+    expect(await listEvents('accounts.signInWithCode')).toMatchObject([{ outcome: 'denied' }]);
+  });
+
+  test('includes the removal of a password', async () => {
+    await clinic.auth.updateUser(patient.id, { emailVerified: false });
+    await signInByCode(EMAIL);
+    expect(await listEvents('accounts.reclaimLogin')).toMatchObject([{ recordId: patient.id }]);
+  });
+});

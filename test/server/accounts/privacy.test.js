@@ -166,3 +166,10 @@ describe('deleteAccount', () => {
     });
   });
 });
+
+test("a therapist's deletion is audited with the patients whose visits it cancelled", async () => {
+  await bookTomorrow();
+  await clinic.call(therapist, 'accounts.deleteAccount');
+  const events = await clinic.listRecords('auditEvents', { action: 'accounts.deleteAccount' });
+  expect(events).toMatchObject([{ recordId: therapist.id, patientIds: [patient.id] }]);
+});
