@@ -10,11 +10,19 @@ export const joinCall = async (clinic, user, visit, { region = 'NY', ...override
   return clinic.call(user, 'calls.joinRoom', input);
 };
 
-/** Books a visit that starts now, and joins both parties. */
+/** Reports connected media for the current session of `user`. */
+export const reportConnection = async (clinic, user, visit) => {
+  const { presence } = await clinic.getRecord('appointments', visit.id);
+  const sessionId = presence.sessionIds[user.role];
+  await clinic.call(user, 'calls.reportConnection', { appointmentId: visit.id, sessionId });
+};
+
+/** Books a visit that starts now, and connects both parties. */
 export const startVisit = async (clinic, therapist, patient) => {
   const visit = await bookVisitNow(clinic, therapist, patient);
   await joinCall(clinic, patient, visit);
   await joinCall(clinic, therapist, visit);
+  await reportConnection(clinic, therapist, visit);
   return visit;
 };
 

@@ -51,6 +51,8 @@ export const createCallConnection = ({ role, room, webrtc, getLocalStream, onEve
     connected: () => {
       failureCount = 0;
       clearRejoinTimer();
+      // Both parties report, and the server needs only one of the two requests.
+      room.reportConnection({ sessionId }).catch(() => {});
     },
     // ICE often recovers from a short outage by itself.
     disconnected: () => setRejoinTimer(scheduleRejoin, DISCONNECT_TIMEOUT_MS),

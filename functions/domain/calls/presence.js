@@ -20,15 +20,12 @@ export const isRoomEmpty = ({ sessionIds, isPatientHeld }) =>
   !sessionIds.patient && !sessionIds.therapist && !isPatientHeld;
 
 /** `revision` lets a client discard a snapshot that is older than its join reply. */
-export const changePresence = (presence, changes, now) => {
-  const sessionIds = { ...presence.sessionIds, ...changes.sessionIds };
-  return {
-    sessionIds,
-    isPatientHeld: changes.isPatientHeld ?? presence.isPatientHeld,
-    startedAt: presence.startedAt ?? (areBothPresent({ sessionIds }) ? now : null),
-    revision: presence.revision + 1,
-  };
-};
+export const changePresence = (presence, changes) => ({
+  ...presence,
+  ...changes,
+  sessionIds: { ...presence.sessionIds, ...changes.sessionIds },
+  revision: presence.revision + 1,
+});
 
 export const getAdmittedIds = (visit, { sessionIds }) =>
   ['patient', 'therapist'].filter(role => sessionIds[role]).map(role => getPartyId(visit, role));

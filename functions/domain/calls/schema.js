@@ -11,9 +11,9 @@ export const positionReportSchema = visitIdSchema.shape({
 
 export const visitRegionSchema = visitIdSchema.shape({ region: regionField.required() });
 
-export const leaveRoomSchema = visitIdSchema.shape({ sessionId: idField.required() });
+export const roomSessionSchema = visitIdSchema.shape({ sessionId: idField.required() });
 
-export const joinRoomSchema = leaveRoomSchema.shape({
+export const joinRoomSchema = roomSessionSchema.shape({
   hasVideo: boolean().required(),
   isPeerUnresponsive: boolean().default(false),
 });

@@ -11,7 +11,7 @@ export const summarizeOutcomes = (outcomeSeries, visitDate) =>
     return [{ name, unit, score: latest.score, date: latest.date, baselineScore }];
   });
 
-/** The time from when both parties were first in the room until one of them last left it. */
+/** The time from when media first connected until it was last lost or the visit ended. */
 const getTiming = (visit, call) => {
   const { startedAt } = getPresence(visit);
   const lastInstant = call.interruptedAt ?? visit.endedAt;

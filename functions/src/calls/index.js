@@ -1,4 +1,5 @@
 import { confirmLicensure } from './confirmLicensure.js';
+import { reportConnection } from './connection.js';
 import { endVisit } from './endVisit.js';
 import { getCallDetails } from './getCallDetails.js';
 import { joinRoom } from './joinRoom.js';
@@ -12,6 +13,7 @@ export const actions = {
   getCallDetails,
   joinRoom,
   leaveRoom,
+  reportConnection,
   reportPosition,
   reportRegion,
 };

@@ -1,12 +1,6 @@
 import { Refusal } from '../../domain/Refusal.js';
 import { getLicensureStatus } from '../../domain/calls/licensure.js';
-import {
-  areBothPresent,
-  getOtherRole,
-  getPartyId,
-  getPresence,
-  isRoomEmpty,
-} from '../../domain/calls/presence.js';
+import { getOtherRole, getPartyId, getPresence, isRoomEmpty } from '../../domain/calls/presence.js';
 import { joinRoomSchema } from '../../domain/calls/schema.js';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time.js';
 import { queuePush } from '../core/outbox.js';
@@ -14,6 +8,7 @@ import { updateUser } from '../core/users.js';
 import { VISIT_SCOPE } from '../visits/parties.js';
 import { applyVisitEvent } from '../visits/transitions.js';
 import { assertCanJoin, getCallRecord, updateCallRecord } from './callRecord.js';
+import { recordInterruption } from './connection.js';
 import { updatePresence } from './room.js';
 
 const TOKEN_LIFETIME_MS = 2 * HOUR_MS;
@@ -73,7 +68,8 @@ export const joinRoom = {
     if (isRoomEmpty(getPresence(visit))) await notifyOtherParty(context);
     else if (isPeerUnresponsive) await notifyUnresponsivePeer(context);
 
-    await applyVisitEvent(context, visit, isPatient ? 'patientJoined' : 'therapistJoined');
+    await recordInterruption(context);
+    applyVisitEvent(context, visit, isPatient ? 'patientJoined' : 'therapistJoined');
     const presence = updatePresence(context, visit, {
       sessionIds: { [actor.role]: isHeld ? null : sessionId },
       ...(isPatient && { isPatientHeld: isHeld }),
@@ -81,7 +77,6 @@ export const joinRoom = {
     if (isHeld) return { presence, token: null };
 
     if (hasVideo) updateCallRecord(context, visit, { hasSentVideo: { [actor.role]: true } });
-    if (areBothPresent(presence)) updateCallRecord(context, visit, { interruptedAt: null });
     return { presence, token: createRoomToken(context, sessionId) };
   },
 };

@@ -1,8 +1,8 @@
-import { areBothPresent, getPresence } from '../../domain/calls/presence.js';
-import { leaveRoomSchema } from '../../domain/calls/schema.js';
+import { getPresence } from '../../domain/calls/presence.js';
+import { roomSessionSchema } from '../../domain/calls/schema.js';
 import { isVisitOpen } from '../../domain/visits/states.js';
 import { assertActorIsParty, VISIT_SCOPE } from '../visits/parties.js';
-import { updateCallRecord } from './callRecord.js';
+import { recordInterruption } from './connection.js';
 import { updatePresence } from './room.js';
 
 /** Leaving does not end the visit. A request for a session that was replaced changes nothing. */
@@ -10,17 +10,17 @@ export const leaveRoom = {
   roles: ['patient', 'therapist'],
   scope: VISIT_SCOPE,
   audit: { verb: 'update', recordType: 'room' },
-  schema: leaveRoomSchema,
+  schema: roomSessionSchema,
   run: async (context, { sessionId }) => {
     assertActorIsParty(context, context.record);
-    const { record: visit, actor, now } = context;
+    const { record: visit, actor } = context;
     const presence = getPresence(visit);
     if (!isVisitOpen(visit)) return {};
 
     if (actor.role === 'patient' && presence.isPatientHeld) {
       updatePresence(context, visit, { isPatientHeld: false });
     } else if (presence.sessionIds[actor.role] === sessionId) {
-      if (areBothPresent(presence)) updateCallRecord(context, visit, { interruptedAt: now });
+      await recordInterruption(context);
       updatePresence(context, visit, { sessionIds: { [actor.role]: null } });
     }
     return {};

@@ -1,8 +1,8 @@
 import { changePresence, getAdmittedIds, getPresence } from '../../domain/calls/presence.js';
 
 /** Writes the presence that clients listen to and the admission list that the rules check. */
-export const updatePresence = ({ store, now }, visit, changes) => {
-  const presence = changePresence(getPresence(visit), changes, now);
+export const updatePresence = ({ store }, visit, changes) => {
+  const presence = changePresence(getPresence(visit), changes);
   store.update('appointments', visit.id, { presence });
   store.set('rooms', visit.roomId, {
     patientId: visit.patientId,

@@ -34,6 +34,8 @@ export const createRoomClient = ({ appointmentId, userId }) => {
 
     join: input => callAction('calls.joinRoom', { appointmentId, ...input }),
 
+    reportConnection: input => callAction('calls.reportConnection', { appointmentId, ...input }),
+
     leave: input => callAction('calls.leaveRoom', { appointmentId, ...input }),
 
     watchVisit: (onVisit, onError) =>

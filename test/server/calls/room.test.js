@@ -1,5 +1,5 @@
 import { createHmac } from 'node:crypto';
-import { joinCall } from '../../../dev/clinic/calls.js';
+import { joinCall, reportConnection } from '../../../dev/clinic/calls.js';
 import { bookVisit, bookVisitNow } from '../../../dev/clinic/visits.js';
 import { HOUR_MS, MINUTE_MS } from '../../../functions/domain/time.js';
 import { createRelayGateway } from '../../../functions/src/gateways/RelayGateway.js';
@@ -101,6 +101,7 @@ describe('joinRoom', () => {
   test('a rejoin 20 minutes in replaces the session and keeps the visit in progress', async () => {
     await joinCall(clinic, patient, visit, { sessionId: 'dropped' });
     await joinCall(clinic, therapist, visit);
+    await reportConnection(clinic, therapist, visit);
     clinic.setNow(START_AT + 20 * MINUTE_MS);
     await joinCall(clinic, patient, visit, { sessionId: 'rejoined' });
     expect(await getVisit()).toMatchObject({

@@ -1,4 +1,4 @@
-import { joinCall, startVisit } from '../../../dev/clinic/calls.js';
+import { joinCall, reportConnection, startVisit } from '../../../dev/clinic/calls.js';
 import { SAMPLE_SECTIONS, signNote } from '../../../dev/clinic/notes.js';
 import { bookVisit } from '../../../dev/clinic/visits.js';
 import { EMPTY_SECTIONS } from '../../../functions/domain/notes/sections.js';
@@ -111,6 +111,8 @@ describe('signing', () => {
   test('records the telehealth header', async () => {
     await joinCall(clinic, patient, visit, { region: 'OH' });
     await callOnVisit(therapist, 'calls.confirmLicensure', { region: 'OH' });
+    await joinCall(clinic, patient, visit, { region: 'OH' });
+    await reportConnection(clinic, patient, visit);
     await endVisit();
     const { header } = await signNote(clinic, therapist, visit);
     expect(header).toMatchObject({
@@ -128,6 +130,7 @@ describe('signing', () => {
 
   test('does not count the minutes after the patient left', async () => {
     await joinCall(clinic, patient, visit, { sessionId: 'last' });
+    await reportConnection(clinic, patient, visit);
     clinic.setNow(START_AT + 25 * MINUTE_MS);
     await callOnVisit(patient, 'calls.leaveRoom', { sessionId: 'last' });
     await endVisit();

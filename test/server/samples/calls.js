@@ -19,6 +19,7 @@ export default {
   getCallDetails: createSample(),
   joinRoom: createSample({ sessionId: randomUUID(), hasVideo: true }),
   leaveRoom: createSample({ sessionId: randomUUID() }),
+  reportConnection: createSample({ sessionId: randomUUID() }),
   reportPosition: createSample({ latitude: 42.65, longitude: -73.75, accuracy: 20 }),
   reportRegion: createSample({ region: 'NY' }),
 };

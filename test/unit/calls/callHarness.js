@@ -10,7 +10,7 @@ export const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(dur
 
 /** A call machine with an in-memory room. Its own session ids are own-1, own-2 and so on. */
 export const createCallHarness = ({ role = 'patient', isHeld = false } = {}) => {
-  let presence = changePresence(getPresence({}), { isPatientHeld: isHeld }, 0);
+  let presence = changePresence(getPresence({}), { isPatientHeld: isHeld });
   let sessionCount = 0;
   const listeners = {};
 
@@ -24,9 +24,10 @@ export const createCallHarness = ({ role = 'patient', isHeld = false } = {}) => 
     isRetryable: error => error.reason === 'unreachable',
     join: jest.fn(async ({ sessionId }) => {
       if (presence.isPatientHeld) return { presence, token: null };
-      presence = changePresence(presence, { sessionIds: { [role]: sessionId } }, 0);
+      presence = changePresence(presence, { sessionIds: { [role]: sessionId } });
       return { presence, token: { roomId: 'room', iceServers: [] } };
     }),
+    reportConnection: jest.fn(async () => {}),
     leave: jest.fn(async () => {}),
     sendSignal: jest.fn(async () => {}),
     watchVisit: listener => subscribe('visit', listener),
@@ -41,7 +42,7 @@ export const createCallHarness = ({ role = 'patient', isHeld = false } = {}) => 
   };
 
   const publishPresence = changes => {
-    presence = changePresence(presence, changes, 0);
+    presence = changePresence(presence, changes);
     return publish('visit', { status: 'in_progress', presence });
   };
 

@@ -149,3 +149,8 @@ describe('recovery', () => {
     expect(call.room.leave).toHaveBeenCalledWith({ sessionId: 'own-1' });
   });
 });
+
+test('reports to the server when media connects', async () => {
+  await call.connectCall();
+  expect(call.room.reportConnection.mock.calls).toEqual([[{ sessionId: 'own-1' }]]);
+});
