@@ -1,3 +1,4 @@
+import { getPresence } from '../calls/presence.js';
 import { DAY_MS } from '../time.js';
 import { isVisitOpen, isVisitOverdue } from './states.js';
 
@@ -8,7 +9,8 @@ export const isInsideNoticePeriod = (startAt, now) => startAt - now < DAY_MS;
 export const getCancelRefusalReason = (visit, role, now) => {
   if (!isVisitOpen(visit) || isVisitOverdue(visit, now)) return 'visitClosed';
   if (role === 'patient' && isInsideNoticePeriod(visit.startAt, now)) return 'visitTooSoonToChange';
-  return null;
+  // A call that took place needs a note. A patient held for licensure has joined but not connected.
+  return getPresence(visit).startedAt ? 'visitStarted' : null;
 };
 
 /** Returns the reason why a user with `role` cannot reschedule `visit`, or null if they can. */

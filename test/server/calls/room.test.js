@@ -167,3 +167,17 @@ describe('deleteOrphanedSignals', () => {
     expect(await clinic.listRecords(getSignalsPath())).toEqual([]);
   });
 });
+
+test('ending after the no-show deadline records a no-show before the sweep does', async () => {
+  await joinCall(clinic, therapist, visit);
+  clinic.setNow(START_AT + 15 * MINUTE_MS);
+  await callOnVisit(therapist, 'calls.endVisit');
+  expect((await getVisit()).status).toBe('no_show');
+});
+
+test('a visit whose media connected cannot be cancelled', async () => {
+  await joinCall(clinic, patient, visit);
+  await joinCall(clinic, therapist, visit);
+  await reportConnection(clinic, therapist, visit);
+  await expect(callOnVisit(therapist, 'visits.cancelVisit')).rejects.toThrow('visitStarted');
+});
