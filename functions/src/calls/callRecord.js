@@ -12,6 +12,7 @@ export const assertCanJoin = context => {
 
 /** The facts of a call that its note records. Clients cannot read them, unlike the appointment. */
 export const getCallRecord = async ({ store }, visit) => ({
+  deviceLocation: null,
   reportedLocation: null,
   location: null,
   confirmations: [],

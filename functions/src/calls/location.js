@@ -1,6 +1,7 @@
+import { listLicenseStates } from '../../domain/calls/licensure.js';
 import { positionReportSchema, visitRegionSchema } from '../../domain/calls/schema.js';
 import { VISIT_SCOPE } from '../visits/parties.js';
-import { assertCanJoin, updateCallRecord } from './callRecord.js';
+import { assertCanJoin, getCallRecord, updateCallRecord } from './callRecord.js';
 
 /** Converts coordinates to a state. The coordinates are never stored. */
 export const reportPosition = {
@@ -15,6 +16,7 @@ export const reportPosition = {
     const { region, nearbyRegions } = findRegion(position);
     const location = region && { region, source: 'device' };
     updateCallRecord(context, context.record, { reportedLocation: location });
+    if (location) updateCallRecord(context, context.record, { deviceLocation: location });
     return { location, nearbyRegions };
   },
 };
@@ -26,8 +28,16 @@ export const reportRegion = {
   schema: visitRegionSchema,
   run: async (context, { region }) => {
     assertCanJoin(context);
-    const location = { region, source: 'selfReported' };
-    updateCallRecord(context, context.record, { reportedLocation: location });
+    const { record: visit, store } = context;
+    const [{ deviceLocation }, therapist] = await Promise.all([
+      getCallRecord(context, visit),
+      store.get('users', visit.therapistId),
+    ]);
+    // A self-report can raise a licensure mismatch, but cannot clear one that the device found.
+    const hasDeviceMismatch =
+      deviceLocation && !listLicenseStates(therapist).includes(deviceLocation.region);
+    const location = hasDeviceMismatch ? deviceLocation : { region, source: 'selfReported' };
+    updateCallRecord(context, visit, { reportedLocation: location });
     return { location };
   },
 };

@@ -4,6 +4,7 @@ import { createTestClinic } from '../../support/testClinic.js';
 
 const ALBANY = { latitude: 42.6526, longitude: -73.7562, accuracy: 20 };
 const CINCINNATI = { latitude: 39.0975, longitude: -84.5125, accuracy: 20 };
+const COLUMBUS = { latitude: 39.9612, longitude: -82.9988, accuracy: 20 };
 const SESSION = { sessionId: 'session-1', hasVideo: true };
 const START_AT = Date.parse('2027-04-05T13:00:00Z');
 
@@ -37,6 +38,7 @@ describe('location', () => {
     expect(await clinic.getRecord('calls', visit.id)).toEqual({
       id: visit.id,
       patientId: patient.id,
+      deviceLocation: { region: 'NY', source: 'device' },
       reportedLocation: { region: 'NY', source: 'device' },
     });
   });
@@ -113,5 +115,17 @@ describe('license mismatch', () => {
     await joinFrom('OH');
     await joinFrom('KY');
     await expect(confirmRegion('OH')).rejects.toThrow('regionChanged');
+  });
+});
+
+describe('a self-report after a device fix', () => {
+  test('cannot clear a mismatch', async () => {
+    await callOnVisit(patient, 'calls.reportPosition', COLUMBUS);
+    expect((await joinCall(clinic, patient, visit, { region: 'NY' })).token).toBeNull();
+  });
+
+  test('can raise a mismatch', async () => {
+    await callOnVisit(patient, 'calls.reportPosition', ALBANY);
+    expect((await joinCall(clinic, patient, visit, { region: 'OH' })).token).toBeNull();
   });
 });
