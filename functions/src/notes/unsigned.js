@@ -11,8 +11,19 @@ export const countUnsignedNotes = ({ db, store }, therapistId) =>
 export const getUnsignedVisits = ({ db, store }, { patientId, therapistId }) =>
   store.query(buildUnsignedQuery(db, therapistId).where('patientId', '==', patientId));
 
-/** A therapist who left the care team cannot sign, so these visits stop counting. Drafts stay. */
-export const dismissUnsignedNotes = async (context, { patientId, therapistId }) => {
-  const visits = await getUnsignedVisits(context, { patientId, therapistId });
-  visits.forEach(visit => context.store.update('appointments', visit.id, { isNoteDue: false }));
+/** A therapist who left the care team cannot sign, so `visit` stops counting. Its draft stays. */
+export const dismissUnsignedNote = ({ store }, visit) =>
+  store.update('appointments', visit.id, { isNoteDue: false, isNoteDismissed: true });
+
+export const restoreUnsignedNotes = async ({ db, store }, { patientId, therapistId }) => {
+  const visits = await store.query(
+    db
+      .collection('appointments')
+      .where('patientId', '==', patientId)
+      .where('therapistId', '==', therapistId)
+      .where('isNoteDismissed', '==', true),
+  );
+  visits.forEach(visit =>
+    store.update('appointments', visit.id, { isNoteDue: true, isNoteDismissed: false }),
+  );
 };

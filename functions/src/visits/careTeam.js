@@ -3,14 +3,15 @@ import { getThreadId } from '../../domain/messages/thread.js';
 import { queuePush } from '../core/outbox.js';
 import { updateUser } from '../core/users.js';
 import { revokeThreadAccess } from '../messages/threadAccess.js';
-import { dismissUnsignedNotes } from '../notes/unsigned.js';
+import { dismissUnsignedNote, getUnsignedVisits, restoreUnsignedNotes } from '../notes/unsigned.js';
 import { cancelFutureVisits } from './cancellation.js';
 
-const saveCareTeam = async (context, patient, { therapistIds, provisionalTherapistIds }) => {
+const saveCareTeam = async (context, patient, careTeam) => {
+  const { therapistIds } = careTeam;
   const primaryTherapistId = therapistIds.includes(patient.primaryTherapistId)
     ? patient.primaryTherapistId
     : (therapistIds[0] ?? null);
-  const changes = { therapistIds, provisionalTherapistIds, primaryTherapistId };
+  const changes = { ...careTeam, primaryTherapistId };
   updateUser(context, patient, changes);
   if (context.actor && context.actor.id !== patient.id) {
     await queuePush(context, { userId: patient.id, kind: 'careTeam', targetId: patient.id });
@@ -21,8 +22,14 @@ const saveCareTeam = async (context, patient, { therapistIds, provisionalTherapi
 /** Therapists who were assigned by a booking, and whom cancelling that booking can unassign. */
 export const getProvisionalTherapistIds = patient => patient.provisionalTherapistIds ?? [];
 
+/** Therapists who were ever removed. A first assignment skips the query for dismissed notes. */
+const getFormerTherapistIds = patient => patient.formerTherapistIds ?? [];
+
 export const addToCareTeam = async (context, patient, therapistId, { isProvisional } = {}) => {
   if (patient.therapistIds.includes(therapistId)) return patient;
+  if (getFormerTherapistIds(patient).includes(therapistId)) {
+    await restoreUnsignedNotes(context, { patientId: patient.id, therapistId });
+  }
   const provisionalIds = getProvisionalTherapistIds(patient);
   return saveCareTeam(context, patient, {
     therapistIds: [...patient.therapistIds, therapistId],
@@ -30,19 +37,29 @@ export const addToCareTeam = async (context, patient, therapistId, { isProvision
   });
 };
 
-/** Also closes the pair's open visits and revokes their read access to the message thread. */
-export const removeFromCareTeam = async (context, patient, therapistId) => {
-  if (!patient.therapistIds.includes(therapistId)) return patient;
+/** Ends access to the chart and the message thread. The caller closes the pair's open visits. */
+export const unassignTherapist = async (context, patient, therapistId) => {
   const parties = { patientId: patient.id, therapistId };
-  const [thread] = await Promise.all([
+  const [thread, unsignedVisits] = await Promise.all([
     context.store.get('threads', getThreadId(parties)),
-    cancelFutureVisits(context, parties),
-    dismissUnsignedNotes(context, parties),
+    getUnsignedVisits(context, parties),
   ]);
   if (thread) revokeThreadAccess(context, thread);
+  unsignedVisits.forEach(visit => dismissUnsignedNote(context, visit));
   const isRetained = id => id !== therapistId;
   return saveCareTeam(context, patient, {
     therapistIds: patient.therapistIds.filter(isRetained),
     provisionalTherapistIds: getProvisionalTherapistIds(patient).filter(isRetained),
+    formerTherapistIds: [...new Set([...getFormerTherapistIds(patient), therapistId])],
   });
+};
+
+export const removeFromCareTeam = async (context, patient, therapistId) => {
+  if (!patient.therapistIds.includes(therapistId)) return patient;
+  const closedVisits = await cancelFutureVisits(context, { patientId: patient.id, therapistId });
+  // The query in `unassignTherapist` cannot see a note that became due in this transaction.
+  closedVisits
+    .filter(visit => visit.isNoteDue)
+    .forEach(visit => dismissUnsignedNote(context, visit));
+  return unassignTherapist(context, patient, therapistId);
 };

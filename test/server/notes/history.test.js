@@ -1,7 +1,8 @@
-import { createCompletedVisit } from '../../../dev/clinic/calls.js';
+import { createCompletedVisit, startVisit } from '../../../dev/clinic/calls.js';
 import { logExercises } from '../../../dev/clinic/logs.js';
 import { signNote } from '../../../dev/clinic/notes.js';
 import { prescribe } from '../../../dev/clinic/plans.js';
+import { bookVisitNow } from '../../../dev/clinic/visits.js';
 import { STARTER_EXERCISES } from '../../../functions/domain/library/index.js';
 import { countUnsignedNotes } from '../../../functions/src/notes/unsigned.js';
 import { removeFromCareTeam } from '../../../functions/src/visits/careTeam.js';
@@ -49,12 +50,28 @@ describe('unsigned notes', () => {
     ]);
   });
 
-  test('leaving the care team clears the count', async () => {
-    await completeVisitOn('2027-02-01');
-    await clinic.transact(async context =>
+  const removeTherapist = () =>
+    clinic.transact(async context =>
       removeFromCareTeam(context, await context.store.get('users', patient.id), therapist.id),
     );
+
+  test('leaving the care team clears the count', async () => {
+    await completeVisitOn('2027-02-01');
+    await removeTherapist();
     expect(await countUnsigned()).toBe(0);
+  });
+
+  test('leaving the care team during a call leaves no count', async () => {
+    await startVisit(clinic, therapist, patient);
+    await removeTherapist();
+    expect(await countUnsigned()).toBe(0);
+  });
+
+  test('returning to the care team restores the count', async () => {
+    await completeVisitOn('2027-02-01');
+    await removeTherapist();
+    await bookVisitNow(clinic, therapist, patient);
+    expect(await countUnsigned()).toBe(1);
   });
 });
 
