@@ -82,3 +82,10 @@ export const getUnreviewedEvidence = (alert, therapistId) => {
 /** The therapists who have reviewed all of the alert's evidence. */
 export const listReviewerIds = ({ reviews, revision }) =>
   Object.keys(reviews).filter(therapistId => reviews[therapistId].revision === revision);
+
+/** `summary.alertReviewers[kind]` lists who has reviewed that alert, and is null once closed. */
+export const listUnreviewedKinds = (summary, therapistId) =>
+  REVIEWABLE_KINDS.filter(kind => {
+    const reviewerIds = summary.alertReviewers?.[kind];
+    return reviewerIds && !reviewerIds.includes(therapistId);
+  });

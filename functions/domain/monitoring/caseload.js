@@ -1,6 +1,11 @@
 import { matchesSearch } from '../text.js';
 import { calculateAdherence, getNewPlanDay, selectOwnPlans } from './adherence.js';
-import { findAdherenceAlerts, isMonitored, REVIEWABLE_KINDS } from './alerts.js';
+import {
+  findAdherenceAlerts,
+  isMonitored,
+  listUnreviewedKinds,
+  REVIEWABLE_KINDS,
+} from './alerts.js';
 import { toEpochDay } from './dates.js';
 import { findDropoutSign } from './foresight.js';
 
@@ -14,15 +19,11 @@ const getNeed = ({ reviewableKinds, adherenceAlerts, hasDropoutSign, needsPlan }
   return needsPlan ? 'noPlan' : 'none';
 };
 
-/** `summary.alertReviewers[kind]` lists who has reviewed that alert, and is null once closed. */
 export const createCaseloadRow = (summary, therapistId, rollingWindow) => {
   const { lastLogDate } = summary.activity;
   const activity = selectOwnPlans(summary.activity, therapistId, rollingWindow.today);
   const { percent } = calculateAdherence(activity, rollingWindow.dates);
-  const reviewableKinds = REVIEWABLE_KINDS.filter(kind => {
-    const reviewerIds = summary.alertReviewers?.[kind];
-    return reviewerIds && !reviewerIds.includes(therapistId);
-  });
+  const reviewableKinds = listUnreviewedKinds(summary, therapistId);
   const adherenceAlerts = isMonitored(summary) ? findAdherenceAlerts(activity, rollingWindow) : [];
   const hasDropoutSign = isMonitored(summary) && findDropoutSign(activity, rollingWindow) !== null;
   const needsPlan = isMonitored(summary) && percent === null && lastLogDate === null;

@@ -1,4 +1,5 @@
 import { getLogTotals } from '../../domain/monitoring/adherence.js';
+import { listUnreviewedKinds } from '../../domain/monitoring/alerts.js';
 import { toEpochDay } from '../../domain/monitoring/dates.js';
 import { findDropoutSign, getExerciseRows, getTrends } from '../../domain/monitoring/foresight.js';
 import {
@@ -18,7 +19,9 @@ export const getModelMetrics = async (context, patient) => {
   const { lastLogDate } = summary.activity;
   const exerciseRows = getExerciseRows(history, rollingWindow);
   return {
-    hasOpenPainAlert: Boolean(summary.alertReviewers?.pain),
+    hasOpenPainAlert: summary.therapistIds.some(therapistId =>
+      listUnreviewedKinds(summary, therapistId).includes('pain'),
+    ),
     adherencePercent: adherence.current,
     previousAdherencePercent: adherence.previous,
     meanPain: pain.current,

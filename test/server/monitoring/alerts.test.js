@@ -1,3 +1,4 @@
+import { submitCheckIn } from '../../../dev/clinic/assessments.js';
 import { MINUTE_MS } from '../../../functions/domain/time.js';
 import { raiseAlerts } from '../../../functions/src/monitoring/alerts.js';
 import { createFixture, getNoon } from './fixture.js';
@@ -133,4 +134,13 @@ describe('an open pain alert', () => {
     );
     expect((await listAlerts()).map(({ kind }) => kind)).toEqual(['warningSign', 'aiRisk', 'pain']);
   });
+});
+
+test('a pain alert left unreviewed by a removed therapist does not raise check-in risk', async () => {
+  await fixture.addColleague('OT');
+  await addLog(1, 8);
+  await addLog(2, 8);
+  await reviewAlert((await listAlerts())[0]);
+  await fixture.updatePatient({ therapistIds: [fixture.therapist.id] });
+  expect((await submitCheckIn(fixture.clinic, fixture.patient)).minimumRisk).toBe('low');
 });
