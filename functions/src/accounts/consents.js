@@ -4,6 +4,7 @@ import { consentChangeSchema, pageSchema } from '../../domain/accounts/schema.js
 import { queryPage } from '../core/paging.js';
 import { updateUser } from '../core/users.js';
 import { cancelFutureVisits } from '../visits/cancellation.js';
+import { undoProvisionalAssignments } from '../visits/provisionalAssignments.js';
 import { getGuardianName } from './guardian.js';
 
 export const recordConsentEvent = (context, patient, { kind, isGiven, version }) =>
@@ -28,7 +29,8 @@ export const setConsent = {
     updateUser(context, patient, { [field]: change.isGiven ? now : null });
     recordConsentEvent(context, patient, change);
     if (change.kind === 'telehealth' && !change.isGiven) {
-      await cancelFutureVisits(context, { patientId: patient.id });
+      const closedVisits = await cancelFutureVisits(context, { patientId: patient.id });
+      await undoProvisionalAssignments(context, closedVisits);
     }
     return {};
   },

@@ -8,6 +8,7 @@ import { runInBatch } from '../core/store.js';
 import { updateUser } from '../core/users.js';
 import { cancelFutureVisits } from '../visits/cancellation.js';
 import { removeFromCareTeam } from '../visits/careTeam.js';
+import { undoProvisionalAssignments } from '../visits/provisionalAssignments.js';
 import { ignoreMissingLogin } from './logins.js';
 import { getSignInTime } from './sessions.js';
 
@@ -58,9 +59,11 @@ export const deleteAccount = {
   run: async context => {
     const { actor, login, now } = context;
     if (now - getSignInTime(login) > MAX_SIGN_IN_AGE_MS) throw new Refusal('recentSignInRequired');
-    const party = actor.role === 'patient' ? { patientId: actor.id } : { therapistId: actor.id };
-    const closedVisits = await cancelFutureVisits(context, party);
-    if (actor.role === 'therapist') {
+    if (actor.role === 'patient') {
+      const closedVisits = await cancelFutureVisits(context, { patientId: actor.id });
+      await undoProvisionalAssignments(context, closedVisits);
+    } else {
+      const closedVisits = await cancelFutureVisits(context, { therapistId: actor.id });
       context.audit.recordId = actor.id;
       context.audit.patientIds = [...new Set(closedVisits.map(visit => visit.patientId))];
     }

@@ -1,3 +1,5 @@
+import { setConsent } from '../../../dev/clinic/accounts.js';
+import { submitCheckIn } from '../../../dev/clinic/assessments.js';
 import { applyVisitEvents, bookVisitNow } from '../../../dev/clinic/visits.js';
 import { cancelFutureVisits } from '../../../functions/src/visits/cancellation.js';
 import { removeFromCareTeam } from '../../../functions/src/visits/careTeam.js';
@@ -64,11 +66,29 @@ describe('cancelling a first visit', () => {
     expect((await getPatient()).therapistIds).toEqual([therapist.id]);
   });
 
+  test('keeps the assignment while a warning sign is unreviewed', async () => {
+    const visit = await requestVisit(MONDAY_NINE);
+    await submitCheckIn(clinic, patient, { answers: { selfHarm: 'yes' } });
+    await clinic.call(patient, 'visits.cancelVisit', { appointmentId: visit.id });
+    expect((await getPatient()).therapistIds).toEqual([therapist.id]);
+  });
+
   test("hides the visit from the therapist's schedule", async () => {
     await bookAndCancel();
     const { items } = await clinic.call(therapist, 'visits.listVisits', { period: 'past' });
     expect(items).toEqual([]);
   });
+});
+
+test.each([
+  ['withdrawing telehealth consent', () => setConsent(clinic, patient, 'telehealth', false)],
+  ['deleting the account', () => clinic.call(patient, 'accounts.deleteAccount')],
+])('%s unassigns every therapist whom the patient only booked', async (_label, cancelVisits) => {
+  await requestVisit(MONDAY_NINE);
+  await requestVisit(TUESDAY_NINE);
+  await requestVisit('2027-04-07T13:00Z', { withTherapist: await addAvailableTherapist() });
+  await cancelVisits();
+  expect((await getPatient()).therapistIds).toEqual([]);
 });
 
 describe('removeFromCareTeam', () => {
