@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildSeries, describeSeries } from '../../functions/domain/outcomes/series';
+import { Refusal } from '../../functions/domain/Refusal';
 import SelfReportScreen from '../../src/screens/patient/SelfReportScreen';
 import RecordOutcomeScreen from '../../src/screens/therapist/RecordOutcomeScreen';
 import { fillField, pressButton } from '../support/jest/interactions';
@@ -51,6 +52,19 @@ describe('RecordOutcomeScreen', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('Enter a number from 0 to 56.')).toBeOnTheScreen();
+  });
+
+  test('saves under a new clientId after the server reports an earlier entry', async () => {
+    const recordOutcome = await renderForm('Berg Balance');
+    recordOutcome.mockRejectedValueOnce(new Refusal('outcomeExists'));
+    await fillField('Score', '41');
+    await pressButton('Save');
+    await screen.findByText(/earlier entry was saved/);
+
+    await pressButton('Save');
+
+    const [[firstInput], [secondInput]] = recordOutcome.mock.calls;
+    expect(secondInput.clientId).not.toBe(firstInput.clientId);
   });
 
   test('saves a custom measure', async () => {

@@ -5,7 +5,7 @@ import { addToSeries, findSeries, MAX_SERIES_COUNT } from '../../domain/outcomes
 import { getDateInZone, toZonedMoment } from '../../domain/time.js';
 import { assertCanSelfReport } from './eligibility.js';
 import { readStoredSeries, writeStoredSeries } from './outcomeSeries.js';
-import { findCreatedRecord } from './repeatedRequest.js';
+import { findCreatedRecord, hashInput } from './repeatedRequest.js';
 
 /** A score entered for an earlier `date` has no time of day, so it is recorded at noon. */
 const getRecordedAt = ({ now, patient }, date) =>
@@ -13,10 +13,16 @@ const getRecordedAt = ({ now, patient }, date) =>
     ? now
     : toZonedMoment(`${date} 12:00`, patient.timezone).valueOf();
 
-const createOutcome = async (context, input) => {
+/** `derivedFields` are not part of the request, so they may differ on a retry. */
+const createOutcome = async (context, request, derivedFields) => {
   const { store, actor, patient, now } = context;
+  const input = { ...request, ...derivedFields };
   const [existingOutcome, seriesList] = await Promise.all([
-    findCreatedRecord(context, 'outcomes', input.clientId),
+    findCreatedRecord(context, {
+      collection: 'outcomes',
+      input: request,
+      conflictReason: 'outcomeExists',
+    }),
     readStoredSeries(context, patient.id),
   ]);
   if (existingOutcome) return existingOutcome;
@@ -40,6 +46,7 @@ const createOutcome = async (context, input) => {
     createdAt: now,
     isBaseline: !series || input.isBaseline,
     isError: false,
+    inputHash: hashInput(request),
   };
   const outcome = { id: input.clientId, ...fields };
   store.create('outcomes', outcome.id, fields);
@@ -72,8 +79,7 @@ export const selfReportOutcome = {
   run: (context, input) => {
     context.audit.recordId = input.clientId;
     assertCanSelfReport(context.patient);
-    return createOutcome(context, {
-      ...input,
+    return createOutcome(context, input, {
       score: input.activities ? averageActivityScores(input.activities) : input.score,
       date: getDateInZone(context.now, context.patient.timezone),
       isBaseline: false,

@@ -8,7 +8,7 @@ import { consumeRateLimit } from '../core/rateLimit.js';
 import { getModelMetrics } from '../monitoring/metrics.js';
 import { assertCanSelfReport } from './eligibility.js';
 import { saveCheckIn } from './latestCheckIn.js';
-import { findCreatedRecord } from './repeatedRequest.js';
+import { findCreatedRecord, hashInput } from './repeatedRequest.js';
 import { raiseWarningSignAlert } from './warningSignReports.js';
 
 const consumeDailyLimit = context =>
@@ -25,12 +25,17 @@ export const submitCheckIn = {
   scope: 'self',
   audit: { verb: 'create', recordType: 'checkIn' },
   schema: checkInSchema,
-  run: async (context, { clientId, answers, note }) => {
+  run: async (context, input) => {
+    const { clientId, answers, note } = input;
     const { patient, now } = context;
     context.audit.recordId = clientId;
     assertCanSelfReport(patient);
     const [existingCheckIn, metrics] = await Promise.all([
-      findCreatedRecord(context, 'checkIns', clientId),
+      findCreatedRecord(context, {
+        collection: 'checkIns',
+        input,
+        conflictReason: 'checkInExists',
+      }),
       getModelMetrics(context, patient),
     ]);
     if (existingCheckIn) return existingCheckIn;
@@ -54,6 +59,7 @@ export const submitCheckIn = {
       reviewedAt: null,
       reviewedBy: null,
       createdAt: now,
+      inputHash: hashInput(input),
     };
     await Promise.all([consumeDailyLimit(context), saveCheckIn(context, checkIn)]);
     const signIds = listWarningSignIds(answers);

@@ -33,7 +33,7 @@ const OutcomeForm = ({ patientId, patientName, today, instrument, series, onBack
   const navigation = useNavigation();
   const recordOutcome = useRecordOutcome();
   const [clientId] = useState(createClientId);
-  const { control, handleSubmit, watch, formState } = useSchemaForm(outcomeSchema, {
+  const { control, handleSubmit, setValue, watch, formState } = useSchemaForm(outcomeSchema, {
     clientId,
     patientId,
     instrument,
@@ -53,6 +53,7 @@ const OutcomeForm = ({ patientId, patientName, today, instrument, series, onBack
 
   const saveOutcome = handleSubmit(input =>
     recordOutcome.mutate(input, {
+      onError: error => error.reason === 'outcomeExists' && setValue('clientId', createClientId()),
       onSuccess: () => {
         showToast(t('outcome.saved'));
         allowLeaving();

@@ -21,6 +21,7 @@ const SelfReportSheet = ({ instrument, activityNames, onClose }) => {
   const {
     control,
     handleSubmit,
+    setValue,
     formState: { isDirty },
   } = useSchemaForm(selfReportSchema, {
     clientId,
@@ -31,6 +32,7 @@ const SelfReportSheet = ({ instrument, activityNames, onClose }) => {
 
   const saveReport = handleSubmit(input =>
     selfReport.mutate(input, {
+      onError: error => error.reason === 'outcomeExists' && setValue('clientId', createClientId()),
       onSuccess: () => {
         showToast(t('outcome.saved'));
         onClose();

@@ -18,7 +18,7 @@ const CheckInQuestionsScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const { disciplines } = useCurrentUser();
   const [clientId] = useState(createClientId);
-  const { control, handleSubmit, formState } = useSchemaForm(checkInSchema, {
+  const { control, handleSubmit, setValue, formState } = useSchemaForm(checkInSchema, {
     clientId,
     answers: {},
     note: '',
@@ -37,6 +37,7 @@ const CheckInQuestionsScreen = ({ navigation }) => {
 
   const sendCheckIn = handleSubmit(input =>
     submitCheckIn.mutate(input, {
+      onError: error => error.reason === 'checkInExists' && setValue('clientId', createClientId()),
       onSuccess: checkIn => {
         allowLeaving();
         navigation.replace('CheckInResult', { checkInId: checkIn.id });

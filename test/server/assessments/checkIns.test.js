@@ -172,3 +172,9 @@ describe('reviewCheckIn', () => {
     expect(await analyzeCheckIn(clinic, patient, checkIn)).toMatchObject({ reviewedAt: null });
   });
 });
+
+test('changed answers under a used clientId are refused', async () => {
+  await submitCheckIn(clinic, patient, { clientId: 'check-in-1', answers: { pain: 3 } });
+  const request = submitCheckIn(clinic, patient, { clientId: 'check-in-1', answers: { pain: 9 } });
+  await expect(request).rejects.toThrow('checkInExists');
+});

@@ -168,3 +168,10 @@ test('getOutcomeMeasures lists the measures in use', async () => {
     seriesList: [{ id: 'lefs', latest: { score: 30 } }],
   });
 });
+
+test('a changed score under a used clientId is refused', async () => {
+  await recordLefs('2027-01-05', 14, { clientId: 'outcome-1' });
+  await expect(recordLefs('2027-01-05', 41, { clientId: 'outcome-1' })).rejects.toThrow(
+    'outcomeExists',
+  );
+});
