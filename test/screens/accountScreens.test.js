@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { reauthenticateWithCredential } from 'firebase/auth';
+import { CONSENT_VERSION } from '../../functions/domain/accounts/consents';
 import { Refusal } from '../../functions/domain/Refusal';
 import AccountNotices from '../../src/components/account/AccountNotices';
 import AccessLogScreen from '../../src/screens/menu/AccessLogScreen';
@@ -49,6 +50,20 @@ describe('EditDetailsScreen', () => {
     await screen.findByText(/could not reach/);
 
     expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Patricia Lee');
+  });
+
+  test('saves a new guardian only with their consent', async () => {
+    const { callAction } = renderScreen(EditDetailsScreen, {
+      user: { ...PATIENT, dob: '2020-01-01', guardianName: 'Sam Lee' },
+      responses: { 'accounts.updateProfile': {} },
+    });
+    await fillField('Parent or guardian', 'Jo Lee');
+    await pressButton('Save');
+    await pressButton('Agree and save');
+
+    expect(listInputs(callAction, 'accounts.updateProfile')).toMatchObject([
+      { guardianName: 'Jo Lee', consentVersion: CONSENT_VERSION },
+    ]);
   });
 
   test('asks before discarding changes', async () => {

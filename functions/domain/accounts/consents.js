@@ -1,3 +1,5 @@
+import { isMinor } from './age.js';
+
 /** Each consent event stores this number. Increment it with any change to a text below. */
 export const CONSENT_VERSION = 1;
 
@@ -42,3 +44,10 @@ export const CONSENTS = {
 };
 
 export const CONSENT_KINDS = Object.keys(CONSENTS);
+
+/** The consents of `patient` in force that a guardian newly named in `details` must accept. */
+export const listConsentsToRenew = (patient, details, today) => {
+  const hasNewGuardian =
+    isMinor(details.dob, today) && details.guardianName !== patient.guardianName;
+  return hasNewGuardian ? CONSENT_KINDS.filter(kind => patient[CONSENTS[kind].field]) : [];
+};

@@ -78,7 +78,7 @@ export const signUpSchema = patientDetailsSchema.shape({
 });
 
 export const profileChangesSchema = signUpSchema
-  .omit(['consents', 'consentVersion'])
+  .omit(['consents'])
   .shape({ phone: phoneField, declinedTimezone: timeZoneField })
   .partial();
 

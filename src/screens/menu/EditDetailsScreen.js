@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CONSENT_VERSION, listConsentsToRenew } from '../../../functions/domain/accounts/consents';
 import {
   createPatientDetailsSchema,
   therapistDetailsSchema,
@@ -7,6 +9,7 @@ import { formatPhone } from '../../../functions/domain/formatPhone';
 import { getDateInZone } from '../../../functions/domain/time';
 import { useProfileUpdate } from '../../api/services/Account.Service';
 import DetailsFields from '../../components/account/DetailsFields';
+import GuardianConsentStep from '../../components/account/GuardianConsentStep';
 import { Button, ErrorNotice, Screen } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -23,6 +26,7 @@ const EditDetailsScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const update = useProfileUpdate();
+  const [pendingDetails, setPendingDetails] = useState(null);
   const isPatient = user.role === 'patient';
   const today = getDateInZone(Date.now(), user.timezone);
   const { control, handleSubmit, formState } = useSchemaForm(
@@ -37,14 +41,31 @@ const EditDetailsScreen = ({ navigation }) => {
     navigation.goBack();
   };
 
+  const saveDetails = details => update.mutate(details, { onSuccess: handleSaved });
+
+  const submitForm = handleSubmit(details => {
+    if (isPatient && listConsentsToRenew(user, details, today).length > 0)
+      setPendingDetails(details);
+    else saveDetails(details);
+  });
+
+  if (pendingDetails) {
+    return (
+      <GuardianConsentStep
+        guardianName={pendingDetails.guardianName}
+        kinds={listConsentsToRenew(user, pendingDetails, today)}
+        isSaving={update.isPending}
+        error={update.error}
+        onAccept={() => saveDetails({ ...pendingDetails, consentVersion: CONSENT_VERSION })}
+        onBack={() => setPendingDetails(null)}
+      />
+    );
+  }
+
   const footer = (
     <>
       <ErrorNotice error={update.error} />
-      <Button
-        label={t('common.save')}
-        isLoading={update.isPending}
-        onPress={handleSubmit(values => update.mutate(values, { onSuccess: handleSaved }))}
-      />
+      <Button label={t('common.save')} isLoading={update.isPending} onPress={submitForm} />
     </>
   );
 

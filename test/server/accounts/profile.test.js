@@ -1,4 +1,5 @@
 import { readLatestCode, verifyPhone } from '../../../dev/clinic/accounts.js';
+import { CONSENT_VERSION } from '../../../functions/domain/accounts/consents.js';
 import { createTestClinic } from '../../support/testClinic.js';
 
 let clinic, patient, therapist;
@@ -122,4 +123,18 @@ test("endEarlierSessions refuses another device's token", async () => {
   await clinic.call(patient, 'accounts.endEarlierSessions');
   const request = clinic.call({ ...patient, login: { auth_time: 1 } }, 'accounts.getProfile');
   await expect(request).rejects.toMatchObject({ reason: 'sessionEnded' });
+});
+
+describe('naming a guardian after sign-up', () => {
+  const MINOR_DETAILS = { dob: '2020-01-01', guardianName: 'Jo Lee' };
+
+  test('is refused without their consent', async () => {
+    await expect(updateProfile(patient, MINOR_DETAILS)).rejects.toThrow('guardianConsentRequired');
+  });
+
+  test('records both consents as theirs', async () => {
+    await updateProfile(patient, { ...MINOR_DETAILS, consentVersion: CONSENT_VERSION });
+    const expected = { guardianName: 'Jo Lee', isGiven: true, version: CONSENT_VERSION };
+    expect(await clinic.listRecords('consentEvents')).toMatchObject([expected, expected]);
+  });
 });
