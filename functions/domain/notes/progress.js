@@ -2,17 +2,25 @@ import { calculateAdherence, getLogTotals, selectPlans } from '../monitoring/adh
 import { DAYS_PER_WEEK, listDates } from '../monitoring/dates.js';
 import { addDays } from '../time.js';
 
-/** From the day after `previousVisitDate` through `visitDate`; seven days if there was no visit. */
+/**
+ * From `previousVisitDate` through `visitDate`, or seven days if there was no visit. The previous
+ * note could not include its own day's later pain, but it did count that day's adherence target.
+ */
 export const getSummaryPeriod = ({ visitDate, previousVisitDate }) => {
-  const fromDate = addDays(previousVisitDate ?? addDays(visitDate, -DAYS_PER_WEEK), 1);
-  return { fromDate: fromDate < visitDate ? fromDate : visitDate, toDate: visitDate };
+  const nextDate = addDays(previousVisitDate ?? addDays(visitDate, -DAYS_PER_WEEK), 1);
+  const adherenceFromDate = nextDate < visitDate ? nextDate : visitDate;
+  return { fromDate: previousVisitDate ?? nextDate, adherenceFromDate, toDate: visitDate };
 };
 
 /** Adherence and pain in one discipline. The weekly target is prorated to the days with a plan. */
-export const summarizeProgress = (history, { discipline, fromDate, toDate }) => {
+export const summarizeProgress = (history, { discipline, fromDate, adherenceFromDate, toDate }) => {
   const activity = selectPlans(history, [{ discipline }]);
   const dates = listDates(fromDate, toDate);
-  const { doneCount, dueCount: weeklyCount, planDayCount } = calculateAdherence(activity, dates);
+  const {
+    doneCount,
+    dueCount: weeklyCount,
+    planDayCount,
+  } = calculateAdherence(activity, listDates(adherenceFromDate, toDate));
   const dueCount = Math.max(1, Math.round((weeklyCount * planDayCount) / DAYS_PER_WEEK));
   const percent = Math.min(100, Math.round((100 * doneCount) / dueCount));
   const dailyPain = dates

@@ -119,14 +119,15 @@ describe('insertions', () => {
     });
     const visit = await completeVisitOn('2027-02-05');
     await logExercises(clinic, patient, plan, [
+      { loggedAt: '2027-02-01T23:00:00Z', pain: 9 },
       { loggedAt: '2027-02-02T15:00:00Z', pain: 6 },
       { loggedAt: '2027-02-04T15:00:00Z', pain: 3 },
     ]);
     expect(await callOnVisit('notes.getProgressSummary', visit)).toMatchObject({
-      fromDate: '2027-02-02',
+      fromDate: '2027-02-01',
       toDate: '2027-02-05',
       adherence: { percent: 50, doneCount: 2, dueCount: 4 },
-      pain: { mean: 4.5, worstDay: 6, latestDay: 3 },
+      pain: { mean: 6, worstDay: 9, latestDay: 3 },
     });
   });
 });

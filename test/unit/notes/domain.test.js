@@ -61,7 +61,12 @@ describe('outcomes', () => {
 });
 
 describe('progress summary', () => {
-  const period = { discipline: 'PT', fromDate: '2027-02-02', toDate: '2027-02-05' };
+  const period = {
+    discipline: 'PT',
+    fromDate: '2027-02-01',
+    adherenceFromDate: '2027-02-02',
+    toDate: '2027-02-05',
+  };
   const createPlanPeriod = discipline => ({
     discipline,
     weeklyCount: 14,
@@ -70,15 +75,19 @@ describe('progress summary', () => {
   });
 
   test.each([
-    ['2027-02-01', '2027-02-02'],
-    ['2027-02-10', '2027-02-10'],
-    [null, '2027-02-04'],
-  ])('after a visit on %s it starts on %s', (previousVisitDate, fromDate) => {
-    expect(getSummaryPeriod({ visitDate: '2027-02-10', previousVisitDate })).toEqual({
-      fromDate,
-      toDate: '2027-02-10',
-    });
-  });
+    ['2027-02-01', '2027-02-01', '2027-02-02'],
+    ['2027-02-10', '2027-02-10', '2027-02-10'],
+    [null, '2027-02-04', '2027-02-04'],
+  ])(
+    'after a visit on %s pain starts on %s and adherence on %s',
+    (previousVisitDate, fromDate, adherenceFromDate) => {
+      expect(getSummaryPeriod({ visitDate: '2027-02-10', previousVisitDate })).toEqual({
+        fromDate,
+        adherenceFromDate,
+        toDate: '2027-02-10',
+      });
+    },
+  );
 
   test('counts only the visit’s discipline, against a prorated target', () => {
     const history = {
