@@ -67,7 +67,7 @@ test('the inserted summary has adherence, pain, outcomes and diagnoses', async (
   renderNote({ responses: { 'notes.getProgressSummary': summary } });
   await pressButton('Insert adherence and pain');
   expect(
-    await screen.findByDisplayValue(/75% \(3 of 4\).*4\/10.*LEFS: 52.*Z96\.651/s),
+    await screen.findByDisplayValue(/75% \(3 of 4, .*prorated.*4\/10.*LEFS: 52.*Z96\.651/s),
   ).toBeOnTheScreen();
 });
 

@@ -51,11 +51,8 @@ const toPercent = (doneCount, dueCount) => {
   return Math.min(maxPercent, Math.round(exactPercent));
 };
 
-/**
- * Adherence over the seven `dates`: logs divided by the sum of `timesPerWeek`, where that sum is
- * averaged over the days that had a plan. `percent` is null when no day had one.
- */
-export const calculateAdherence = (activity, dates) => {
+/** `weeklyCount` is the sum of `timesPerWeek`, averaged over the `dates` that had a plan. */
+const getAdherenceCounts = (activity, dates) => {
   const periodsInWindow = new Set();
   let planDayCount = 0;
   let weeklyCountSum = 0;
@@ -67,19 +64,28 @@ export const calculateAdherence = (activity, dates) => {
       weeklyCountSum += period.weeklyCount;
     }
   }
-  if (planDayCount === 0) return { percent: null, doneCount: 0, dueCount: 0, planDayCount };
+  if (planDayCount === 0) return null;
 
-  const dueCount = weeklyCountSum / planDayCount;
-  const doneCount = getLogTotals(
-    { days: activity.days, periods: [...periodsInWindow] },
-    dates,
-  ).logCount;
-  return {
-    percent: toPercent(doneCount, dueCount),
-    doneCount,
-    dueCount: Math.round(dueCount),
-    planDayCount,
-  };
+  const { logCount } = getLogTotals({ days: activity.days, periods: [...periodsInWindow] }, dates);
+  return { doneCount: logCount, weeklyCount: weeklyCountSum / planDayCount, planDayCount };
+};
+
+/** Logs over the seven `dates` against the weekly target. `percent` is null without a plan. */
+export const calculateAdherence = (activity, dates) => {
+  const counts = getAdherenceCounts(activity, dates);
+  if (!counts) return { percent: null, doneCount: 0, dueCount: 0, planDayCount: 0 };
+  const { doneCount, weeklyCount, planDayCount } = counts;
+  const percent = toPercent(doneCount, weeklyCount);
+  return { percent, doneCount, dueCount: Math.round(weeklyCount), planDayCount };
+};
+
+/** For any number of `dates`: the target is prorated to those with a plan. Null if none has one. */
+export const calculateProratedAdherence = (activity, dates) => {
+  const counts = getAdherenceCounts(activity, dates);
+  if (!counts) return null;
+  const { doneCount, weeklyCount, planDayCount } = counts;
+  const dueCount = (weeklyCount * planDayCount) / DAYS_PER_WEEK;
+  return { percent: toPercent(doneCount, dueCount), doneCount, dueCount: roundToTenth(dueCount) };
 };
 
 /** 1 to 7 during the first week of unbroken plan coverage, otherwise null. */

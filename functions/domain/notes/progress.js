@@ -1,4 +1,4 @@
-import { calculateAdherence, getLogTotals, selectPlans } from '../monitoring/adherence.js';
+import { calculateProratedAdherence, getLogTotals, selectPlans } from '../monitoring/adherence.js';
 import { DAYS_PER_WEEK, listDates } from '../monitoring/dates.js';
 import { addDays } from '../time.js';
 
@@ -12,17 +12,10 @@ export const getSummaryPeriod = ({ visitDate, previousVisitDate }) => {
   return { fromDate: previousVisitDate ?? nextDate, adherenceFromDate, toDate: visitDate };
 };
 
-/** Adherence and pain in one discipline. The weekly target is prorated to the days with a plan. */
+/** Adherence and pain in one discipline. */
 export const summarizeProgress = (history, { discipline, fromDate, adherenceFromDate, toDate }) => {
   const activity = selectPlans(history, [{ discipline }]);
   const dates = listDates(fromDate, toDate);
-  const {
-    doneCount,
-    dueCount: weeklyCount,
-    planDayCount,
-  } = calculateAdherence(activity, listDates(adherenceFromDate, toDate));
-  const dueCount = Math.max(1, Math.round((weeklyCount * planDayCount) / DAYS_PER_WEEK));
-  const percent = Math.min(100, Math.round((100 * doneCount) / dueCount));
   const dailyPain = dates
     .map(date => getLogTotals(activity, [date]).meanPain)
     .filter(pain => pain !== null);
@@ -32,7 +25,7 @@ export const summarizeProgress = (history, { discipline, fromDate, adherenceFrom
     latestDay: dailyPain[dailyPain.length - 1],
   };
   return {
-    adherence: planDayCount > 0 ? { percent, doneCount, dueCount } : null,
+    adherence: calculateProratedAdherence(activity, listDates(adherenceFromDate, toDate)),
     pain: dailyPain.length > 0 ? pain : null,
   };
 };

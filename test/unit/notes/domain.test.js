@@ -101,6 +101,18 @@ describe('progress summary', () => {
     });
   });
 
+  test('does not round the prorated target before dividing', () => {
+    const history = {
+      periods: [{ ...createPlanPeriod('PT'), weeklyCount: 4, effectiveFrom: '2027-02-04' }],
+      days: { '2027-02-04': { PT: { count: 1, painSum: 0 } } },
+    };
+    expect(summarizeProgress(history, period).adherence).toEqual({
+      percent: 88,
+      doneCount: 1,
+      dueCount: 1.1,
+    });
+  });
+
   test('has no figures without a plan', () => {
     expect(summarizeProgress({ periods: [], days: {} }, period)).toEqual({
       adherence: null,
