@@ -4,7 +4,12 @@ import { getTherapistOverview } from '../../functions/domain/monitoring/overview
 import PatientDetailScreen from '../../src/screens/therapist/PatientDetailScreen';
 import { renderScreen } from '../support/jest/renderScreen';
 import { PATIENT, THERAPIST } from '../support/jest/users';
-import { createDailyLogs, createHistory, ROLLING_WINDOW } from '../unit/monitoring/builders';
+import {
+  createDailyLogs,
+  createHistory,
+  createViewer,
+  ROLLING_WINDOW,
+} from '../unit/monitoring/builders';
 
 const LOGS = createDailyLogs(1, 0, { pain: 8, note: 'Sharp pain' });
 const DETAIL = {
@@ -20,7 +25,7 @@ const DETAIL = {
   ],
   adherenceAlerts: [],
   overview: {
-    ...getTherapistOverview(createHistory(LOGS), THERAPIST.id, ROLLING_WINDOW),
+    ...getTherapistOverview(createHistory(LOGS), createViewer(THERAPIST.id), ROLLING_WINDOW),
     outcomes: [],
   },
 };

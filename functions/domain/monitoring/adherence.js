@@ -23,11 +23,17 @@ export const selectPlans = (activity, periods) => {
   };
 };
 
-/** Narrows `activity` to the disciplines whose plan on `date` is the therapist's. */
-export const selectOwnPlans = (activity, therapistId, date) =>
+/** A plan is its author's. Once they leave the care team, it passes to those of its discipline. */
+export const isResponsibleForPlan = ({ therapist, careTeamIds }, plan) =>
+  careTeamIds.includes(plan.therapistId)
+    ? plan.therapistId === therapist.id
+    : therapist.disciplines.includes(plan.discipline);
+
+/** Narrows `activity` to the plans on `date` of `viewer`: `{ therapist, careTeamIds }`. */
+export const selectOwnPlans = (activity, viewer, date) =>
   selectPlans(
     activity,
-    getPeriodsInForce(activity, date).filter(period => period.therapistId === therapistId),
+    getPeriodsInForce(activity, date).filter(period => isResponsibleForPlan(viewer, period)),
   );
 
 /** Totals over `dates`, for the disciplines that `activity.periods` cover. */

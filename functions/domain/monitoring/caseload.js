@@ -19,14 +19,18 @@ const getNeed = ({ reviewableKinds, adherenceAlerts, hasDropoutSign, needsPlan }
   return needsPlan ? 'noPlan' : 'none';
 };
 
-export const createCaseloadRow = (summary, therapistId, rollingWindow) => {
-  const { lastLogDate } = summary.activity;
-  const activity = selectOwnPlans(summary.activity, therapistId, rollingWindow.today);
+export const createCaseloadRow = (summary, therapist, rollingWindow) => {
+  const { lastLogDate, prescribedDisciplines } = summary.activity;
+  const viewer = { therapist, careTeamIds: summary.therapistIds };
+  const activity = selectOwnPlans(summary.activity, viewer, rollingWindow.today);
   const { percent } = calculateAdherence(activity, rollingWindow.dates);
-  const reviewableKinds = listUnreviewedKinds(summary, therapistId);
+  const reviewableKinds = listUnreviewedKinds(summary, therapist.id);
   const adherenceAlerts = isMonitored(summary) ? findAdherenceAlerts(activity, rollingWindow) : [];
   const hasDropoutSign = isMonitored(summary) && findDropoutSign(activity, rollingWindow) !== null;
-  const needsPlan = isMonitored(summary) && percent === null && lastLogDate === null;
+  const hasHadPlan = therapist.disciplines.some(discipline =>
+    prescribedDisciplines.includes(discipline),
+  );
+  const needsPlan = isMonitored(summary) && !hasHadPlan;
   return {
     id: summary.id,
     name: summary.name,

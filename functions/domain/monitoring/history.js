@@ -90,6 +90,7 @@ export const getRecentActivity = (history, { firstDate }) => {
   const dates = Object.keys(history.days).sort();
   return {
     lastLogDate: dates[dates.length - 1] ?? null,
+    prescribedDisciplines: [...new Set(history.periods.map(period => period.discipline))],
     days: Object.fromEntries(
       dates.filter(date => date >= firstDate).map(date => [date, history.days[date]]),
     ),

@@ -3,6 +3,7 @@ import {
   getLogTotals,
   getNewPlanDay,
   getPeriodsInForce,
+  isResponsibleForPlan,
   selectOwnPlans,
   selectPlans,
 } from './adherence.js';
@@ -27,22 +28,22 @@ export const getProgressFigures = (history, rollingWindow) => {
 };
 
 // A therapist without a plan in force sees their past plans, or else their colleagues' plans.
-const selectTherapistScope = (history, therapistId, today) => {
-  const ownPeriods = history.periods.filter(period => period.therapistId === therapistId);
+const selectTherapistScope = (history, viewer, today) => {
+  const ownPeriods = history.periods.filter(period => isResponsibleForPlan(viewer, period));
   if (ownPeriods.length === 0) return history;
-  const historyInForce = selectOwnPlans(history, therapistId, today);
+  const historyInForce = selectOwnPlans(history, viewer, today);
   return historyInForce.periods.length > 0 ? historyInForce : selectPlans(history, ownPeriods);
 };
 
 /** The progress figures for a therapist's own plans, with plan changes and foresight. */
-export const getTherapistOverview = (fullHistory, therapistId, rollingWindow) => {
+export const getTherapistOverview = (fullHistory, viewer, rollingWindow) => {
   const { today } = rollingWindow;
-  const history = selectTherapistScope(fullHistory, therapistId, today);
+  const history = selectTherapistScope(fullHistory, viewer, today);
   const historyInForce = selectPlansInForce(history, today);
   return {
     ...getProgressFigures(history, rollingWindow),
     isColleaguePlan: getPeriodsInForce(history, today).some(
-      period => period.therapistId !== therapistId,
+      period => !isResponsibleForPlan(viewer, period),
     ),
     planChanges: getPlanChanges(history, today),
     trends: getTrends(historyInForce, rollingWindow),

@@ -1,5 +1,6 @@
 // Screens derive adherence alerts from the summary, so a badge always agrees with its figure.
 // The records kept here hold the evidence at the time of raising, and make the push happen once.
+import { isResponsibleForPlan } from '../../domain/monitoring/adherence.js';
 import { findAdherenceAlerts, isMonitored } from '../../domain/monitoring/alerts.js';
 import { DISCIPLINES } from '../../domain/people.js';
 import { queuePush } from '../core/outbox.js';
@@ -21,7 +22,18 @@ export const listAdherenceChanges = (summary, rollingWindow) => {
   );
 };
 
-const applyChange = async (context, { id: patientId, therapistIds }, { discipline, alert }) => {
+const notifyResponsibleTherapists = async (context, summary, alert) => {
+  const careTeamIds = summary.therapistIds;
+  const therapists = await context.store.getMany('users', careTeamIds);
+  await Promise.all(
+    therapists
+      .filter(therapist => isResponsibleForPlan({ therapist, careTeamIds }, alert))
+      .map(({ id }) => queuePush(context, { userId: id, kind: 'alert', targetId: summary.id })),
+  );
+};
+
+const applyChange = async (context, summary, { discipline, alert }) => {
+  const patientId = summary.id;
   const { store, now } = context;
   const alertId = `${patientId}_adherence_${discipline}`;
   store.merge('summaries', patientId, { adherenceAlerts: { [discipline]: toState(alert) } });
@@ -40,9 +52,7 @@ const applyChange = async (context, { id: patientId, therapistIds }, { disciplin
     raisedAt: now,
     updatedAt: now,
   });
-  if (newPlanDay === null && therapistIds.includes(therapistId)) {
-    await queuePush(context, { userId: therapistId, kind: 'alert', targetId: patientId });
-  }
+  if (newPlanDay === null) await notifyResponsibleTherapists(context, summary, alert);
 };
 
 export const syncAdherenceAlerts = (context, summary, rollingWindow) =>

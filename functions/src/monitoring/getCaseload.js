@@ -5,7 +5,15 @@ import { countUnsignedNotes } from '../notes/unsigned.js';
 import { getNextVisit } from '../visits/nextVisit.js';
 import { getRollingWindow, parseSummary } from './summary.js';
 
-const ROW_FIELDS = ['name', 'timezone', 'status', 'consentData', 'activityJson', 'alertReviewers'];
+const ROW_FIELDS = [
+  'name',
+  'timezone',
+  'status',
+  'consentData',
+  'therapistIds',
+  'activityJson',
+  'alertReviewers',
+];
 
 const listCaseloadRows = async context => {
   const { db, store, actor } = context;
@@ -21,7 +29,7 @@ const listCaseloadRows = async context => {
   );
   return summaries
     .map(parseSummary)
-    .map(summary => createCaseloadRow(summary, actor.id, windowsByZone.get(summary.timezone)))
+    .map(summary => createCaseloadRow(summary, actor, windowsByZone.get(summary.timezone)))
     .sort(compareByNeed);
 };
 

@@ -51,8 +51,9 @@ export const getPatientDetail = {
       getOutcomeSeries(context, patient.id),
     ]);
     const rollingWindow = getRollingWindow(context, patient);
-    const ownHistory = selectOwnPlans(history, actor.id, rollingWindow.today);
-    const overview = getTherapistOverview(history, actor.id, rollingWindow);
+    const viewer = { therapist: actor, careTeamIds: patient.therapistIds };
+    const ownHistory = selectOwnPlans(history, viewer, rollingWindow.today);
+    const overview = getTherapistOverview(history, viewer, rollingWindow);
     return {
       patient: toIdentity(patient, rollingWindow.today),
       alerts,

@@ -5,7 +5,7 @@ import { EMPTY_HISTORY, getRecentActivity } from '../../domain/monitoring/histor
 import { getDateInZone } from '../../domain/time.js';
 import { syncAdherenceAlerts } from './adherenceAlerts.js';
 
-const EMPTY_ACTIVITY = { days: {}, periods: [], lastLogDate: null };
+const EMPTY_ACTIVITY = { days: {}, periods: [], lastLogDate: null, prescribedDisciplines: [] };
 
 const parseHistory = record => (record ? JSON.parse(record.historyJson) : EMPTY_HISTORY);
 

@@ -133,3 +133,39 @@ describe('a patient who has logged nothing for a week', () => {
     await expect(review).rejects.toMatchObject({ reason: 'invalidValue' });
   });
 });
+
+test('a patient who logs only another discipline needs a plan from a new therapist', async () => {
+  const fixture = await createFixture();
+  await fixture.addLogs([{}]);
+  const speechTherapist = await fixture.addColleague('SLP');
+  expect((await fixture.getCaseloadRow(speechTherapist)).need).toBe('noPlan');
+});
+
+describe('a plan whose author left the care team', () => {
+  let fixture, successor;
+
+  beforeEach(async () => {
+    fixture = await createFixture();
+    successor = await fixture.addColleague('PT');
+    const speechTherapist = await fixture.addColleague('SLP');
+    await fixture.updatePatient({ therapistIds: [successor.id, speechTherapist.id] });
+    fixture.setDate('2027-02-20');
+  });
+
+  test('is on the caseload of a therapist of its discipline', async () => {
+    expect(await fixture.getCaseloadRow(successor)).toMatchObject({
+      adherencePercent: 0,
+      need: 'adherence',
+    });
+  });
+
+  test('shows its alert on their Patient Detail', async () => {
+    expect((await fixture.getDetail(successor)).adherenceAlerts).toHaveLength(1);
+  });
+
+  test('pushes its alert only to therapists of its discipline', async () => {
+    await fixture.clinic.runSweep('sweepAdherence');
+    const pushes = await fixture.clinic.listRecords('outbox', { kind: 'alert' });
+    expect(pushes).toMatchObject([{ userId: successor.id }]);
+  });
+});

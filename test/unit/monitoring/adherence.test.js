@@ -10,6 +10,7 @@ import {
   createHistory,
   createLog,
   createPlan,
+  createViewer,
   ROLLING_WINDOW,
   TODAY,
 } from './builders';
@@ -95,7 +96,9 @@ describe('getTherapistOverview', () => {
   );
 
   test('covers only the therapist’s own plan', () => {
-    expect(getTherapistOverview(history, 'therapist-1', ROLLING_WINDOW)).toMatchObject({
+    expect(
+      getTherapistOverview(history, createViewer('therapist-1'), ROLLING_WINDOW),
+    ).toMatchObject({
       isColleaguePlan: false,
       adherence: { dueCount: 7 },
       painPoints: [{ value: 6 }],
@@ -103,7 +106,9 @@ describe('getTherapistOverview', () => {
   });
 
   test('covers the colleagues’ plans for a therapist without one', () => {
-    expect(getTherapistOverview(history, 'therapist-3', ROLLING_WINDOW)).toMatchObject({
+    expect(
+      getTherapistOverview(history, createViewer('therapist-3'), ROLLING_WINDOW),
+    ).toMatchObject({
       isColleaguePlan: true,
       adherence: { dueCount: 14 },
     });

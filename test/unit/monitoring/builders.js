@@ -58,3 +58,8 @@ export const createDailyLogs = (firstDaysAgo, lastDaysAgo, overrides) =>
 
 export const createHistory = (logs = [], plans = [createPlan()]) =>
   addLogs(applyPlans(EMPTY_HISTORY, plans), logs, ROLLING_WINDOW);
+
+export const createViewer = therapistId => ({
+  therapist: { id: therapistId, disciplines: ['PT'] },
+  careTeamIds: ['therapist-1', 'therapist-2', 'therapist-3'],
+});

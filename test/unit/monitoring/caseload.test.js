@@ -4,12 +4,28 @@ import {
   filterCaseload,
 } from '../../../functions/domain/monitoring/caseload';
 import { getRecentActivity } from '../../../functions/domain/monitoring/history';
-import { createDailyLogs, createHistory, createPlan, ROLLING_WINDOW, TODAY } from './builders';
+import {
+  createDailyLogs,
+  createHistory,
+  createPlan,
+  createViewer,
+  ROLLING_WINDOW,
+  TODAY,
+} from './builders';
 
 const createRow = (name, { logs = createDailyLogs(13, 0), plans, ...overrides } = {}) => {
   const activity = getRecentActivity(createHistory(logs, plans), ROLLING_WINDOW);
-  const summary = { id: name, name, status: 'active', consentData: 1, activity, ...overrides };
-  return createCaseloadRow(summary, 'therapist-1', ROLLING_WINDOW);
+  const { therapist, careTeamIds: therapistIds } = createViewer('therapist-1');
+  const summary = {
+    id: name,
+    name,
+    status: 'active',
+    consentData: 1,
+    therapistIds,
+    activity,
+    ...overrides,
+  };
+  return createCaseloadRow(summary, therapist, ROLLING_WINDOW);
 };
 
 const ROWS_BY_NEED = [
