@@ -35,7 +35,7 @@ const AuditEventCells = ({ event, onFilter }) => {
         {actor ? (
           <FilterLink person={actor} onClick={() => onFilter({ actor })} />
         ) : (
-          <span className="muted">{event.actorId ? 'No profile yet' : 'Not signed in'}</span>
+          <span className="muted">{event.actorId ? 'No profile yet' : 'System or signed out'}</span>
         )}
         {event.actorRole && <p className="muted small">{t(`roles.${event.actorRole}`)}</p>}
       </td>
