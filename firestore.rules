@@ -93,7 +93,8 @@ service cloud.firestore {
           && math.abs(data.createdAt - request.time.toMillis()) <= 5 * 60 * 1000;
       }
       allow read, delete: if isAppUser(resource.data.userId);
-      allow create: if isValid(request.resource.data);
+      allow create: if isValid(request.resource.data)
+        && ticketId.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}');
     }
 
     match /availability/{therapistId} {

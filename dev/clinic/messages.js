@@ -40,7 +40,8 @@ export const fillThread = async (clinic, therapist, patient, count) => {
       sequence < Math.min(firstSequence + BATCH_SIZE, count);
       sequence += 1
     ) {
-      batch.create(threadReference.collection('messages').doc(), {
+      batch.create(threadReference.collection('messages').doc(String(sequence)), {
+        clientId: randomUUID(),
         senderId: sequence % 2 === 0 ? patient.id : therapist.id,
         sequence,
         text: `Message ${sequence}`,

@@ -1,4 +1,5 @@
 import { collection, doc, onSnapshot, query, where } from 'firebase/firestore';
+import { toMessage } from '../../functions/domain/messages/thread';
 import { getBackend } from '../config/runtime';
 
 /**
@@ -20,8 +21,7 @@ export const listenToThread = (threadId, { afterSequence, onThread, onMessages, 
     onThread(snapshot.data());
   };
   const handleMessagesSnapshot = snapshot => {
-    if (!snapshot.empty)
-      onMessages(snapshot.docs.map(message => ({ ...message.data(), id: message.id })));
+    if (!snapshot.empty) onMessages(snapshot.docs.map(message => toMessage(message.data())));
   };
   const handleError = () => {
     stopListening();

@@ -53,6 +53,13 @@ test.each(Object.entries(MUTABLE_GROUPS))(
   },
 );
 
+test('a ticket id that the console could not address is rejected', async () => {
+  const request = world.clients.patient
+    .doc('tickets/with space')
+    .set(CLIENT_DOCUMENTS.tickets.data);
+  expect(await isAllowed(request)).toBe(false);
+});
+
 test('a user cannot change their own role', async () => {
   const request = world.clients.patient.doc('users/patient').update({ role: 'support' });
   expect(await isAllowed(request)).toBe(false);

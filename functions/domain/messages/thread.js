@@ -7,6 +7,9 @@ export const getThreadId = ({ patientId, therapistId }) => `${patientId}_${thera
 
 export const getMessagesPath = parties => `threads/${getThreadId(parties)}/messages`;
 
+/** A message is stored under its sequence number. The app identifies it by its client id. */
+export const toMessage = ({ clientId, ...fields }) => ({ ...fields, id: clientId });
+
 /** The `{ patientId, therapistId }` of the thread between `user` and `otherPartyId`. */
 export const getParties = (user, otherPartyId) =>
   user.role === 'patient'

@@ -3,6 +3,7 @@ import { getThreadId } from '../../domain/messages/thread.js';
 import { queryPage } from '../core/paging.js';
 import { getUsersById } from '../core/users.js';
 import { getOtherPartyId } from '../visits/parties.js';
+import { getUnreadCounts } from './unread.js';
 
 const compareByRecency = (first, second) =>
   (second.lastMessageAt ?? 0) - (first.lastMessageAt ?? 0);
@@ -57,24 +58,29 @@ const listTherapistThreads = async (context, cursor) => {
   return { items, nextCursor: page.nextCursor };
 };
 
-const listThreadsById = async (context, threadIds) => ({
-  items: await buildRows(context, await context.store.getMany('threads', threadIds)),
-  nextCursor: null,
-});
+const listUnreadThreads = async context => {
+  const threadIds = Object.keys(await getUnreadCounts(context, context.actor.id));
+  const threads = await context.store.getMany('threads', threadIds);
+  return { items: await buildRows(context, threads), nextCursor: null };
+};
+
+const listPage = (context, { filter, cursor }) => {
+  if (filter === 'unread') return listUnreadThreads(context);
+  if (context.actor.role === 'patient') return listPatientThreads(context);
+  return listTherapistThreads(context, cursor);
+};
 
 export const listThreads = {
   roles: ['patient', 'therapist'],
   scope: 'self',
   audit: { verb: 'read', recordType: 'message' },
   schema: threadListSchema,
-  run: async (context, { filter, cursor }) => {
-    const { store, actor } = context;
-    const unreadCounts = (await store.get('inboxes', actor.id))?.unreadCounts ?? {};
-    const listAllThreads = actor.role === 'patient' ? listPatientThreads : listTherapistThreads;
-    const { items, nextCursor } =
-      filter === 'unread'
-        ? await listThreadsById(context, Object.keys(unreadCounts))
-        : await listAllThreads(context, cursor);
+  run: async (context, input) => {
+    const { actor } = context;
+    const [{ items, nextCursor }, unreadCounts] = await Promise.all([
+      listPage(context, input),
+      getUnreadCounts(context, actor.id),
+    ]);
     if (actor.role === 'therapist') context.audit.patientIds = items.map(row => row.patientId);
     return {
       items: items.map(row => ({ ...row, unreadCount: unreadCounts[row.id] ?? 0 })),

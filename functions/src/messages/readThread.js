@@ -3,13 +3,18 @@ import {
   getMessagesPath,
   getReadOnlyReason,
   THREAD_OPEN_MS,
+  toMessage,
 } from '../../domain/messages/thread.js';
 import { loadThread } from './threadAccess.js';
 
 const PAGE_SIZE = 30;
 
-const buildPageQuery = ({ db }, parties) =>
-  db.collection(getMessagesPath(parties)).orderBy('sequence', 'desc').limit(PAGE_SIZE);
+/** The page that ends at `lastSequence`, oldest first. Sequence numbers have no gaps. */
+const getMessagePage = async ({ store }, parties, lastSequence) => {
+  const length = Math.min(PAGE_SIZE, lastSequence);
+  const ids = Array.from({ length }, (_, index) => String(lastSequence - index)).reverse();
+  return (await store.getMany(getMessagesPath(parties), ids)).filter(Boolean).map(toMessage);
+};
 
 /** Returns the newest page, and lets the caller's listeners pass the rules for THREAD_OPEN_MS. */
 export const openThread = {
@@ -19,10 +24,7 @@ export const openThread = {
   schema: partiesSchema,
   run: async (context, parties) => {
     const { store, actor, patient, now } = context;
-    const [{ threadId, thread, otherParty }, messages] = await Promise.all([
-      loadThread(context, parties),
-      store.query(buildPageQuery(context, parties)),
-    ]);
+    const { threadId, thread, otherParty } = await loadThread(context, parties);
     // A read runs without a transaction, so this must write no field that a send changes.
     store.merge('threads', threadId, {
       ...parties,
@@ -32,7 +34,7 @@ export const openThread = {
       otherParty: { id: otherParty.id, name: otherParty.name, disciplines: otherParty.disciplines },
       readOnlyReason: getReadOnlyReason(patient, otherParty),
       readSequences: thread?.readSequences ?? {},
-      messages: messages.reverse(),
+      messages: await getMessagePage(context, parties, thread?.lastSequence ?? 0),
     };
   },
 };
@@ -44,7 +46,6 @@ export const listOlderMessages = {
   schema: olderMessagesSchema,
   run: async (context, { beforeSequence, ...parties }) => {
     await loadThread(context, parties);
-    const pageQuery = buildPageQuery(context, parties).startAfter(beforeSequence);
-    return { messages: (await context.store.query(pageQuery)).reverse() };
+    return { messages: await getMessagePage(context, parties, beforeSequence - 1) };
   },
 };

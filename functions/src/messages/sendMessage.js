@@ -1,6 +1,11 @@
 import { LIMITS } from '../../domain/limits.js';
 import { messageSchema } from '../../domain/messages/schema.js';
-import { getMessagesPath, getReadOnlyReason } from '../../domain/messages/thread.js';
+import {
+  getMessagesPath,
+  getReadOnlyReason,
+  getThreadId,
+  toMessage,
+} from '../../domain/messages/thread.js';
 import { Refusal } from '../../domain/Refusal.js';
 import { collapseWhitespace } from '../../domain/text.js';
 import { MINUTE_MS } from '../../domain/time.js';
@@ -29,6 +34,12 @@ const storeAttachment = (context, { patientId, therapistId, clientId, imageBase6
   return storeImage(context, { id: clientId, base64: imageBase64, patientId, viewerIds });
 };
 
+const getOwnMessage = async ({ store, actor }, parties, sequence) => {
+  const record = await store.get(getMessagesPath(parties), String(sequence));
+  if (record.senderId !== actor.id) throw new Refusal('accessDenied');
+  return toMessage(record);
+};
+
 export const sendMessage = {
   roles: ['patient', 'therapist'],
   scope: 'input',
@@ -37,15 +48,12 @@ export const sendMessage = {
   run: async (context, input) => {
     const { store, actor, patient, now } = context;
     const { patientId, therapistId, clientId, text } = input;
-    const messagesPath = getMessagesPath(input);
-    const [{ threadId, thread, otherParty }, existingMessage] = await Promise.all([
+    const clientIdsPath = `threads/${getThreadId(input)}/clientIds`;
+    const [{ threadId, thread, otherParty }, earlierSend] = await Promise.all([
       loadThread(context, input),
-      store.get(messagesPath, clientId),
+      store.get(clientIdsPath, clientId),
     ]);
-    if (existingMessage) {
-      if (existingMessage.senderId !== actor.id) throw new Refusal('accessDenied');
-      return existingMessage;
-    }
+    if (earlierSend) return getOwnMessage(context, input, earlierSend.sequence);
     const readOnlyReason = getReadOnlyReason(patient, otherParty);
     if (readOnlyReason) throw new Refusal(readOnlyReason);
 
@@ -55,16 +63,17 @@ export const sendMessage = {
     ]);
     const image = await storeAttachment(context, input);
     const sequence = (thread?.lastSequence ?? 0) + 1;
-    const message = { senderId: actor.id, sequence, text, image, createdAt: now };
-    store.create(messagesPath, clientId, message);
+    const record = { clientId, senderId: actor.id, sequence, text, image, createdAt: now };
+    store.create(getMessagesPath(input), String(sequence), record);
+    store.create(clientIdsPath, clientId, { sequence });
     store.merge('threads', threadId, {
       patientId,
       therapistId,
       lastSequence: sequence,
       lastMessageAt: now,
-      preview: createPreview(message),
+      preview: createPreview(record),
     });
     incrementUnreadCount(context, otherParty.id, threadId);
-    return { ...message, id: clientId };
+    return toMessage(record);
   },
 };

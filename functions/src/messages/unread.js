@@ -5,6 +5,9 @@ import { sumUnreadCounts } from '../../domain/messages/thread.js';
 const writeUnreadCount = ({ store }, userId, threadId, value) =>
   store.merge('inboxes', userId, { unreadCounts: { [threadId]: value } });
 
+export const getUnreadCounts = async ({ store }, userId) =>
+  (await store.get('inboxes', userId))?.unreadCounts ?? {};
+
 /** The user's unread messages across all threads, in one document read. */
 export const getUnreadCount = async ({ store }, userId) =>
   sumUnreadCounts(await store.get('inboxes', userId));

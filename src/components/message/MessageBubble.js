@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
@@ -30,8 +31,8 @@ const MessageFooter = ({ message: { createdAt, isOwn, status } }) => {
   );
 };
 
-/** `message` is a row of buildMessageRows. */
-const MessageBubble = ({ message, otherPartyName, onOpenPhoto, onRetry }) => {
+/** Takes the fields of a buildMessageRows row as props, so that `memo` skips unchanged rows. */
+const MessageBubble = ({ otherPartyName, onOpenPhoto, onRetry, ...message }) => {
   const { t } = useTranslation();
   const { isOwn, text, status } = message;
   const hasPhoto = Boolean(message.image ?? message.attachment);
@@ -72,4 +73,4 @@ const styles = StyleSheet.create({
   caption: { maxWidth: PHOTO_WIDTH },
 });
 
-export default MessageBubble;
+export default memo(MessageBubble);

@@ -57,7 +57,7 @@ const MessageList = ({ parties, rows, readSequence, otherPartyName, onStartReach
           <MessageDivider label={dividerLabels.join(' · ')} isEmphasized={isFirstUnread} />
         )}
         <MessageBubble
-          message={row}
+          {...row}
           otherPartyName={otherPartyName}
           onOpenPhoto={setOpenImageId}
           onRetry={onRetry}
