@@ -2,17 +2,19 @@ module.exports = {
   workspaces: {
     '.': {
       entry: [
-        'index.js',
         '*.config.js',
-        'admin/{main,vite.config}.js',
+        'admin/{main.js,vite.config.mjs}',
         'dev/{index,drawingSheet,renderIcons}.js',
         'dev/functions/index.js',
         'dev/web/**/{main,vite.config}.js',
         'test/**/*.{test,spec}.js',
-        'test/support/browser/globalSetup.js',
+        'test/bench/rows/*.js',
       ],
       project: ['**/*.{js,mjs}', '!dev/functions/watched-*/**'],
+      // react-native-dotenv's virtual module.
+      ignoreDependencies: ['@env'],
     },
-    functions: { entry: ['index.js', 'scripts/*.js'] },
+    // us-atlas is loaded through createRequire, which knip does not follow.
+    functions: { entry: ['scripts/*.js'], ignoreDependencies: ['us-atlas'] },
   },
 };

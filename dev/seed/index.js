@@ -1,18 +1,27 @@
-import { existsSync } from 'node:fs';
 import { DAY_MS } from '../../functions/domain/time.js';
+import { seed as seedAccounts } from './accounts.js';
+import { seed as seedAdmin } from './admin.js';
+import { seed as seedAssessments } from './assessments.js';
+import { seed as seedCalls } from './calls.js';
+import { seed as seedMessages } from './messages.js';
+import { seed as seedMonitoring } from './monitoring.js';
+import { seed as seedNotes } from './notes.js';
+import { seed as seedPlans } from './plans.js';
+import { seed as seedVisits } from './visits.js';
 import { seedPeople } from './people.js';
 
 const HISTORY_DAYS = 56;
-const AREA_ORDER = [
-  'accounts',
-  'visits',
-  'plans',
-  'monitoring',
-  'assessments',
-  'calls',
-  'notes',
-  'messages',
-  'admin',
+// In dependency order.
+const AREA_SEEDERS = [
+  seedAccounts,
+  seedVisits,
+  seedPlans,
+  seedMonitoring,
+  seedAssessments,
+  seedCalls,
+  seedNotes,
+  seedMessages,
+  seedAdmin,
 ];
 
 /** Builds the sample clinic by calling the real handlers with the clock set back. */
@@ -21,10 +30,9 @@ export const seedClinic = async clinic => {
   const startedAt = now - HISTORY_DAYS * DAY_MS;
   clinic.setNow(startedAt - 7 * DAY_MS);
   const sample = { ...(await seedPeople(clinic)), startedAt, now };
-  for (const area of AREA_ORDER) {
-    const url = new URL(`./${area}.js`, import.meta.url);
+  for (const seedArea of AREA_SEEDERS) {
     clinic.setNow(startedAt);
-    if (existsSync(url)) await (await import(url)).seed(clinic, sample);
+    await seedArea(clinic, sample);
   }
   clinic.setNow(null);
   return sample;
