@@ -5,7 +5,6 @@ import { releaseVisitTime, reserveVisitTime } from '../visits/bookingDays.js';
 import { addToCareTeam, removeFromCareTeam } from '../visits/careTeam.js';
 import { buildVisitsQuery } from '../visits/queries.js';
 import { assertSlotBookable } from '../visits/slotChecks.js';
-import { transferPlanMonitoring } from './planMonitoring.js';
 
 const listOpenVisits = (context, patient, therapist) =>
   context.store.query(
@@ -55,9 +54,11 @@ const findSuccessor = async ({ store }, patient, { successorId }) => {
   return successor.status === 'active' ? successor : null;
 };
 
-const assignSuccessor = async (context, { patient, therapist, successor }) => {
-  if (!successor) return;
+const assignSuccessor = async (context, patient, therapist) => {
   const { handover } = therapist;
+  const successor = await findSuccessor(context, patient, handover);
+  if (!successor) return;
+
   let { movedVisitCount } = handover;
   for (const visit of await listOpenVisits(context, patient, therapist)) {
     if (await canMoveVisit(context, visit, successor)) {
@@ -71,12 +72,11 @@ const assignSuccessor = async (context, { patient, therapist, successor }) => {
   recordCareTeamEvent(context, handover, patient, 'update');
 };
 
-const removeTherapist = async (context, { patient, therapist, successor }) => {
+const removeTherapist = async (context, patient, therapist) => {
   const { handover } = therapist;
   const [closedVisits] = await Promise.all([
     listOpenVisits(context, patient, therapist),
     removeFromCareTeam(createAgentContext(context, handover), patient, therapist.id),
-    successor && transferPlanMonitoring(context, patient, therapist, successor),
   ]);
   updateUser(context, therapist, {
     handover: {
@@ -98,8 +98,7 @@ export const handOverPatient = async (context, patientId, therapistId) => {
       const userIds = [patientId, therapistId];
       const [patient, therapist] = await transaction.store.getMany('users', userIds);
       if (therapist.handover.isPending && patient.therapistIds.includes(therapistId)) {
-        const successor = await findSuccessor(transaction, patient, therapist.handover);
-        await runStep(transaction, { patient, therapist, successor });
+        await runStep(transaction, patient, therapist);
       }
     });
   }
