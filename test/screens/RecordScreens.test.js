@@ -1,7 +1,9 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Refusal } from '../../functions/domain/Refusal';
 import ShareNoteButton from '../../src/components/record/ShareNoteButton';
+import { navigationRef } from '../../src/config/navigationRef';
 import MyRecordScreen from '../../src/screens/menu/MyRecordScreen';
+import { useLockStore } from '../../src/store/lockStore';
 import { fillField, pressButton } from '../support/jest/interactions';
 import { renderScreen } from '../support/jest/renderScreen';
 import { PATIENT } from '../support/jest/users';
@@ -15,6 +17,8 @@ const chooseOption = name => fireEventAsync.press(screen.getByRole('radio', { na
 
 const waitForSharedFile = device =>
   waitFor(() => expect(device.sharing.shareFile).toHaveBeenCalledWith(FILE));
+
+beforeEach(() => useLockStore.setState(useLockStore.getInitialState()));
 
 test.each([
   ['Download my record', 'exportRecord'],
@@ -42,6 +46,20 @@ test('shows an error when the share sheet fails', async () => {
   renderMyRecord('exportRecord', FILE, { device: { sharing: { shareFile } } });
   await pressButton('Download my record');
   expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['the app is locked', () => useLockStore.setState({ isLocked: true })],
+  ['the app is in the background', () => useLockStore.setState({ isCovered: true })],
+  ['another screen is open', () => navigationRef.navigate('VisitNotes')],
+])('does not share a record that arrives while %s', async (_state, hideScreen) => {
+  let resolveRecord;
+  const response = () => new Promise(resolve => (resolveRecord = resolve));
+  const { device } = renderMyRecord('exportRecord', response, { routes: ['VisitNotes'] });
+  await pressButton('Download my record');
+  await act(async () => hideScreen());
+  await act(async () => resolveRecord(FILE));
+  expect(device.sharing.shareFile).not.toHaveBeenCalled();
 });
 
 test('disables the download while offline', async () => {

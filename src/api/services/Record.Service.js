@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { MINUTE_MS } from '../../../functions/domain/time';
 import { getDevice } from '../../config/runtime';
+import { useLockStore } from '../../store/lockStore';
 import { callAction } from '../client';
 
 // Includes the download of up to 30 MB over a mobile connection.
@@ -11,6 +13,7 @@ const EXPORT_TIMEOUT_MS = 3 * MINUTE_MS;
  * `mutate` does not run after an unmount, so closing the screen or signing out cancels sharing.
  */
 const useFileExport = actionName => {
+  const navigation = useNavigation();
   const options = { gcTime: 0, meta: { skipInvalidation: true } };
   const download = useMutation({
     mutationFn: input => callAction(actionName, input, { timeoutMs: EXPORT_TIMEOUT_MS }),
@@ -22,7 +25,14 @@ const useFileExport = actionName => {
   });
   const exportFile = (input, { onShared } = {}) => {
     sharing.reset();
-    download.mutate(input, { onSuccess: file => sharing.mutate(file, { onSuccess: onShared }) });
+    download.mutate(input, {
+      onSuccess: file => {
+        // The share sheet is native, so it would open over the app lock or another screen.
+        const { isLocked, isCovered } = useLockStore.getState();
+        if (isLocked || isCovered || !navigation.isFocused()) return;
+        sharing.mutate(file, { onSuccess: onShared });
+      },
+    });
   };
   return {
     exportFile,

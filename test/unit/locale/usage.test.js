@@ -1,3 +1,4 @@
+import consoleErrors from '../../../admin/errors.json';
 import { ENTRIES, listKeys } from './resources';
 import { scanSource } from './sourceKeys';
 
@@ -38,9 +39,10 @@ test('every key that the server uses has a text', () => {
   expect(listUndefinedKeys([...server.keys, ...domain.keys], ENTRIES.server.en)).toEqual([]);
 });
 
-test('every refusal reason has a sentence', () => {
-  const keys = [app, domain, server].flatMap(({ reasons }) =>
-    reasons.map(reason => `errors.${reason}`),
-  );
+test('every refusal reason has a sentence in the app or the console', () => {
+  const keys = [app, domain, server]
+    .flatMap(source => source.reasons)
+    .filter(reason => !(reason in consoleErrors))
+    .map(reason => `errors.${reason}`);
   expect(listUndefinedKeys(keys, ENTRIES.app.en)).toEqual([]);
 });
