@@ -76,3 +76,9 @@ test('ReadAloudButton stops speaking when its screen is left', async () => {
 
   expect(speech.stop).toHaveBeenCalledTimes(1);
 });
+
+test('TextField passes no boolean to the native accessibilityHint', () => {
+  renderScreen(() => <TextField label="Note" errorText={false} />);
+
+  expect(screen.getByLabelText('Note').props.accessibilityHint).toBeUndefined();
+});

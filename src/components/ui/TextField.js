@@ -11,7 +11,8 @@ const TextField = ({ label, hint, errorText, trailing, onFocus, onBlur, style, .
       <View style={[styles.box, isFocused && styles.focused, Boolean(errorText) && styles.invalid]}>
         <TextInput
           aria-label={label}
-          accessibilityHint={errorText}
+          // Android casts this prop to String, so `false` would crash the native view.
+          accessibilityHint={errorText || undefined}
           placeholderTextColor={COLORS.textSecondary}
           onFocus={event => {
             setIsFocused(true);
