@@ -82,3 +82,9 @@ test('TextField passes no boolean to the native accessibilityHint', () => {
 
   expect(screen.getByLabelText('Note').props.accessibilityHint).toBeUndefined();
 });
+
+test('a multiline TextField leaves scrolling to its screen', () => {
+  renderScreen(() => <TextField label="Note" multiline />);
+
+  expect(screen.getByLabelText('Note')).toHaveProp('scrollEnabled', false);
+});

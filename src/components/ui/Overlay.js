@@ -39,6 +39,8 @@ const OverlayPanel = ({ label, role, position, onClose, style, children }) => {
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers a sheet's bottom inset.
+      keyboardVerticalOffset={position === 'flex-end' ? -insets.bottom : 0}
       style={[styles.scrim, { justifyContent: position, paddingTop: insets.top + SPACING.xxl }]}
     >
       <Pressable

@@ -52,7 +52,12 @@ const Screen = ({
   };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the footer's bottom inset.
+      keyboardVerticalOffset={footer ? -bottomInset : 0}
+      style={styles.screen}
+    >
       {header || title ? (
         <View style={[styles.header, { paddingHorizontal, paddingTop: insets.top + SPACING.sm }]}>
           {header ?? (

@@ -14,6 +14,8 @@ const TextField = ({ label, hint, errorText, trailing, onFocus, onBlur, style, .
           // Android casts this prop to String, so `false` would crash the native view.
           accessibilityHint={errorText || undefined}
           placeholderTextColor={COLORS.textSecondary}
+          // iOS scrolls a focused multiline input above the keyboard only if it does not scroll itself.
+          scrollEnabled={!props.multiline}
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);
@@ -56,7 +58,7 @@ const styles = StyleSheet.create({
     fontSize: TYPOGRAPHY.body.fontSize,
     color: COLORS.text,
   },
-  multiline: { minHeight: 120, maxHeight: 240, textAlignVertical: 'top' },
+  multiline: { minHeight: 120, textAlignVertical: 'top' },
 });
 
 export default TextField;
