@@ -54,8 +54,10 @@ export const createCallMachine = ({ role, room, webrtc }) => {
   const updateLocalStatus = changes => {
     const { localStream } = getState();
     const localStatus = { ...getState().localStatus, ...changes };
+    // Android takes the camera from a background app, and only a change of `enabled` reopens it.
+    const isCapturing = localStatus.isCameraOn && !localStatus.isPaused;
     localStream?.getTracks().forEach(track => {
-      track.enabled = track.kind === 'audio' ? !localStatus.isMuted : localStatus.isCameraOn;
+      track.enabled = track.kind === 'audio' ? !localStatus.isMuted : isCapturing;
     });
     setState({ localStatus });
     sendStatus();

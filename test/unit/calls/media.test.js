@@ -102,6 +102,31 @@ describe('controls', () => {
   });
 });
 
+describe('a pause', () => {
+  const isVideoEnabled = () => call.getState().localStream.getVideoTracks()[0].enabled;
+
+  test('stops the camera', async () => {
+    await call.connectCall();
+    call.machine.setPaused(true);
+    expect(isVideoEnabled()).toBe(false);
+  });
+
+  test('restarts the camera when it ends', async () => {
+    await call.connectCall();
+    call.machine.setPaused(true);
+    call.machine.setPaused(false);
+    expect(isVideoEnabled()).toBe(true);
+  });
+
+  test('does not restart a camera that was turned off', async () => {
+    await call.connectCall();
+    await call.machine.toggleCamera();
+    call.machine.setPaused(true);
+    call.machine.setPaused(false);
+    expect(isVideoEnabled()).toBe(false);
+  });
+});
+
 describe('status messages', () => {
   test('the peer is told of a pause', async () => {
     await call.connectCall();
