@@ -59,6 +59,8 @@ export const watchLockTimeout = () => {
     unlockApp();
     removePin().catch(reportError);
   });
+  // The app may have entered the background during launch, before the listener was added.
+  if (AppState.currentState === 'background') handleBackground();
   restoreLock();
 
   return () => {

@@ -29,6 +29,7 @@ const isLocked = () => useLockStore.getState().isLocked;
 
 beforeEach(async () => {
   jest.useFakeTimers();
+  AppState.currentState = 'active';
   configureRuntime({ device: createDeviceDouble() });
   useSessionStore.setState({ user: null });
   await launchApp();
@@ -120,4 +121,13 @@ test('signing out removes the PIN', async () => {
   await savePin(PATIENT.id, '2580');
   useSessionStore.setState({ user: null });
   expect(await hasPin(PATIENT.id)).toBe(false);
+});
+
+test('counts an absence that began during launch', async () => {
+  setAppState('background');
+  AppState.currentState = 'background';
+  await launchApp();
+  advanceClock(300);
+  setAppState('active');
+  expect(isLocked()).toBe(true);
 });
