@@ -1,25 +1,14 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { AppState, useWindowDimensions } from 'react-native';
-import { useIsLocked } from '../store/lockStore';
+import { useWindowDimensions } from 'react-native';
+import { useIsScreenVisible } from './useIsScreenVisible';
 
 const POLL_INTERVAL_MS = 500;
 
-/** Whether the view is inside the window, on the focused screen of the unlocked, foreground app. */
+/** Whether the view is inside the window, on a visible screen. */
 export const useIsOnScreen = viewRef => {
-  const isFocused = useIsFocused();
-  const isLocked = useIsLocked();
+  const isScreenVisible = useIsScreenVisible();
   const { height: windowHeight } = useWindowDimensions();
-  const [isForeground, setIsForeground] = useState(true);
   const [isInWindow, setIsInWindow] = useState(true);
-  const isScreenVisible = isFocused && isForeground && !isLocked;
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', appState =>
-      setIsForeground(appState === 'active'),
-    );
-    return () => subscription.remove();
-  }, []);
 
   // A view gets no event when an ancestor scrolls it out of the window.
   useEffect(() => {

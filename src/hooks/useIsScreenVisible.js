@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useContext } from 'react';
+import { HiddenContentContext } from '../context/HiddenContentContext';
 import { useConnectivityStore } from '../store/connectivityStore';
-import { useIsLocked } from '../store/lockStore';
 
-/** True while the user can see this screen: it is focused, in the foreground and not locked. */
+/** True while this screen is focused, in the foreground and not covered by the app lock. */
 export const useIsScreenVisible = () => {
   const isFocused = useIsFocused();
   const isForeground = useConnectivityStore(state => state.isForeground);
-  const isLocked = useIsLocked();
-  return isFocused && isForeground && !isLocked;
+  const isContentHidden = useContext(HiddenContentContext);
+  return isFocused && isForeground && !isContentHidden;
 };

@@ -1,6 +1,5 @@
-import { useContext, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useMarkRead } from '../api/services/Message.Service';
-import { HiddenContentContext } from '../context/HiddenContentContext';
 import { useIsOnline } from '../store/connectivityStore';
 import { useOverlayStore } from '../store/overlayStore';
 import { useIsScreenVisible } from './useIsScreenVisible';
@@ -9,9 +8,8 @@ const RETRY_INTERVAL_MS = 15_000;
 
 const useIsListVisible = () => {
   const isScreenVisible = useIsScreenVisible();
-  const isContentHidden = useContext(HiddenContentContext);
   const hasOverlay = useOverlayStore(overlays => Object.keys(overlays).length > 0);
-  return isScreenVisible && !isContentHidden && !hasOverlay;
+  return isScreenVisible && !hasOverlay;
 };
 
 /**

@@ -10,6 +10,4 @@ export const useLockStore = create(() => ({
   isCovered: false,
 }));
 
-export const useIsLocked = () => useLockStore(state => state.isLocked);
-
 export const unlockApp = () => useLockStore.setState({ isLocked: false });

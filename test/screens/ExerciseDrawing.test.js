@@ -1,9 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, AppState, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { Path, Text } from 'react-native-svg';
 import { getDrawingElements } from '../../functions/domain/drawing';
 import ExerciseDrawing from '../../src/components/exercise/ExerciseDrawing';
 import { navigationRef } from '../../src/config/navigationRef';
+import { useConnectivityStore } from '../../src/store/connectivityStore';
 import { useLockStore } from '../../src/store/lockStore';
 import { renderScreen } from '../support/jest/renderScreen';
 import { PATIENT } from '../support/jest/users';
@@ -23,18 +24,13 @@ const getRenderedPaths = () => screen.UNSAFE_queryAllByType(Path).map(path => pa
 const getExpectedPaths = progress =>
   getDrawingElements('heel-slides', { progress }).map(({ d }) => d);
 
-const emitAppState = appState =>
-  AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState));
-
 const scrollOutOfWindow = () =>
   View.prototype.measureInWindow.mockImplementation(callback => callback(0, -400, 400, 300));
 
 beforeEach(() => {
   jest.useFakeTimers();
   AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(false);
-  AppState.addEventListener.mockClear();
   View.prototype.measureInWindow.mockReset();
-  useLockStore.setState({ isLocked: false });
 });
 
 afterEach(() => jest.useRealTimers());
@@ -53,7 +49,7 @@ test('reaches the end pose when it is animated', async () => {
 
 test.each([
   ['another screen has focus', () => navigationRef.navigate('Menu')],
-  ['the app is in the background', () => emitAppState('background')],
+  ['the app is in the background', () => useConnectivityStore.setState({ isForeground: false })],
   ['the app is locked', () => useLockStore.setState({ isLocked: true })],
   ['it is scrolled out of the window', scrollOutOfWindow],
 ])('pauses while %s', async (_, hideDrawing) => {

@@ -1,11 +1,11 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MAX_DIFFICULTY, MAX_PAIN, isHighPain } from '../../../functions/domain/logs/rules';
 import { logSchema } from '../../../functions/domain/logs/schema';
 import { getExerciseText } from '../../../functions/domain/plans/exerciseText';
 import { useSaveLog } from '../../api/services/LogQueue.Service';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUnsavedGuard } from '../../hooks/useUnsavedGuard';
 import { createClientId } from '../../utils/clientId';
 import { formatDose } from '../../utils/formatDose';
@@ -30,14 +30,11 @@ const LogForm = ({ task, completedSetCount, onSaved }) => {
   const { item } = task;
   // One id per form, so that repeated taps on Save make one log.
   const [clientId] = useState(createClientId);
-  const { control, handleSubmit, formState } = useForm({
-    resolver: yupResolver(formSchema),
-    defaultValues: {
+  const { control, handleSubmit, formState } = useSchemaForm(formSchema, {
       setsDone: completedSetCount ?? item.sets,
       pain: null,
       difficulty: null,
       note: '',
-    },
   });
   const pain = useWatch({ control, name: 'pain' });
   const allowLeaving = useUnsavedGuard(formState.isDirty || completedSetCount > 0);

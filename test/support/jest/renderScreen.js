@@ -8,7 +8,9 @@ import { OverlayHost } from '../../../src/components/ui';
 import i18n from '../../../src/config/i18n';
 import { navigationRef } from '../../../src/config/navigationRef';
 import { configureRuntime } from '../../../src/config/runtime';
+import { HiddenContentContext } from '../../../src/context/HiddenContentContext';
 import { useConnectivityStore } from '../../../src/store/connectivityStore';
+import { useLockStore } from '../../../src/store/lockStore';
 import { useNoticeStore } from '../../../src/store/noticeStore';
 import { useSessionStore } from '../../../src/store/sessionStore';
 import { createDeviceDouble } from './deviceDouble';
@@ -17,6 +19,11 @@ import { PATIENT } from './users';
 
 const Stack = createNativeStackNavigator();
 const BlankScreen = () => null;
+
+const LockStateProvider = ({ children }) => {
+  const isLocked = useLockStore(state => state.isLocked);
+  return <HiddenContentContext value={isLocked}>{children}</HiddenContentContext>;
+};
 
 // A settled mutation otherwise starts a five-minute timer, which keeps Jest from exiting.
 const { queries, mutations } = queryClient.getDefaultOptions();
@@ -53,6 +60,7 @@ export const renderScreen = (
     device: deviceOverrides,
     auth = { currentUser: null, authStateReady: async () => {} },
     isOnline = true,
+    isLocked = false,
   } = {},
 ) => {
   const device = createDeviceDouble(deviceOverrides);
@@ -62,7 +70,8 @@ export const renderScreen = (
   queryClient.clear();
   onlineManager.setOnline(isOnline);
   i18n.changeLanguage(user?.language ?? 'en');
-  useConnectivityStore.setState({ isOnline });
+  useConnectivityStore.setState({ isOnline, isForeground: true });
+  useLockStore.setState({ isLocked });
   useNoticeStore.setState(useNoticeStore.getInitialState());
   useSessionStore.setState({ ...useSessionStore.getInitialState(), isRestored: true, login, user });
 
@@ -80,6 +89,7 @@ export const renderScreen = (
         </OverlayHost>
       </NavigationContainer>
     </QueryClientProvider>,
+    { wrapper: LockStateProvider },
   );
   return { ...result, device, callAction, getCurrentRoute: () => navigationRef.getCurrentRoute() };
 };
