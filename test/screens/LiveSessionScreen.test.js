@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { Refusal } from '../../functions/domain/Refusal';
 import LiveSessionScreen from '../../src/screens/LiveSession/LiveSessionScreen';
 import { isInCall } from '../../src/store/callStore';
+import { unlockApp } from '../../src/store/lockStore';
 import { renderScreen } from '../support/jest/renderScreen';
 import { PATIENT, THERAPIST } from '../support/jest/users';
 import { createWebrtcDouble } from '../support/jest/webrtcDouble';
@@ -13,11 +14,10 @@ const createPermissions = deniedName => ({
   openSettings: jest.fn(),
 });
 
-const renderSession = ({ user = PATIENT, deniedName, responses, documents, isOnline } = {}) =>
+const renderSession = ({ user = PATIENT, deniedName, responses, ...options } = {}) =>
   renderScreen(LiveSessionScreen, {
     user,
-    isOnline,
-    documents,
+    ...options,
     params: { appointmentId: 'visit-1' },
     device: { webrtc: createWebrtcDouble(), permissions: createPermissions(deniedName) },
     responses: {
@@ -43,6 +43,18 @@ test('with no location fix, the patient must choose a state before joining', asy
   renderSession();
   await screen.findByText('Which state are you in right now?');
   expect(await findButton('Join now')).toBeDisabled();
+});
+
+test('the location is not read behind the app lock', async () => {
+  const { device } = renderSession({ isLocked: true });
+  await screen.findByText('Dana Ruiz', { includeHiddenElements: true });
+  expect(device.location.getPosition).not.toHaveBeenCalled();
+});
+
+test('the join sheet opens after unlocking', async () => {
+  renderSession({ isLocked: true });
+  act(unlockApp);
+  expect(await screen.findByText('Which state are you in right now?')).toBeOnTheScreen();
 });
 
 test('a denied microphone blocks joining and links to Settings', async () => {

@@ -55,6 +55,15 @@ describe('Sheet', () => {
 
     expect(screen.getByText('Exercises')).toBeOnTheScreen();
   });
+
+  test("leaves Android's back button to the app lock", () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    renderScreen(SheetScreen, { isLocked: true });
+    const [, pressBack] = addListener.mock.lastCall;
+
+    expect(pressBack()).toBe(false);
+  });
 });
 
 test('Screen shows the Offline banner', () => {

@@ -1,15 +1,14 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { useContext, useEffect, useEffectEvent, useId, useLayoutEffect, useState } from 'react';
+import { useContext, useEffect, useId, useLayoutEffect, useState } from 'react';
 import {
   Animated,
-  BackHandler,
   Keyboard,
   KeyboardAvoidingView,
-  Platform,
   Pressable,
   StyleSheet,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { removeOverlay, setOverlay } from '../../store/overlayStore';
 import { COLORS, SPACING } from '../../theme';
@@ -20,21 +19,12 @@ const OverlayPanel = ({ label, role, position, onClose, style, children }) => {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const [translateY] = useState(() => new Animated.Value(SPACING.max));
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  useBackButton(onClose);
 
   useEffect(() => {
     const timing = { toValue: 0, duration: ENTRY_DURATION_MS, useNativeDriver: true };
     Animated.timing(translateY, timing).start();
   }, [translateY]);
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
 
   return (
     <KeyboardAvoidingView

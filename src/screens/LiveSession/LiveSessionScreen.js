@@ -8,9 +8,18 @@ import CallFrame from '../../components/call/CallFrame';
 import JoinSheet from '../../components/call/JoinSheet';
 import { Avatar, QueryState, Screen, Stack, Text } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { COLORS, SPACING } from '../../theme';
 import ActiveCall from './ActiveCall';
 import CallOutcome from './CallOutcome';
+
+// Stays true, because the join sheet's own permission prompts take the app out of the foreground.
+const useHasBeenVisible = () => {
+  const isScreenVisible = useIsScreenVisible();
+  const [hasBeenVisible, setHasBeenVisible] = useState(isScreenVisible);
+  if (isScreenVisible && !hasBeenVisible) setHasBeenVisible(true);
+  return hasBeenVisible;
+};
 
 /** Three steps: the join sheet, the call, and how it finished. */
 const LiveSession = ({ appointmentId }) => {
@@ -18,6 +27,7 @@ const LiveSession = ({ appointmentId }) => {
   const navigation = useNavigation();
   const { role } = useCurrentUser();
   const detailsQuery = useCallDetails(appointmentId);
+  const hasBeenVisible = useHasBeenVisible();
   const [step, setStep] = useState({ name: 'prepare' });
   const peerName = detailsQuery.data?.peerName ?? t(`roles.${getOtherRole(role)}`);
 
@@ -37,11 +47,11 @@ const LiveSession = ({ appointmentId }) => {
           <Text variant="heading" align="center" color={COLORS.onAction}>
             {peerName}
           </Text>
-          <JoinSheet
+          {hasBeenVisible && <JoinSheet
             appointmentId={appointmentId}
             onJoin={({ hasVideo }) => setStep({ name: 'call', hasVideo })}
             onClose={() => navigation.goBack()}
-          />
+          />}
         </Stack>
       )}
       {step.name === 'call' && (
