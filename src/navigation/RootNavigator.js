@@ -6,6 +6,7 @@ import { OverlayHost } from '../components/ui';
 import { navigationRef } from '../config/navigationRef';
 import { getDevice } from '../config/runtime';
 import { useCurrentUser } from '../hooks/useCurrentUser';
+import { answerConfirmation } from '../store/noticeStore';
 import { COLORS } from '../theme';
 import { createLinking } from './linking';
 import RoleNavigator from './RoleNavigator';
@@ -29,6 +30,8 @@ const RootNavigator = () => {
       ref={navigationRef}
       theme={THEME}
       linking={linking}
+      // A confirmation concerns the screen that requested it, so a push or link cancels it.
+      onStateChange={() => answerConfirmation(false)}
       onReady={() => getDevice().splash.hide()}
     >
       <OverlayHost>

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import { ReadAloudButton, Screen, Sheet, TextField } from '../../src/components/ui';
+import { ConfirmDialog, ReadAloudButton, Screen, Sheet, TextField } from '../../src/components/ui';
+import { navigateTo } from '../../src/config/navigationRef';
 import { fillField, pressButton } from '../support/jest/interactions';
 import { renderScreen } from '../support/jest/renderScreen';
 
@@ -96,4 +97,13 @@ test('a multiline TextField leaves scrolling to its screen', () => {
   renderScreen(() => <TextField label="Note" multiline />);
 
   expect(screen.getByLabelText('Note')).toHaveProp('scrollEnabled', false);
+});
+
+test('ConfirmDialog hides when another screen opens', () => {
+  renderScreen(() => <ConfirmDialog title="Sign this note?" confirmLabel="Sign" />, {
+    routes: ['PatientDetail'],
+  });
+  act(() => navigateTo('PatientDetail'));
+
+  expect(screen.queryByText('Sign this note?')).toBeNull();
 });

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StatusBar, StyleSheet, useWindowDimensions } from 'react-native';
@@ -15,11 +14,9 @@ const PhotoViewer = ({ imageId, onClose }) => {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const isScreenFocused = useIsFocused();
   const verticalScrollRef = useRef(null);
   const horizontalScrollRef = useRef(null);
   const [isZoomed, setIsZoomed] = useState(false);
-  if (!isScreenFocused) return null;
 
   const scale = isZoomed ? ZOOM_SCALE : 1;
   const centerPhoto = () => {

@@ -1,4 +1,4 @@
-import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { NavigationContext, NavigationRouteContext, useIsFocused } from '@react-navigation/native';
 import { useContext, useEffect, useId, useLayoutEffect, useState } from 'react';
 import {
   Animated,
@@ -52,12 +52,7 @@ const OverlayPanel = ({ label, role, position, onClose, style, children }) => {
   );
 };
 
-/**
- * Renders a modal panel in OverlayHost for as long as it is mounted. React Native's Modal is
- * avoided because iOS cannot present two at once, and one would cover the app lock and toasts.
- * Of the contexts between OverlayHost and the caller, only navigation's reach the children.
- */
-const Overlay = props => {
+const OverlayPortal = props => {
   const id = useId();
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
@@ -80,6 +75,16 @@ const Overlay = props => {
 
   return null;
 };
+
+const ScreenOverlay = props => (useIsFocused() ? <OverlayPortal {...props} /> : null);
+
+/**
+ * Renders a modal panel in OverlayHost while its screen, if it has one, is focused. React Native's
+ * Modal is avoided because iOS cannot present two at once, and one would cover the app lock.
+ * Of the contexts between OverlayHost and the caller, only navigation's reach the children.
+ */
+const Overlay = props =>
+  useContext(NavigationRouteContext) ? <ScreenOverlay {...props} /> : <OverlayPortal {...props} />;
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, alignItems: 'center', backgroundColor: COLORS.scrim },

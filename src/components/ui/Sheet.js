@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,8 +24,7 @@ const Sheet = ({
 }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isScreenFocused = useIsFocused();
-  if (!isVisible || !isScreenFocused) return null;
+  if (!isVisible) return null;
 
   const dismissSheet = async () => {
     if (!isDirty || (await confirmDiscard())) onClose();
