@@ -3,6 +3,7 @@ import { onAuthStateChanged, signOut } from 'firebase/auth';
 import i18n from '../config/i18n';
 import { getBackend, getDevice } from '../config/runtime';
 import { answerConfirmation } from '../store/noticeStore';
+import { removeAllOverlays } from '../store/overlayStore';
 import { useSessionStore } from '../store/sessionStore';
 import { getDeviceLanguage } from '../utils/deviceLocale';
 import { awaitAuth, SESSION_END_REASONS } from './authErrors';
@@ -74,6 +75,8 @@ export const endSession = async (endReason = null) => {
   await unregisterPush().catch(reportError);
   generation += 1;
   answerConfirmation(false);
+  // The next OverlayHost would render these with no user before their owners unmount.
+  removeAllOverlays();
   useSessionStore.setState({ login: null, user: null, endReason });
   await Promise.all(
     [

@@ -10,3 +10,5 @@ export const removeOverlay = id => {
   delete overlays[id];
   useOverlayStore.setState(overlays, true);
 };
+
+export const removeAllOverlays = () => useOverlayStore.setState({}, true);

@@ -5,6 +5,7 @@ import * as client from '../../../src/api/client';
 import { queryClient } from '../../../src/api/queryClient';
 import { endSession, refreshSession, watchSession } from '../../../src/api/session';
 import { configureRuntime } from '../../../src/config/runtime';
+import { setOverlay, useOverlayStore } from '../../../src/store/overlayStore';
 import { useSessionStore } from '../../../src/store/sessionStore';
 import { createDeviceDouble } from '../../support/jest/deviceDouble';
 import { PATIENT } from '../../support/jest/users';
@@ -74,6 +75,12 @@ test('ignores a profile that arrives after sign-out', async () => {
 });
 
 describe('endSession', () => {
+  test('removes open overlays', async () => {
+    setOverlay('sheet', null);
+    await endSession();
+    expect(useOverlayStore.getState()).toEqual({});
+  });
+
   test('removes the stored session', async () => {
     await endSession();
     expect(await device.secureStorage.getItem('session')).toBeNull();
