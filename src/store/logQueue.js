@@ -8,7 +8,7 @@ const getKeyPrefix = userId => `log/${userId}/`;
  * `{ log, exerciseId, discipline, title, status, reason }`, where status is `queued`, `refused`
  * (for good; kept until dismissed) or `deleting` (an upload with a lost reply may have saved it).
  */
-export const createLogQueue = ({ storage, callAction, onSynced }) =>
+export const createLogQueue = ({ storage, callAction, onSynced, onDeletionRefused }) =>
   create((set, get) => {
     let lastChange = Promise.resolve();
     let activeFlush = null;
@@ -73,6 +73,7 @@ export const createLogQueue = ({ storage, callAction, onSynced }) =>
         if (get().userId === userId) onSynced({ deletedIds: [clientId] });
       } catch (error) {
         if (error.reason !== 'logTooOldToDelete') throw error;
+        if (get().userId === userId) onDeletionRefused(error);
       }
       await changeEntry(userId, clientId, () => null);
     };

@@ -1,6 +1,7 @@
 import { callAction } from '../api/client';
 import { updateCachedRecentLogs } from '../api/homeCache';
 import { invalidateAllQueries } from '../api/queryClient';
+import { describeError } from '../utils/describeError';
 import {
   listEncryptedKeys,
   readEncrypted,
@@ -8,6 +9,7 @@ import {
   writeEncrypted,
 } from './encryptedStorage';
 import { createLogQueue } from './logQueue';
+import { showToast } from './noticeStore';
 
 export const useLogQueueStore = createLogQueue({
   storage: {
@@ -21,6 +23,7 @@ export const useLogQueueStore = createLogQueue({
     updateCachedRecentLogs(changes);
     invalidateAllQueries();
   },
+  onDeletionRefused: error => showToast(describeError(error)),
 });
 
 export const useQueuedLogCount = () =>

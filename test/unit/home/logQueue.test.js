@@ -22,10 +22,12 @@ const createWorld = () => {
       return { results: logs.map(saveLog) };
     },
     'monitoring.deleteLog': ({ clientId }) => {
+      if (clientId === 'expired') throw new Refusal('logTooOldToDelete');
       tombstones.add(clientId);
       world.serverLogs = world.serverLogs.filter(key => key !== `${world.signedInId}/${clientId}`);
     },
   };
+  world.onDeletionRefused = jest.fn();
   world.restart = async (userId = world.signedInId) => {
     const process = {};
     world.process = process;
@@ -48,6 +50,7 @@ const createWorld = () => {
         return reply;
       }),
       onSynced: () => {},
+      onDeletionRefused: world.onDeletionRefused,
     });
     world.getQueue = store.getState;
     await world.getQueue().open(userId);
@@ -59,6 +62,13 @@ let world;
 beforeEach(async () => {
   world = createWorld();
   await world.restart();
+});
+
+test('a refused deletion is reported once', async () => {
+  await world.getQueue().deleteEntry('expired');
+  await world.getQueue().flush();
+  await world.getQueue().flush();
+  expect(world.onDeletionRefused.mock.calls).toEqual([[new Refusal('logTooOldToDelete')]]);
 });
 
 test('four saves of one form and a lost reply make one log', async () => {
