@@ -1,4 +1,4 @@
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { MINUTE_MS } from '../../functions/domain/time';
 
 /**
@@ -8,6 +8,12 @@ import { MINUTE_MS } from '../../functions/domain/time';
 export const invalidateAllQueries = () => queryClient.invalidateQueries();
 
 export const queryClient = new QueryClient({
+  queryCache: new QueryCache({
+    // A record that the user may no longer read must leave the screen.
+    onError: (error, query) => {
+      if (error.reason === 'accessDenied') query.setState({ data: undefined });
+    },
+  }),
   mutationCache: new MutationCache({
     onSuccess: (_data, _variables, _mutateResult, mutation) => {
       if (!mutation.meta?.skipInvalidation) invalidateAllQueries();

@@ -21,7 +21,8 @@ const ExerciseBrowser = ({ initialDiscipline, header, renderExercise }) => {
 
   return (
     <PagedList
-      query={query}
+      // OwnLibraryNotice shows the errors.
+      query={{ ...query, isRefetchError: false }}
       items={query.isLoading ? [] : matches}
       renderItem={({ item }) => renderExercise(item)}
       header={

@@ -8,6 +8,7 @@ import { ContentPaddingContext } from './contentLayout';
 import EmptyState from './EmptyState';
 import ErrorNotice from './ErrorNotice';
 import QueryState from './QueryState';
+import RefetchErrorNotice from './RefetchErrorNotice';
 import Stack from './Stack';
 
 const Separator = () => <View style={styles.separator} />;
@@ -22,6 +23,8 @@ const PagedList = ({ query, items = query.items, header, footer, empty, skeleton
   const { t } = useTranslation();
   const contentPadding = useContext(ContentPaddingContext);
   const refreshProps = usePullToRefresh(query.refetch);
+  // In an empty list, QueryState shows this error.
+  const hasRefetchError = query.isRefetchError && items?.length > 0;
 
   const loadNextPage = () => {
     if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
@@ -32,7 +35,7 @@ const PagedList = ({ query, items = query.items, header, footer, empty, skeleton
       data={items ?? []}
       keyExtractor={getItemId}
       ItemSeparatorComponent={Separator}
-      ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
+      ListHeaderComponent={header || hasRefetchError ? (<Stack style={styles.header}>{hasRefetchError && <RefetchErrorNotice query={query} />}{header}</Stack>) : null}
       ListEmptyComponent={
         <QueryState query={query} skeleton={skeleton}>
           {() => empty && <EmptyState {...empty} />}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { describeError } from '../../utils/describeError';
 import EmptyState from './EmptyState';
+import RefetchErrorNotice from './RefetchErrorNotice';
 import SkeletonRows from './SkeletonRows';
 
 // Retrying cannot change these outcomes.
@@ -12,7 +13,14 @@ const QueryState = ({ query, skeleton = <SkeletonRows />, children }) => {
   const { t } = useTranslation();
   const { data, error, isPaused, isFetching, refetch } = query;
 
-  if (data !== undefined) return children(data);
+  if (data !== undefined) {
+    return (
+      <>
+        <RefetchErrorNotice query={query} />
+        {children(data)}
+      </>
+    );
+  }
   if (isPaused || error?.reason === 'offline') {
     return (
       <EmptyState

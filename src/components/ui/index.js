@@ -22,6 +22,7 @@ export { default as PagedList } from './PagedList';
 export { default as ProgressBar } from './ProgressBar';
 export { default as QueryState } from './QueryState';
 export { default as ReadAloudButton } from './ReadAloudButton';
+export { default as RefetchErrorNotice } from './RefetchErrorNotice';
 export { default as Row } from './Row';
 export { default as Screen } from './Screen';
 export { default as SearchBox } from './SearchBox';

@@ -11,7 +11,7 @@ const RecordOutcomeScreen = ({ route }) => {
   const query = useOutcomeMeasures(patientId);
   const [selection, setSelection] = useState(null);
 
-  if (selection) {
+  if (selection && query.data) {
     return (
       <OutcomeForm
         patientId={patientId}
