@@ -1,3 +1,4 @@
+import { isInCall } from '../store/callStore';
 import { getScreens } from './screenRegistry';
 
 const CUSTOM_PATHS = { SignIn: '', PatientDetail: 'patients/:patientId' };
@@ -17,5 +18,6 @@ export const createLinking = role => {
           initialRouteName: 'Tabs',
           screens: { Tabs: { screens: mapPaths(tabScreens) }, ...mapPaths(stackScreens) },
         };
-  return { prefixes: ['mendstep://'], config };
+  // Navigating during a call would end it.
+  return { prefixes: ['mendstep://'], config, filter: () => !isInCall() };
 };
