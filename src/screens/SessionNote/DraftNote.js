@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasContent, isSectionTooLong } from '../../../functions/domain/notes/sections';
-import { useDeleteDraft, useSignNote } from '../../api/services/Note.Service';
+import { useDeleteDraft, useNote, useSignNote } from '../../api/services/Note.Service';
 import EndVisitButton from '../../components/call/EndVisitButton';
 import DraftSections from '../../components/note/DraftSections';
 import DraftStatus from '../../components/note/DraftStatus';
@@ -12,9 +12,11 @@ import { useNoteAutosave } from '../../hooks/useNoteAutosave';
 import { useUnsavedGuard } from '../../hooks/useUnsavedGuard';
 import { showToast } from '../../store/noticeStore';
 
-const DraftNote = ({ note, title, subtitle }) => {
+const DraftNote = ({ note: loadedNote, title, subtitle }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // An upload re-renders this component before its parent, when `loadedNote` has the old text.
+  const note = useNote(loadedNote.appointmentId).data ?? loadedNote;
   const { appointmentId, header } = note;
   const autosave = useNoteAutosave(appointmentId);
   const signature = useSignNote(autosave);
