@@ -13,6 +13,12 @@ const updateCachedNote = async (appointmentId, updateNote) => {
   queryClient.setQueryData(queryKey, note => note && updateNote(note));
 };
 
+export const fetchNoteSections = async appointmentId => {
+  const note = await callAction('notes.getNote', { appointmentId });
+  await updateCachedNote(appointmentId, () => note);
+  return note.sections;
+};
+
 export const uploadDraftSections = async (appointmentId, sections) => {
   await callAction('notes.saveDraft', { appointmentId, sections });
   await updateCachedNote(appointmentId, note => ({

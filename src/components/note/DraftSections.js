@@ -11,6 +11,7 @@ import { showToast } from '../../store/noticeStore';
 import { describeError } from '../../utils/describeError';
 import { formatProgressSummary } from '../../utils/formatNote';
 import { Button, SkeletonRows, Stack, TextField } from '../ui';
+import ConflictNotice from './ConflictNotice';
 
 /** The four SOAP fields, shared by the call's drawer and the note screen. */
 const DraftSections = ({ note, autosave }) => {
@@ -30,11 +31,18 @@ const DraftSections = ({ note, autosave }) => {
     plan: { icon: 'history', request: planRequest, getText: result => result.plan },
   };
 
+  const editSection = (section, text) => autosave.editSection(section, text, note.sections[section]);
+
+  const appendConflict = section => {
+    editSection(section, appendParagraph(sections[section], autosave.conflictingSections[section]));
+    autosave.discardConflicts([section]);
+  };
+
   const insertText = section => {
     const { request, getText } = insertions[section];
     const onSuccess = result => {
       const text = getText(result);
-      if (text) autosave.editSection(section, appendParagraph(sections[section], text));
+      if (text) editSection(section, appendParagraph(sections[section], text));
       else showToast(t('note.noPreviousPlan'));
     };
     request.mutate(
@@ -58,8 +66,16 @@ const DraftSections = ({ note, autosave }) => {
             isSectionTooLong(sections[section]) &&
             t('errors.tooLong', { max: LIMITS.noteSectionLength })
           }
-          onChangeText={text => autosave.editSection(section, text)}
+          onChangeText={text => editSection(section, text)}
         />
+        {section in autosave.conflictingSections && (
+          <ConflictNotice
+            message={t('note.conflict.message')}
+            text={autosave.conflictingSections[section]}
+            onAppend={() => appendConflict(section)}
+            onDiscard={() => autosave.discardConflicts([section])}
+          />
+        )}
         {insertion && (
           <Button
             variant="tinted"

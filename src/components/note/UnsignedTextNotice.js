@@ -1,25 +1,22 @@
 import { useTranslation } from 'react-i18next';
+import { NOTE_SECTIONS } from '../../../functions/domain/notes/sections';
 import { useNoteAutosave } from '../../hooks/useNoteAutosave';
-import { confirmDiscard } from '../../utils/confirmDiscard';
-import { Button, Notice, Text } from '../ui';
+import ConflictNotice from './ConflictNotice';
 
-/** Shows text that was still only on this phone when the note was signed on another device. */
+/** Shows text that was still only on this phone when the note was signed. */
 const UnsignedTextNotice = ({ appointmentId }) => {
   const { t } = useTranslation();
-  const { status, unsavedSections, discardEdits } = useNoteAutosave(appointmentId);
-  const text = Object.values(unsavedSections).join('\n\n').trim();
-  if (status !== 'onDevice' || !text) return null;
+  const autosave = useNoteAutosave(appointmentId);
+  const unsavedTexts = autosave.status === 'onDevice' ? Object.values(autosave.unsavedSections) : [];
+  const text = [...Object.values(autosave.conflictingSections), ...unsavedTexts].join('\n\n').trim();
+  if (!text) return null;
 
-  const discardText = async () => {
-    if (await confirmDiscard()) discardEdits();
+  const discardText = () => {
+    autosave.discardEdits();
+    autosave.discardConflicts(NOTE_SECTIONS);
   };
 
-  return (
-    <Notice tone="attention" message={t('note.unsignedText')}>
-      <Text selectable>{text}</Text>
-      <Button variant="danger" label={t('unsaved.discard')} onPress={discardText} />
-    </Notice>
-  );
+  return <ConflictNotice message={t('note.unsignedText')} text={text} onDiscard={discardText} />;
 };
 
 export default UnsignedTextNotice;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasContent, isSectionTooLong } from '../../../functions/domain/notes/sections';
+import { hasContent, isSectionTooLong, NOTE_SECTIONS } from '../../../functions/domain/notes/sections';
 import { useDeleteDraft, useNote, useSignNote } from '../../api/services/Note.Service';
 import EndVisitButton from '../../components/call/EndVisitButton';
 import DraftSections from '../../components/note/DraftSections';
@@ -32,6 +32,7 @@ const DraftNote = ({ note: loadedNote, title, subtitle }) => {
   const closeDialog = () => setDialog(null);
 
   const leaveAfterDeletion = () => {
+    autosave.discardConflicts(NOTE_SECTIONS);
     closeDialog();
     showToast(t('note.delete.done'));
     allowLeaving();
