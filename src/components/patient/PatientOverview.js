@@ -10,7 +10,7 @@ import ProgressCharts from '../chart/ProgressCharts';
 import DiagnosisSummary from '../diagnosis/DiagnosisSummary';
 import ShareProgramButton from '../record/ShareProgramButton';
 import ShareReportButton from '../record/ShareReportButton';
-import { EmptyState, Notice, SectionTitle, Stack } from '../ui';
+import { EmptyState, Notice, RefetchErrorNotice, SectionTitle, Stack } from '../ui';
 import { ContentPaddingContext } from '../ui/contentLayout';
 import ExerciseTable from './ExerciseTable';
 import ForesightList from './ForesightList';
@@ -18,12 +18,12 @@ import IdentityCard from './IdentityCard';
 import PlanTimeline from './PlanTimeline';
 import WeekFigures from './WeekFigures';
 
-const PatientOverview = ({ detail, onRefresh, onOpenSection }) => {
+const PatientOverview = ({ query, onOpenSection }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const contentPadding = useContext(ContentPaddingContext);
-  const refreshProps = usePullToRefresh(onRefresh);
-  const { patient, alerts, adherenceAlerts, overview } = detail;
+  const refreshProps = usePullToRefresh(query.refetch);
+  const { patient, alerts, adherenceAlerts, overview } = query.data;
   const hasPlan = overview.exercises.length > 0;
   const openPlanEditor = () => navigation.navigate('PlanEditor', { patientId: patient.id });
   return (
@@ -33,6 +33,7 @@ const PatientOverview = ({ detail, onRefresh, onOpenSection }) => {
       contentContainerStyle={contentPadding}
     >
       <Stack>
+        <RefetchErrorNotice query={query} />
         <IdentityCard patient={patient} />
         {alerts.map(alert => (
           <AlertCard key={alert.id} alert={alert} onOpenSection={onOpenSection} />

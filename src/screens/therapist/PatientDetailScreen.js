@@ -16,7 +16,6 @@ const PatientDetailScreen = ({ navigation, route }) => {
   const query = usePatientDetail(patientId);
   const [section, setSection] = useState('overview');
 
-  // Checked before `data`, which stays cached after a therapist leaves the care team.
   if (query.error?.reason === 'accessDenied') {
     return (
       <Screen title={t('roles.patient')}>
@@ -40,10 +39,11 @@ const PatientDetailScreen = ({ navigation, route }) => {
 
   const { patient } = query.data;
   return (
-    <Screen title={patient.name} isScrollable={false}>
+    // A push for another patient changes the params in place; the key closes this one's dialogs.
+    <Screen key={patientId} title={patient.name} isScrollable={false}>
       <SectionTabs value={section} onChange={setSection} />
       {section === 'overview' && (
-        <PatientOverview detail={query.data} onRefresh={query.refetch} onOpenSection={setSection} />
+        <PatientOverview query={query} onOpenSection={setSection} />
       )}
       {section === 'logs' && <LogList patientId={patientId} timeZone={patient.timezone} />}
       {section === 'checkIns' && <CheckInList patientId={patientId} />}
