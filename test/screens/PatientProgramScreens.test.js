@@ -10,6 +10,7 @@ import PatientHomeScreen from '../../src/screens/patient/PatientHomeScreen';
 import WorkoutScreen from '../../src/screens/patient/WorkoutScreen';
 import { useConnectivityStore } from '../../src/store/connectivityStore';
 import { useLogQueueStore } from '../../src/store/logQueueStore';
+import { pressButton } from '../support/jest/interactions';
 import { renderScreen } from '../support/jest/renderScreen';
 import { PATIENT } from '../support/jest/users';
 
@@ -60,7 +61,6 @@ const renderWithHome = (Screen, { home = HOME, ...options } = {}) =>
     ...options,
   });
 
-const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
 
 const submitLog = async pain => {
   fireEvent.press(await screen.findByRole('radio', { name: pain }));

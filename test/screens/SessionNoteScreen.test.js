@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Refusal } from '../../functions/domain/Refusal';
 import { EMPTY_SECTIONS } from '../../functions/domain/notes/sections';
+import { getAutosave } from '../../src/api/services/NoteDraft.Service';
 import SessionNoteScreen from '../../src/screens/SessionNote/SessionNoteScreen';
 import VisitNotesScreen from '../../src/screens/patient/VisitNotesScreen';
 import UnsignedNotesScreen from '../../src/screens/therapist/UnsignedNotesScreen';
@@ -46,6 +47,38 @@ const renderNote = ({ user = THERAPIST, overrides, responses } = {}) => {
     responses: { 'notes.getNote': note, 'notes.saveDraft': {}, ...responses },
   });
 };
+
+const flushEdits = () => act(getAutosave(THERAPIST.id, `visit-${visitCount}`).flushEdits);
+
+afterEach(() => jest.useRealTimers());
+
+test('an autosave never puts the old text back', async () => {
+  renderNote();
+  await screen.findByLabelText('Plan');
+  // Holds back the cache notification, which runs on a timer.
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
+  await fillField('Plan', 'Ice daily.');
+  await flushEdits();
+  expect(screen.getByLabelText('Plan')).toHaveDisplayValue('Ice daily.');
+});
+
+test('text that conflicts with another device can be added to its section', async () => {
+  const sections = { ...EMPTY_SECTIONS };
+  const getNote = ({ appointmentId }) => ({
+    appointmentId,
+    status: 'draft',
+    header: HEADER,
+    sections: { ...sections },
+  });
+  const saveDraft = jest.fn().mockRejectedValueOnce(new Refusal('unreachable'));
+  renderNote({ responses: { 'notes.getNote': getNote, 'notes.saveDraft': saveDraft } });
+  await fillField('Plan', 'Walk.');
+  await flushEdits();
+  sections.plan = 'Swim.';
+  await flushEdits();
+  await pressButton('Add to this section');
+  expect(screen.getByLabelText('Plan')).toHaveDisplayValue('Swim.\n\nWalk.');
+});
 
 test('carrying the last plan forward keeps the typed plan', async () => {
   renderNote({ responses: { 'notes.getPreviousPlan': { plan: 'Walk daily.' } } });

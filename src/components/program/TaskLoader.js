@@ -18,7 +18,7 @@ const TaskLoader = ({ children }) => {
   const { t } = useTranslation();
   const home = useHome();
   const [task, setTask] = useState(null);
-  const currentTask = findTask(home.data?.plans, useRoute().params ?? {});
+  const currentTask = findTask(home.data?.plans, useRoute().params);
   if (currentTask && currentTask.plan !== task?.plan) setTask(currentTask);
   if (task) return children(task);
   return (

@@ -7,7 +7,7 @@ import RescheduleForm from './RescheduleForm';
 const BookingScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const { appointmentId, patientId } = route.params ?? {};
+  const { appointmentId, patientId } = route.params;
 
   if (appointmentId) return <RescheduleForm appointmentId={appointmentId} />;
   if (user.role === 'patient') return <NewVisitForm patientId={user.id} />;

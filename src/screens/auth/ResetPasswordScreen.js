@@ -8,7 +8,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 const ResetPasswordScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const passwordReset = usePasswordReset();
-  const { control, handleSubmit } = useSchemaForm(emailSchema, { email: route.params?.email });
+  const { control, handleSubmit } = useSchemaForm(emailSchema, { email: route.params.email });
   const submitForm = handleSubmit(values => passwordReset.mutate(values));
 
   return (

@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { notifyManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
-import { act, render } from '@testing-library/react-native';
+import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { render } from '@testing-library/react-native';
 import * as client from '../../../src/api/client';
 import { queryClient } from '../../../src/api/queryClient';
 import { OverlayHost } from '../../../src/components/ui';
@@ -15,6 +15,7 @@ import { useNoticeStore } from '../../../src/store/noticeStore';
 import { useSessionStore } from '../../../src/store/sessionStore';
 import { createDeviceDouble } from './deviceDouble';
 import { setDocuments } from './firebaseDoubles';
+import './renderEnvironment';
 import { PATIENT } from './users';
 
 const Stack = createNativeStackNavigator();
@@ -25,15 +26,7 @@ const LockStateProvider = ({ children }) => {
   return <HiddenContentContext value={isLocked}>{children}</HiddenContentContext>;
 };
 
-// A settled mutation otherwise starts a five-minute timer, which keeps Jest from exiting.
-const { queries, mutations } = queryClient.getDefaultOptions();
-queryClient.setDefaultOptions({
-  queries: { ...queries, retry: false },
-  mutations: { ...mutations, gcTime: Infinity },
-});
-notifyManager.setNotifyFunction(notify => act(notify));
-
-const mockActions = responses =>
+export const mockActions = responses =>
   jest
     .spyOn(client, 'callAction')
     .mockReset()
@@ -53,7 +46,7 @@ export const renderScreen = (
   {
     user = PATIENT,
     login = user && { uid: user.id, email: user.email, isEmailVerified: true, hasPassword: true },
-    params,
+    params = {},
     responses = {},
     documents = {},
     routes = [],

@@ -14,3 +14,7 @@ jest.mock('firebase/firestore', () => require('./firebaseDoubles').firestore);
 require('@shopify/flash-list/jestSetup');
 jest.mock('react-native-sortables', () => require('./sortablesDouble'));
 jest.mock('react-native-reanimated', () => ({ useAnimatedRef: require('react').useRef }));
+jest.mock('react-native-gesture-handler', () => ({
+  GestureHandlerRootView: require('react-native').View,
+}));
+require('./failOnConsole');

@@ -1,3 +1,6 @@
+// Imported here so that Babel transforms the cipher before any test timeout runs.
+import '../../../src/store/encryptedStorage';
+
 const KEY_HEX = '07'.repeat(32);
 
 const loadStorage = secureStorage => {
