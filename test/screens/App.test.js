@@ -22,6 +22,8 @@ const USERS = { patient: PATIENT, therapist: THERAPIST };
 /** Launches unlocked from a stored session. An action with no entry in `responses` fails. */
 const launchApp = async (user, responses = {}) => {
   const device = createDeviceDouble();
+  // The system prompt stays open.
+  device.permissions.request.mockReturnValue(new Promise(() => {}));
   const login = { uid: user.id, email: user.email, isEmailVerified: true, hasPassword: true };
   await device.secureStorage.setItem('session', JSON.stringify({ login, user }));
   await device.secureStorage.setItem('lock.backgroundedAt', String(Date.now()));

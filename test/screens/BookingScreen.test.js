@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Refusal } from '../../functions/domain/Refusal';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../functions/domain/time';
 import BookingScreen from '../../src/screens/Booking/BookingScreen';
+import { pressButton } from '../support/jest/interactions';
 import { renderScreen } from '../support/jest/renderScreen';
 import { PATIENT, THERAPIST } from '../support/jest/users';
 
@@ -105,4 +106,29 @@ test('asks a therapist for the patient first', async () => {
   await pressControl('button', /Pat Lee/);
 
   expect(await screen.findByText('Length of visit')).toBeOnTheScreen();
+});
+
+test('rescheduling sends the chosen time for the same visit', async () => {
+  const options = createOptions();
+  const [{ startAt }] = options.freeIntervals;
+  const visit = {
+    id: 'visit-1',
+    status: 'booked',
+    discipline: 'PT',
+    startAt: startAt + DAY_MS,
+    endAt: startAt + DAY_MS + 30 * MINUTE_MS,
+    durationMin: 30,
+    therapistName: THERAPIST.name,
+    therapistTimezone: THERAPIST.timezone,
+  };
+  const rescheduleVisit = jest.fn();
+  renderBooking(
+    { 'visits.getRescheduleOptions': { ...options, visit }, 'visits.rescheduleVisit': rescheduleVisit },
+    { params: { appointmentId: visit.id } },
+  );
+  await openConfirmation();
+
+  await pressButton('Confirm new time');
+
+  expect(rescheduleVisit).toHaveBeenCalledWith({ appointmentId: visit.id, startAt, durationMin: 30 });
 });

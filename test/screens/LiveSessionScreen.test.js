@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { Refusal } from '../../functions/domain/Refusal';
+import { EMPTY_SECTIONS } from '../../functions/domain/notes/sections';
 import LiveSessionScreen from '../../src/screens/LiveSession/LiveSessionScreen';
 import { isInCall } from '../../src/store/callStore';
 import { unlockApp } from '../../src/store/lockStore';
@@ -107,4 +108,16 @@ test('a waiting patient is told that the visit was cancelled', async () => {
   renderSession({ documents: { 'appointments/visit-1': { status: 'cancelled' } } });
   await joinAsPatient();
   expect(await screen.findByText('The visit was canceled')).toBeOnTheScreen();
+});
+
+test('the therapist opens the draft note during the call', async () => {
+  const note = { appointmentId: 'visit-1', sections: { ...EMPTY_SECTIONS, plan: 'Ice.' } };
+  const joinRoom = ({ sessionId }) => ({
+    presence: { sessionIds: { therapist: sessionId }, revision: 1 },
+    token: { roomId: 'room-1', iceServers: [] },
+  });
+  renderSession({ user: THERAPIST, responses: { 'notes.getNote': note, 'calls.joinRoom': joinRoom } });
+  fireEvent.press(await screen.findByRole('button', { name: 'Join now', disabled: false }));
+  fireEvent.press(await findButton('Notes'));
+  expect(await screen.findByLabelText('Plan')).toHaveDisplayValue('Ice.');
 });

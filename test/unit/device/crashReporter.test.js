@@ -43,6 +43,11 @@ beforeAll(() => {
   for (const level of ['debug', 'info', 'warn']) jest.spyOn(console, level).mockReturnValue();
 });
 
+// On a cold cache, Babel would otherwise transform the library within the first test's timeout.
+beforeAll(() => {
+  loadReporter();
+});
+
 test('reports the error class and stack', () => {
   expect(capturePayload(createError('failure')).errors).toMatchObject([
     { errorClass: 'TypeError', stacktrace: [{ method: 'HomeScreen', columnNumber: 2048 }] },

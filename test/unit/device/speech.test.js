@@ -28,6 +28,11 @@ const loadSpeech = (os = 'android') =>
     return { ...require('../../../src/device/speech'), engine, emitEvent, countListeners };
   });
 
+// On a cold cache, Babel would otherwise transform the library within the first test's timeout.
+beforeAll(() => {
+  loadSpeech();
+});
+
 test('resolves and unsubscribes when the utterance finishes', async () => {
   const { speech, emitEvent, countListeners } = loadSpeech();
   await Promise.all([speech.speak('Bend your knee', ENGLISH), emitEvent('tts-finish')]);
