@@ -12,13 +12,21 @@ const UNTRANSPILED_PACKAGES = [
   '@?firebase',
 ];
 
-module.exports = {
+const createProject = (name, setupFileNames) => ({
+  displayName: name,
+  testMatch: [`<rootDir>/test/${name}/**/*.test.js`],
+  setupFilesAfterEnv: setupFileNames.map(fileName => `<rootDir>/test/support/jest/${fileName}`),
   preset: '@react-native/jest-preset',
   roots: ['test', 'functions/domain'],
-  testMatch: ['<rootDir>/test/{unit,screens}/**/*.test.js'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/jest/setup.js'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+});
+
+module.exports = {
+  projects: [
+    createProject('unit', ['setup.js']),
+    createProject('screens', ['actTimers.js', 'setup.js']),
+  ],
   collectCoverageFrom: ['functions/domain/**/*.js'],
   coverageDirectory: 'coverage/domain',
   coverageReporters: ['text-summary', 'html'],

@@ -1,5 +1,9 @@
 import { useEffect } from 'react';
-import { getAutosave, listUnsentNoteIds, pauseNoteUploads } from '../api/services/NoteDraft.Service';
+import {
+  getAutosave,
+  listUnsentNoteIds,
+  pauseNoteUploads,
+} from '../api/services/NoteDraft.Service';
 
 /** Uploads the note text that an earlier session left on this phone, and stops retries at sign-out. */
 export const useNoteUploads = userId => {

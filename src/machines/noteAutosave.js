@@ -90,7 +90,10 @@ export const createNoteAutosave = ({ storage, fetchSections, uploadSections }) =
       [text, baseSections[section], sentSections[section]].includes(serverSections[section]);
     const newConflicts = Object.entries(unsavedSections)
       .filter(([section, text]) => text && !isSafeToUpload(text, section))
-      .map(([section, text]) => [section, appendParagraph(conflictingSections[section] ?? '', text)]);
+      .map(([section, text]) => [
+        section,
+        appendParagraph(conflictingSections[section] ?? '', text),
+      ]);
     const safeSections = filterSections(unsavedSections, isSafeToUpload);
     updateDraft({
       unsavedSections: safeSections,
@@ -100,7 +103,10 @@ export const createNoteAutosave = ({ storage, fetchSections, uploadSections }) =
   };
 
   const sendSections = async () => {
-    const sentSections = filterSections(getDraft().unsavedSections, text => !isSectionTooLong(text));
+    const sentSections = filterSections(
+      getDraft().unsavedSections,
+      text => !isSectionTooLong(text),
+    );
     updateDraft({ sentSections });
     if (!isEmpty(sentSections)) await uploadSections(sentSections);
     const unsavedSections = filterSections(

@@ -14,7 +14,13 @@ const renderTabBar = props => <FloatingTabBar {...props} />;
 // A link may omit params. `initialParams` keeps `route.params` defined, and the server refuses them.
 const renderScreens = (Navigator, screens) =>
   screens.map(([name, component]) => (
-    <Navigator.Screen key={name} name={name} component={component} initialParams={{}} options={SCREEN_OPTIONS[name]} />
+    <Navigator.Screen
+      key={name}
+      name={name}
+      component={component}
+      initialParams={{}}
+      options={SCREEN_OPTIONS[name]}
+    />
   ));
 
 /** Registers only the routes of `role`, so no link can open another role's screen. */

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, renderAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import App from '../../App';
 import { Refusal } from '../../functions/domain/Refusal';
@@ -32,7 +32,7 @@ const launchApp = async (user, responses = {}) => {
   useSessionStore.setState(useSessionStore.getInitialState());
 
   const auth = { currentUser: null, authStateReady: async () => {} };
-  await renderAsync(<App device={device} backend={{ auth, db: {}, functions: {} }} />);
+  render(<App device={device} backend={{ auth, db: {}, functions: {} }} />);
   await waitFor(() => expect(device.splash.hide).toHaveBeenCalled());
 };
 
@@ -79,8 +79,8 @@ test('opening another screen cancels a confirmation', async () => {
 
 describe('with note text left on the phone', () => {
   beforeEach(() => {
- configureRuntime({ device: createDeviceDouble() });
-});
+    configureRuntime({ device: createDeviceDouble() });
+  });
 
   const storeDraft = appointmentId =>
     writeEncrypted(`noteDraft:${THERAPIST.id}:${appointmentId}`, {
@@ -99,7 +99,10 @@ describe('with note text left on the phone', () => {
       'notes.saveDraft': saveDraft,
     });
     await waitFor(() =>
-      expect(saveDraft).toHaveBeenCalledWith({ appointmentId: 'visit-1', sections: { plan: 'Walk.' } }),
+      expect(saveDraft).toHaveBeenCalledWith({
+        appointmentId: 'visit-1',
+        sections: { plan: 'Walk.' },
+      }),
     );
   });
 

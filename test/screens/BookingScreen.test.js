@@ -123,12 +123,19 @@ test('rescheduling sends the chosen time for the same visit', async () => {
   };
   const rescheduleVisit = jest.fn();
   renderBooking(
-    { 'visits.getRescheduleOptions': { ...options, visit }, 'visits.rescheduleVisit': rescheduleVisit },
+    {
+      'visits.getRescheduleOptions': { ...options, visit },
+      'visits.rescheduleVisit': rescheduleVisit,
+    },
     { params: { appointmentId: visit.id } },
   );
   await openConfirmation();
 
   await pressButton('Confirm new time');
 
-  expect(rescheduleVisit).toHaveBeenCalledWith({ appointmentId: visit.id, startAt, durationMin: 30 });
+  expect(rescheduleVisit).toHaveBeenCalledWith({
+    appointmentId: visit.id,
+    startAt,
+    durationMin: 30,
+  });
 });

@@ -116,7 +116,10 @@ test('the therapist opens the draft note during the call', async () => {
     presence: { sessionIds: { therapist: sessionId }, revision: 1 },
     token: { roomId: 'room-1', iceServers: [] },
   });
-  renderSession({ user: THERAPIST, responses: { 'notes.getNote': note, 'calls.joinRoom': joinRoom } });
+  renderSession({
+    user: THERAPIST,
+    responses: { 'notes.getNote': note, 'calls.joinRoom': joinRoom },
+  });
   fireEvent.press(await screen.findByRole('button', { name: 'Join now', disabled: false }));
   fireEvent.press(await findButton('Notes'));
   expect(await screen.findByLabelText('Plan')).toHaveDisplayValue('Ice.');

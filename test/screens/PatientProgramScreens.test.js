@@ -61,7 +61,6 @@ const renderWithHome = (Screen, { home = HOME, ...options } = {}) =>
     ...options,
   });
 
-
 const submitLog = async pain => {
   fireEvent.press(await screen.findByRole('radio', { name: pain }));
   fireEvent.press(screen.getAllByRole('radio', { name: '2' })[1]);

@@ -17,7 +17,10 @@ const RecordScreen = () => (
 );
 
 const ListScreen = () => (
-  <PagedList query={useActionPages(ACTION_NAME)} renderItem={({ item }) => <Text>{item.text}</Text>} />
+  <PagedList
+    query={useActionPages(ACTION_NAME)}
+    renderItem={({ item }) => <Text>{item.text}</Text>}
+  />
 );
 
 describe.each([

@@ -31,10 +31,10 @@ const LogForm = ({ task, completedSetCount, onSaved }) => {
   // One id per form, so that repeated taps on Save make one log.
   const [clientId] = useState(createClientId);
   const { control, handleSubmit, formState } = useSchemaForm(formSchema, {
-      setsDone: completedSetCount ?? item.sets,
-      pain: null,
-      difficulty: null,
-      note: '',
+    setsDone: completedSetCount ?? item.sets,
+    pain: null,
+    difficulty: null,
+    note: '',
   });
   const pain = useWatch({ control, name: 'pain' });
   const allowLeaving = useUnsavedGuard(formState.isDirty || completedSetCount > 0);

@@ -13,7 +13,9 @@ const ConflictNotice = ({ message, text, onAppend, onDiscard }) => {
   return (
     <Notice tone="attention" message={message}>
       <Text selectable>{text}</Text>
-      {onAppend && <Button variant="outlined" label={t('note.conflict.append')} onPress={onAppend} />}
+      {onAppend && (
+        <Button variant="outlined" label={t('note.conflict.append')} onPress={onAppend} />
+      )}
       <Button variant="danger" label={t('unsaved.discard')} onPress={discardText} />
     </Notice>
   );

@@ -31,7 +31,8 @@ const DraftSections = ({ note, autosave }) => {
     plan: { icon: 'history', request: planRequest, getText: result => result.plan },
   };
 
-  const editSection = (section, text) => autosave.editSection(section, text, note.sections[section]);
+  const editSection = (section, text) =>
+    autosave.editSection(section, text, note.sections[section]);
 
   const appendConflict = section => {
     editSection(section, appendParagraph(sections[section], autosave.conflictingSections[section]));

@@ -7,8 +7,11 @@ import ConflictNotice from './ConflictNotice';
 const UnsignedTextNotice = ({ appointmentId }) => {
   const { t } = useTranslation();
   const autosave = useNoteAutosave(appointmentId);
-  const unsavedTexts = autosave.status === 'onDevice' ? Object.values(autosave.unsavedSections) : [];
-  const text = [...Object.values(autosave.conflictingSections), ...unsavedTexts].join('\n\n').trim();
+  const unsavedTexts =
+    autosave.status === 'onDevice' ? Object.values(autosave.unsavedSections) : [];
+  const text = [...Object.values(autosave.conflictingSections), ...unsavedTexts]
+    .join('\n\n')
+    .trim();
   if (!text) return null;
 
   const discardText = () => {

@@ -35,7 +35,14 @@ const PagedList = ({ query, items = query.items, header, footer, empty, skeleton
       data={items ?? []}
       keyExtractor={getItemId}
       ItemSeparatorComponent={Separator}
-      ListHeaderComponent={header || hasRefetchError ? (<Stack style={styles.header}>{hasRefetchError && <RefetchErrorNotice query={query} />}{header}</Stack>) : null}
+      ListHeaderComponent={
+        header || hasRefetchError ? (
+          <Stack style={styles.header}>
+            {hasRefetchError && <RefetchErrorNotice query={query} />}
+            {header}
+          </Stack>
+        ) : null
+      }
       ListEmptyComponent={
         <QueryState query={query} skeleton={skeleton}>
           {() => empty && <EmptyState {...empty} />}

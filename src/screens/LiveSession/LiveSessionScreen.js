@@ -47,11 +47,13 @@ const LiveSession = ({ appointmentId }) => {
           <Text variant="heading" align="center" color={COLORS.onAction}>
             {peerName}
           </Text>
-          {hasBeenVisible && <JoinSheet
-            appointmentId={appointmentId}
-            onJoin={({ hasVideo }) => setStep({ name: 'call', hasVideo })}
-            onClose={() => navigation.goBack()}
-          />}
+          {hasBeenVisible && (
+            <JoinSheet
+              appointmentId={appointmentId}
+              onJoin={({ hasVideo }) => setStep({ name: 'call', hasVideo })}
+              onClose={() => navigation.goBack()}
+            />
+          )}
         </Stack>
       )}
       {step.name === 'call' && (

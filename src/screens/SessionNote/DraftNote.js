@@ -1,7 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasContent, isSectionTooLong, NOTE_SECTIONS } from '../../../functions/domain/notes/sections';
+import {
+  hasContent,
+  isSectionTooLong,
+  NOTE_SECTIONS,
+} from '../../../functions/domain/notes/sections';
 import { useDeleteDraft, useNote, useSignNote } from '../../api/services/Note.Service';
 import EndVisitButton from '../../components/call/EndVisitButton';
 import DraftSections from '../../components/note/DraftSections';

@@ -42,9 +42,7 @@ const PatientDetailScreen = ({ navigation, route }) => {
     // A push for another patient changes the params in place; the key closes this one's dialogs.
     <Screen key={patientId} title={patient.name} isScrollable={false}>
       <SectionTabs value={section} onChange={setSection} />
-      {section === 'overview' && (
-        <PatientOverview query={query} onOpenSection={setSection} />
-      )}
+      {section === 'overview' && <PatientOverview query={query} onOpenSection={setSection} />}
       {section === 'logs' && <LogList patientId={patientId} timeZone={patient.timezone} />}
       {section === 'checkIns' && <CheckInList patientId={patientId} />}
       {section === 'outcomes' && <OutcomeList patientId={patientId} />}

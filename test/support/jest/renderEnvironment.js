@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 import * as ReactNative from 'react-native';
 import { queryClient } from '../../../src/api/queryClient';
 
@@ -41,14 +41,3 @@ queryClient.setDefaultOptions({
   queries: { ...queries, retry: false },
   mutations: { ...mutations, gcTime: Infinity },
 });
-
-// react-query, FlashList and the tab navigator set state from timers, at moments that no test can
-// wrap in act(). Under Jest, requestAnimationFrame is a timer too.
-const wrapTimerInAct = startTimer => (callback, delayMs, ...args) =>
-  startTimer(() => {
-    act(() => {
-      callback(...args);
-    });
-  }, delayMs);
-global.setTimeout = wrapTimerInAct(setTimeout);
-global.setInterval = wrapTimerInAct(setInterval);

@@ -12,7 +12,11 @@ const advanceTime = durationMs => jest.advanceTimersByTimeAsync(durationMs);
 const getStatus = () => autosave.store.getState().status;
 
 const openAutosave = () => {
-  autosave = createNoteAutosave({ storage, uploadSections, fetchSections: async () => serverSections });
+  autosave = createNoteAutosave({
+    storage,
+    uploadSections,
+    fetchSections: async () => serverSections,
+  });
   return autosave.open();
 };
 
