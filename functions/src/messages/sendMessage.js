@@ -48,6 +48,8 @@ export const sendMessage = {
   run: async (context, input) => {
     const { store, actor, patient, now } = context;
     const { patientId, therapistId, clientId, text } = input;
+    // Encoding is slow, so it precedes the read that locks the thread. A refusal discards it.
+    const image = await storeAttachment(context, input);
     const clientIdsPath = `threads/${getThreadId(input)}/clientIds`;
     const [{ threadId, thread, otherParty }, earlierSend] = await Promise.all([
       loadThread(context, input),
@@ -61,7 +63,6 @@ export const sendMessage = {
       consumeRateLimit(context, { key: `messages:${actor.id}`, ...RATE_LIMIT }),
       queuePush(context, { userId: otherParty.id, kind: 'message', targetId: actor.id }),
     ]);
-    const image = await storeAttachment(context, input);
     const sequence = (thread?.lastSequence ?? 0) + 1;
     const record = { clientId, senderId: actor.id, sequence, text, image, createdAt: now };
     store.create(getMessagesPath(input), String(sequence), record);

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { createSolidImage } from '../../../dev/clinic/images.js';
 import { sendMessage } from '../../../dev/clinic/messages.js';
+import { actions } from '../../../functions/src/messages/index.js';
 import { createThreadFixture } from './fixture.js';
 
 let clinic, patient, therapist, parties, countUnread, removeTherapist;
@@ -109,4 +110,21 @@ test.each([
   await expect(sendImage(createBytes())).rejects.toMatchObject({ reason });
 
   expect((await clinic.call(patient, 'messages.openThread', parties)).messages).toEqual([]);
+});
+
+test('a photo is encoded before the thread is locked', async () => {
+  const bytes = await createSolidImage({ width: 64, height: 48 }).jpeg().toBuffer();
+  const input = { ...parties, clientId: 'photo', text: '', imageBase64: bytes.toString('base64') };
+
+  const { create, getAll } = await clinic.transact(async context => {
+    vi.spyOn(context.store, 'create');
+    vi.spyOn(context.store, 'getAll');
+    const actor = await context.store.get('users', patient.id);
+    await actions.sendMessage.run({ ...context, actor, patient: actor, audit: {} }, input);
+    return context.store;
+  });
+
+  expect(create).toHaveBeenNthCalledWith(1, 'images', 'photo', expect.anything());
+  // `loadThread` makes the first `getAll` call.
+  expect(create).toHaveBeenCalledBefore(getAll);
 });
