@@ -1,6 +1,7 @@
 import { isReminderDue } from '../../domain/notifications/settings.js';
 import { getAgenda } from '../../domain/program/agenda.js';
 import { getDateInZone } from '../../domain/time.js';
+import { recordSystemEvent } from '../core/audit.js';
 import { queuePush } from '../core/outbox.js';
 import { forEachRecord } from '../core/paging.js';
 import { getRecentLogs } from '../monitoring/recentLogs.js';
@@ -16,6 +17,13 @@ const remindIfExercisesRemain = async (context, patient, date) => {
     getActivePlans(context, patient.id),
     getRecentLogs(context, patient),
   ]);
+  recordSystemEvent(context, {
+    action: 'messages.sendExerciseReminders',
+    verb: 'read',
+    recordType: 'plan',
+    recordId: patient.id,
+    patientIds: [patient.id],
+  });
   const { remainingTasks } = getAgenda({ plans, recentLogs }, date);
   if (reminder?.lastSentDate === date || remainingTasks.length === 0) return;
   context.store.set('exerciseReminders', patient.id, { lastSentDate: date });

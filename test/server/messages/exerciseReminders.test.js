@@ -64,3 +64,11 @@ test('sends none without data consent', async () => {
 
   expect(await countRemindersAfterSweeps(REMINDER_TIME)).toBe(0);
 });
+
+test('audits its read of the plan', async () => {
+  await countRemindersAfterSweeps(REMINDER_TIME);
+  const events = await clinic.listRecords('auditEvents', {
+    action: 'messages.sendExerciseReminders',
+  });
+  expect(events).toMatchObject([{ actorId: null, verb: 'read', patientIds: [patient.id] }]);
+});
