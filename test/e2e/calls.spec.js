@@ -39,6 +39,10 @@ test('a visit from Join to End', async ({ clinic, openApp }) => {
     await expectMediaBothWays(patientPage, therapistPage);
   });
 
+  await test.step('the timer starts once media is connected', async () => {
+    await expect(therapistPage.getByRole('timer')).toBeVisible();
+  });
+
   await test.step('the therapist sees the patient’s mute and camera states', async () => {
     await getButton(patientPage, 'Mute').click();
     await getButton(patientPage, 'Stop video').click();

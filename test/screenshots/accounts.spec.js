@@ -111,3 +111,13 @@ test('a new account with every notice', async ({ clinic, openApp }) => {
   await page.goto('/access-log');
   await captureWithText(page, 'access-log-empty', 'Nobody else');
 });
+
+test('naming a guardian in Profile', async ({ sample, openApp }) => {
+  const page = await openApp(sample.patients.ruth, { path: '/menu', reducedMotion: 'reduce' });
+  await pressButton(page, 'Profile');
+  await pressButton(page, 'Edit details');
+  await getField(page, 'Date of birth').fill('1/1/2020');
+  await getField(page, 'Parent or guardian').fill('Jo Lee');
+  await pressButton(page, 'Save');
+  await captureWithText(page, 'guardian-consent', 'Please hand the phone to Jo Lee');
+});
