@@ -56,12 +56,13 @@ export const createClinic = ({ projectId = PROJECT_ID, gateways, firestoreSettin
     getNow: () => fixedNow ?? Date.now(),
   };
   const { callables, sweeps } = createFunctions(() => services);
-  const transact = work => createContext(services).transact(async context => work(context));
+  const runTransaction = work =>
+    createContext(services).runTransaction(async context => work(context));
 
   return {
     ...services,
     projectId,
-    transact,
+    runTransaction,
     sweepNames: Object.keys(sweeps),
     /** Freezes the server's clock at an instant or ISO string; null restores real time. */
     setNow: value => {
@@ -82,8 +83,8 @@ export const createClinic = ({ projectId = PROJECT_ID, gateways, firestoreSettin
     addTherapist: profile => addUser(createContext(services), 'therapist', profile),
     addSupportAgent: profile => addUser(createContext(services), 'support', profile),
     assign: (therapist, patient) =>
-      transact(context => assignTherapist(context, therapist, patient.id)),
-    getRecord: (collection, id) => transact(({ store }) => store.get(collection, id)),
+      runTransaction(context => assignTherapist(context, therapist, patient.id)),
+    getRecord: (collection, id) => runTransaction(({ store }) => store.get(collection, id)),
     /** All documents of `collection` whose fields equal those of `filter`. */
     listRecords: async (collection, filter = {}) => {
       let query = db.collection(collection);

@@ -6,7 +6,7 @@ import { addOwnExercise, prescribe } from './plans.js';
 export const createSolidImage = ({ width = 64, height = 48, background = 'teal' } = {}) =>
   sharp({ create: { width, height, channels: 4, background } });
 
-export const uploadExercisePhoto = (clinic, therapist, bytes) =>
+const uploadExercisePhoto = (clinic, therapist, bytes) =>
   clinic.call(therapist, 'images.uploadExercisePhoto', {
     clientId: randomUUID(),
     base64: bytes.toString('base64'),

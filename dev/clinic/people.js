@@ -34,7 +34,9 @@ export const addUser = async (context, role, { id = randomUUID(), ...overrides }
   };
   const { email } = profile;
   await context.auth.createUser({ uid: id, email, password: SAMPLE_PASSWORD, emailVerified: true });
-  const user = await context.transact(async transaction => createUser(transaction, id, profile));
+  const user = await context.runTransaction(async transaction =>
+    createUser(transaction, id, profile),
+  );
   await setRoleClaim(context, user);
   return { ...user, password: SAMPLE_PASSWORD };
 };

@@ -28,7 +28,7 @@ export const createBookingInput = (therapist, patient, slot) => ({
 
 /** Creates a visit at any instant, without the availability and overlap checks. */
 export const bookVisit = (clinic, therapist, patient, slot) =>
-  clinic.transact(async context => {
+  clinic.runTransaction(async context => {
     const { clientId, ...booking } = createBookingInput(therapist, patient, slot);
     await addToCareTeam(context, await context.store.get('users', patient.id), therapist.id);
     return createVisit(context, clientId, booking);
@@ -38,7 +38,7 @@ export const bookVisit = (clinic, therapist, patient, slot) =>
 export const bookVisitNow = async (clinic, therapist, patient) => {
   const startAt = Math.floor(clinic.getNow() / MINUTE_MS) * MINUTE_MS;
   const endAt = getEndAt({ startAt, durationMin: DEFAULT_DURATION_MIN });
-  await clinic.transact(async context => {
+  await clinic.runTransaction(async context => {
     const visits = await context.store.query(buildVisitsQuery(context, { patientId: patient.id }));
     visits.filter(visit => visit.startAt < endAt).forEach(visit => closeVisit(context, visit));
   });
@@ -47,7 +47,7 @@ export const bookVisitNow = async (clinic, therapist, patient) => {
 
 /** Applies `events` to each of `visits`: joins at its start, and any other event at its end. */
 export const applyVisitEvents = (clinic, visits, events) =>
-  clinic.transact(context => {
+  clinic.runTransaction(context => {
     const applyEvent = (visit, event) => {
       const now = event.endsWith('Joined') ? visit.startAt : visit.endAt;
       return applyVisitEvent({ ...context, now }, visit, event);

@@ -6,7 +6,7 @@ const CHART_REVIEW_DAYS_AGO = [8, 4, 1];
 
 // Sample patients skip sign-up, which would have recorded these events.
 const seedConsents = (clinic, patients) =>
-  clinic.transact(context => {
+  clinic.runTransaction(context => {
     for (const patient of Object.values(patients)) {
       for (const kind of CONSENT_KINDS) {
         const change = { kind, isGiven: true, version: CONSENT_VERSION };

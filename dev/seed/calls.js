@@ -5,7 +5,7 @@ import { updateCallRecord } from '../../functions/src/calls/callRecord.js';
 /** The past visits were completed without a call, so this adds what a video call would record. */
 export const seed = async clinic => {
   const visits = await clinic.listRecords('appointments', { status: 'completed' });
-  await clinic.transact(context => {
+  await clinic.runTransaction(context => {
     for (const visit of visits) {
       updateCallRecord(context, visit, {
         location: { region: 'NY', source: 'device' },

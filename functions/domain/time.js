@@ -44,9 +44,6 @@ export const countDaysBetween = (fromDate, toDate) =>
 export const countYearsBetween = (fromDate, toDate) =>
   parseDate(toDate).diff(parseDate(fromDate), 'years');
 
-/** 0 is Sunday. */
-export const getWeekday = date => parseDate(date).day();
-
 /** The Monday on or before `date`. */
 export const getWeekStart = date => parseDate(date).startOf('isoWeek').format(DATE_FORMAT);
 

@@ -86,7 +86,7 @@ test('a removed therapist loses the open thread at once', async ({ clinic, openA
   await sendMessage(clinic, patient, therapist);
   await expect(getBubbleText(page, 'Hello')).toBeVisible();
 
-  await clinic.transact(async context =>
+  await clinic.runTransaction(async context =>
     removeFromCareTeam(context, await context.store.get('users', patient.id), therapist.id),
   );
 

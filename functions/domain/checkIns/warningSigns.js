@@ -59,7 +59,7 @@ export const URGENT_SIGNS = [
   ),
 ];
 
-export const SELF_HARM_SIGN = defineSign(
+const SELF_HARM_SIGN = defineSign(
   'selfHarm',
   'crisisLine',
   'Thoughts of suicide or self-harm',

@@ -3,7 +3,7 @@ import { isVisitOpen, isVisitOverdue } from './states.js';
 
 export const JOIN_LEAD_MINUTES = 10;
 
-export const getJoinOpensAt = visit => visit.startAt - JOIN_LEAD_MINUTES * MINUTE_MS;
+const getJoinOpensAt = visit => visit.startAt - JOIN_LEAD_MINUTES * MINUTE_MS;
 
 /**
  * Returns 'early', 'open' or 'closed'. An overdue visit is closed even before the sweep has

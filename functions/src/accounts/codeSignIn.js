@@ -32,7 +32,7 @@ export const requestSignInCode = {
     return issueCode(context, { purpose: PURPOSE, address });
   },
   afterCommit: async (context, code, { address, language }) => {
-    const { user } = await context.transact(transaction => findAccount(transaction, address));
+    const { user } = await context.runTransaction(transaction => findAccount(transaction, address));
     const message = { address, code, language: user?.language ?? language };
     if (isEmailAddress(address)) {
       await deliverCode(context, message);

@@ -45,7 +45,7 @@ export const issueCode = async (context, target) => {
 
 // In its own transaction: the refusal of a wrong code rolls back the action's transaction.
 const countAttempt = (context, codeId) =>
-  context.transact(async ({ store, now }) => {
+  context.runTransaction(async ({ store, now }) => {
     const record = await store.get('codes', codeId);
     if (!record || now >= record.expiresAt) throw new Refusal('codeExpired');
     if (record.attemptCount >= MAX_CODE_ATTEMPTS) throw new Refusal('tooManyCodeAttempts');

@@ -31,7 +31,7 @@ const leaveCareTeams = (context, therapistId) => {
     .collection('users')
     .where('therapistIds', 'array-contains', therapistId);
   return forEachRecord(context, patients, {}, ({ id }) =>
-    context.transact(transaction => leaveCareTeam(transaction, id, therapistId)),
+    context.runTransaction(transaction => leaveCareTeam(transaction, id, therapistId)),
   );
 };
 

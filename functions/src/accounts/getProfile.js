@@ -14,7 +14,7 @@ const syncEmail = async (context, user) => {
   if (email === user.email) return user;
   // The new address may belong to someone other than the phone's owner.
   const changes = { email, verifiedPhone: null };
-  await context.transact(async transaction => updateUser(transaction, user, changes));
+  await context.runTransaction(async transaction => updateUser(transaction, user, changes));
   return { ...user, ...changes };
 };
 

@@ -46,6 +46,6 @@ const revokeAccess = async (context, userId) => {
 export const reclaimLogin = async (context, userId) => {
   // Setting a password also revokes refresh tokens. The suffix satisfies any password policy.
   await context.auth.updateUser(userId, { password: `${randomBytes(32).toString('hex')}aA1!` });
-  await context.transact(transaction => revokeAccess(transaction, userId));
+  await context.runTransaction(transaction => revokeAccess(transaction, userId));
   await context.auth.updateUser(userId, { emailVerified: true });
 };

@@ -94,7 +94,7 @@ const removeTherapist = async (context, patient, therapist) => {
  */
 export const handOverPatient = async (context, patientId, therapistId) => {
   for (const runStep of [assignSuccessor, removeTherapist]) {
-    await context.transact(async transaction => {
+    await context.runTransaction(async transaction => {
       const userIds = [patientId, therapistId];
       const [patient, therapist] = await transaction.store.getMany('users', userIds);
       if (therapist.handover.isPending && patient.therapistIds.includes(therapistId)) {

@@ -27,7 +27,7 @@ export const createHandover = ({ actor }, successorId) => ({
 
 /** Marks the handover as finished once no patient remains, and returns its progress. */
 const updateProgress = (parentContext, therapistId) =>
-  parentContext.transact(async context => {
+  parentContext.runTransaction(async context => {
     const therapist = await context.store.get('users', therapistId);
     const remainingCount = await context.store.count(buildCaseloadQuery(context, therapistId));
     const { handover } = therapist;

@@ -5,7 +5,7 @@ import { createInvite } from './inviteRecords.js';
 
 /** Invites a support agent with no caller: the operator's database credentials authorize it. */
 export const issueOperatorInvite = (services, email) =>
-  createContext(services).transact(async context => {
+  createContext(services).runTransaction(async context => {
     const invite = await createInvite(context, { clientId: randomUUID(), email, role: 'support' });
     const audit = {
       action: 'admin.issueOperatorInvite',

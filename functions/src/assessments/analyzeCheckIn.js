@@ -64,7 +64,7 @@ export const analyzeCheckIn = {
   afterCommit: async (context, { checkIn, request }) => {
     if (!request) return checkIn;
     const result = await callModel(context.gateways.model, request);
-    return context.transact(transaction =>
+    return context.runTransaction(transaction =>
       storeResult(transaction, context.patient, checkIn, result),
     );
   },

@@ -10,7 +10,7 @@ export const failOverdueCheckIns = {
     // `deadlineAt` is null unless the check-in is pending.
     const query = context.db.collection('checkIns').where('deadlineAt', '<=', context.now);
     return forEachRecord(context, query, { orderBy: 'deadlineAt' }, ({ id }) =>
-      context.transact(async transaction => {
+      context.runTransaction(async transaction => {
         const checkIn = await transaction.store.get('checkIns', id);
         recordSystemEvent(transaction, {
           action: 'assessments.failOverdueCheckIns',

@@ -7,7 +7,8 @@ export const createContext = ({ db, auth, gateways, getNow }) => {
     auth,
     gateways,
     now: getNow(),
-    transact: work => runInTransaction(db, store => work({ ...context, store, now: getNow() })),
+    runTransaction: work =>
+      runInTransaction(db, store => work({ ...context, store, now: getNow() })),
   };
   return context;
 };

@@ -16,7 +16,7 @@ const validateInput = (schema, rawInput) => {
   }
 };
 
-const runAllowedAction = async (context, action, rawInput) => {
+const authorizeAndRunAction = async (context, action, rawInput) => {
   const runWithStore = READ_VERBS.includes(action.audit.verb) ? runInBatch : runInTransaction;
   const committed = await runWithStore(context.db, async store => {
     context.store = store;
@@ -30,7 +30,7 @@ const runAllowedAction = async (context, action, rawInput) => {
     recordAuditEvent(context, 'allowed');
     return { input, result };
   });
-  // The store has committed; `afterCommit` gets a new one from `context.transact`.
+  // The store has committed; `afterCommit` gets a new one from `context.runTransaction`.
   context.store = null;
   return action.afterCommit
     ? action.afterCommit(context, committed.result, committed.input)
@@ -45,7 +45,7 @@ export const runGuardedAction = async (services, { name, action, login, rawInput
     audit: { action: name, ...action.audit, recordId: null, patientIds: [] },
   });
   try {
-    return await runAllowedAction(context, action, rawInput);
+    return await authorizeAndRunAction(context, action, rawInput);
   } catch (error) {
     const refusal = toRefusal(name, error, action.contentionReason);
     const outcome = isDenial(refusal) ? 'denied' : 'refused';

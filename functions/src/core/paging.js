@@ -37,10 +37,10 @@ export const queryPage = async (
 };
 
 /**
- * Calls `visitRecord` for every match, one page at a time. A query with a range filter names that
+ * Calls `processRecord` for every match, one page at a time. A query with a range filter names that
  * field as `orderBy`. A failed record does not block the rest; the first failure is thrown last.
  */
-export const forEachRecord = async (context, query, { orderBy, pageSize }, visitRecord) => {
+export const forEachRecord = async (context, query, { orderBy, pageSize }, processRecord) => {
   const options = { orderBy, pageSize: pageSize ?? SWEEP_PAGE_SIZE };
   const errors = [];
   let cursor = null;
@@ -48,7 +48,7 @@ export const forEachRecord = async (context, query, { orderBy, pageSize }, visit
     const page = await queryPage(context, query, { ...options, cursor });
     for (const record of page.items) {
       try {
-        await visitRecord(record);
+        await processRecord(record);
       } catch (error) {
         errors.push(error);
       }

@@ -41,7 +41,7 @@ export const sendExerciseReminders = {
       if (!canLogExercises(user) || !isReminderDue(settings.reminderHour, user.timezone, now))
         return;
       const date = getDateInZone(now, user.timezone);
-      await context.transact(transaction => remindIfExercisesRemain(transaction, user, date));
+      await context.runTransaction(transaction => remindIfExercisesRemain(transaction, user, date));
     });
   },
 };

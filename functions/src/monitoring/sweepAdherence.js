@@ -23,6 +23,8 @@ export const sweepAdherence = {
     forEachRecord(context, context.db.collection('summaries'), {}, async record => {
       const summary = parseSummary(record);
       if (listAdherenceChanges(summary, getRollingWindow(context, summary)).length === 0) return;
-      await context.transact(transactionContext => syncPatient(transactionContext, summary.id));
+      await context.runTransaction(transactionContext =>
+        syncPatient(transactionContext, summary.id),
+      );
     }),
 };

@@ -31,7 +31,7 @@ export const endExpiredPlans = {
       .where('status', '==', 'active')
       .where('endDate', '<=', getDateInZone(context.now, 'UTC'));
     return forEachRecord(context, candidates, { orderBy: 'endDate' }, plan =>
-      context.transact(transactionContext => endPlanIfExpired(transactionContext, plan)),
+      context.runTransaction(transactionContext => endPlanIfExpired(transactionContext, plan)),
     );
   },
 };

@@ -38,7 +38,7 @@ export const closeOverdueVisits = {
       .where('startAt', '<', context.now);
     return forEachRecord(context, query, { orderBy: 'startAt' }, async visit => {
       if (!isVisitOverdue(visit, context.now)) return;
-      await context.transact(transaction => closeVisitIfOverdue(transaction, visit.id));
+      await context.runTransaction(transaction => closeVisitIfOverdue(transaction, visit.id));
     });
   },
 };
@@ -48,7 +48,7 @@ export const sendVisitReminders = {
   run: context => {
     const query = context.db.collection('appointments').where('nextReminderAt', '<=', context.now);
     return forEachRecord(context, query, { orderBy: 'nextReminderAt' }, visit =>
-      context.transact(transaction => sendReminderIfDue(transaction, visit.id)),
+      context.runTransaction(transaction => sendReminderIfDue(transaction, visit.id)),
     );
   },
 };

@@ -6,7 +6,7 @@ const DATE_FILTERS = { fromDate: '2027-03-14', toDate: '2027-03-14' };
 let clinic, callAsSupport;
 
 const addEvents = events =>
-  clinic.transact(({ store }) =>
+  clinic.runTransaction(({ store }) =>
     events.forEach(({ id, time = '2027-03-14T15:00Z', ...fields }) =>
       store.create('auditEvents', id, {
         actorId: 'therapist',

@@ -60,7 +60,7 @@ describe('therapists', () => {
   };
 
   const addAssignedPatients = patientCount =>
-    clinic.transact(context => {
+    clinic.runTransaction(context => {
       const profile = {
         role: 'patient',
         name: 'Pat Lee',

@@ -18,7 +18,8 @@ beforeEach(async () => {
 const getCheckIn = (user, { id }) => clinic.call(user, 'assessments.getCheckIn', { checkInId: id });
 const reviewCheckIn = ({ id }) =>
   clinic.call(therapist, 'assessments.reviewCheckIn', { checkInId: id });
-const readLatestCheckIn = () => clinic.transact(context => getLatestCheckIn(context, patient.id));
+const readLatestCheckIn = () =>
+  clinic.runTransaction(context => getLatestCheckIn(context, patient.id));
 const reportSigns = (clientId, signIds) =>
   clinic.call(patient, 'assessments.reportWarningSigns', { clientId, signIds });
 const listAlertedSignIds = async () => {

@@ -19,7 +19,7 @@ const recordCustom = (name, unit) =>
   });
 const markError = (user, { id }) =>
   clinic.call(user, 'assessments.markOutcomeError', { outcomeId: id });
-const readSeries = () => clinic.transact(context => getOutcomeSeries(context, patient.id));
+const readSeries = () => clinic.runTransaction(context => getOutcomeSeries(context, patient.id));
 const listOutcomes = () =>
   clinic.call(therapist, 'assessments.listOutcomes', { patientId: patient.id });
 const listBaselineScores = async () => {

@@ -10,21 +10,26 @@ beforeEach(async () => {
   await Promise.all(IDS.map(id => db.doc(`records/${id}`).set({ at: 1 })));
 });
 
-const visitAll = visitRecord =>
+const processAllRecords = processRecord =>
   runInBatch(db, store =>
-    forEachRecord({ store }, db.collection('records'), { orderBy: 'at', pageSize: 2 }, visitRecord),
+    forEachRecord(
+      { store },
+      db.collection('records'),
+      { orderBy: 'at', pageSize: 2 },
+      processRecord,
+    ),
   );
 
-test('records with equal sort values are each visited once across pages', async () => {
-  const visitedIds = [];
-  await visitAll(({ id }) => visitedIds.push(id));
-  expect(visitedIds).toEqual(IDS);
+test('records with equal sort values are each processed once across pages', async () => {
+  const processedIds = [];
+  await processAllRecords(({ id }) => processedIds.push(id));
+  expect(processedIds).toEqual(IDS);
 });
 
-test('a failed record is reported after the others are visited', async () => {
-  const visitRecord = vi.fn().mockRejectedValueOnce(new Error('first record failed'));
-  await expect(visitAll(visitRecord)).rejects.toThrow('first record failed');
-  expect(visitRecord).toHaveBeenCalledTimes(IDS.length);
+test('a failed record is reported after the others are processed', async () => {
+  const processRecord = vi.fn().mockRejectedValueOnce(new Error('first record failed'));
+  await expect(processAllRecords(processRecord)).rejects.toThrow('first record failed');
+  expect(processRecord).toHaveBeenCalledTimes(IDS.length);
 });
 
 test('a malformed cursor is refused', async () => {

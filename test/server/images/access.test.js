@@ -38,7 +38,7 @@ describe('an exercise photo', () => {
 
 describe('a patient’s image', () => {
   beforeEach(() =>
-    clinic.transact(context =>
+    clinic.runTransaction(context =>
       storeImage(
         { ...context, actor: patient },
         { id: 'wound', base64, patientId: patient.id, viewerIds: [patient.id, therapist.id] },

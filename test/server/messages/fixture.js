@@ -18,9 +18,9 @@ export const createThreadFixture = async () => {
     therapist,
     parties: getParties(patient, therapist.id),
     addAssignedPatient,
-    countUnread: user => clinic.transact(context => getUnreadCount(context, user.id)),
+    countUnread: user => clinic.runTransaction(context => getUnreadCount(context, user.id)),
     removeTherapist: (patientId = patient.id) =>
-      clinic.transact(async context =>
+      clinic.runTransaction(async context =>
         removeFromCareTeam(context, await context.store.get('users', patientId), therapist.id),
       ),
   };

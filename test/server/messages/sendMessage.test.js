@@ -116,7 +116,7 @@ test('a photo is encoded before the thread is locked', async () => {
   const bytes = await createSolidImage({ width: 64, height: 48 }).jpeg().toBuffer();
   const input = { ...parties, clientId: 'photo', text: '', imageBase64: bytes.toString('base64') };
 
-  const { create, getAll } = await clinic.transact(async context => {
+  const { create, getAll } = await clinic.runTransaction(async context => {
     vi.spyOn(context.store, 'create');
     vi.spyOn(context.store, 'getAll');
     const actor = await context.store.get('users', patient.id);

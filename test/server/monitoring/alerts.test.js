@@ -126,7 +126,7 @@ describe('an open pain alert', () => {
 
   test('ranks after a warning sign and a high AI risk', async () => {
     const evidence = { at: fixture.clinic.getNow(), checkInId: 'check-in-1' };
-    await fixture.clinic.transact(context =>
+    await fixture.clinic.runTransaction(context =>
       raiseAlerts(context, fixture.patient, [
         { kind: 'aiRisk', evidence },
         { kind: 'warningSign', evidence: { ...evidence, signIds: ['fall'] } },

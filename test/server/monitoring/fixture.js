@@ -46,7 +46,8 @@ export const createFixture = async ({
     getCaseloadRow: async (viewer = therapist) =>
       (await clinic.call(viewer, 'monitoring.getCaseload')).patients[0],
     listAlertPushes: () => clinic.listRecords('outbox', { userId: therapist.id, kind: 'alert' }),
-    updatePatient: changes => clinic.transact(context => updateUser(context, patient, changes)),
+    updatePatient: changes =>
+      clinic.runTransaction(context => updateUser(context, patient, changes)),
     addColleague: async discipline => {
       const colleague = await clinic.addTherapist({ disciplines: [discipline] });
       await clinic.assign(colleague, patient);

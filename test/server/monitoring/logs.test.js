@@ -164,7 +164,7 @@ test('listLogs pages newest first', async () => {
 test('getRecentLogs returns today and the six days before', async () => {
   fixture.setDate('2027-02-08');
   const logs = await fixture.addLogsOnDates(['2027-02-01', '2027-02-02']);
-  expect(await clinic.transact(context => getRecentLogs(context, patient))).toEqual([
+  expect(await clinic.runTransaction(context => getRecentLogs(context, patient))).toEqual([
     { id: logs[1].clientId, exerciseId: 'heel-slides', discipline: 'PT', date: '2027-02-02' },
   ]);
 });

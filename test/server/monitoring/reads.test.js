@@ -41,7 +41,7 @@ test.each(['getCaseloadRow', 'getDetail', 'getProgress'])(
 );
 
 test('the model’s metrics hold no string, so no id, date or title', async () => {
-  const metrics = await clinic.transact(context => getModelMetrics(context, patient));
+  const metrics = await clinic.runTransaction(context => getModelMetrics(context, patient));
   expect(metrics).toMatchObject({
     adherencePercent: 86,
     daysSinceLastLog: 1,
@@ -53,7 +53,7 @@ test('the model’s metrics hold no string, so no id, date or title', async () =
 test('a period summary covers only its own dates', async () => {
   const period = { fromDate: '2027-02-08', toDate: '2027-02-10' };
   expect(
-    await clinic.transact(context => getPeriodSummary(context, patient, period)),
+    await clinic.runTransaction(context => getPeriodSummary(context, patient, period)),
   ).toMatchObject({
     adherencePercent: 100,
     logCount: 3,

@@ -16,7 +16,8 @@ const completeVisitOn = (date, visitTherapist = therapist) => {
 };
 const callOnVisit = (action, visit, input) =>
   clinic.call(therapist, action, { appointmentId: visit.id, ...input });
-const countUnsigned = () => clinic.transact(context => countUnsignedNotes(context, therapist.id));
+const countUnsigned = () =>
+  clinic.runTransaction(context => countUnsignedNotes(context, therapist.id));
 const listNotes = user => clinic.call(user, 'notes.listNotes', { patientId: patient.id });
 
 beforeEach(async () => {
@@ -51,7 +52,7 @@ describe('unsigned notes', () => {
   });
 
   const removeTherapist = () =>
-    clinic.transact(async context =>
+    clinic.runTransaction(async context =>
       removeFromCareTeam(context, await context.store.get('users', patient.id), therapist.id),
     );
 

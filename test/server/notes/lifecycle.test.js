@@ -92,7 +92,7 @@ describe('a draft', () => {
 
   test('is not returned by loadSignedNote', async () => {
     await saveDraft({ plan: 'Walk' });
-    expect(await clinic.transact(context => loadSignedNote(context, visit.id))).toBeNull();
+    expect(await clinic.runTransaction(context => loadSignedNote(context, visit.id))).toBeNull();
   });
 });
 
@@ -170,7 +170,7 @@ describe('a signed note', () => {
   test('lists addenda in order, each with its author and time', async () => {
     await addAddendum('z', 'First');
     await addAddendum('a', 'Second');
-    const note = await clinic.transact(context => loadSignedNote(context, visit.id));
+    const note = await clinic.runTransaction(context => loadSignedNote(context, visit.id));
     const signature = { authorName: therapist.name, createdAt: START_AT + DAY_MS };
     expect(note.addenda).toMatchObject([
       { text: 'First', ...signature },

@@ -59,7 +59,7 @@ describe('a chart whose therapist has left the care team', () => {
   beforeAll(async () => {
     pair = await createCarePair();
     await addFullChart(pair);
-    await pair.clinic.transact(async context =>
+    await pair.clinic.runTransaction(async context =>
       removeFromCareTeam(
         context,
         await context.store.get('users', pair.patient.id),

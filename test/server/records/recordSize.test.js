@@ -54,7 +54,7 @@ test('exports two years of logs and 5,000 messages whole, in half of a response'
 
 describe('a message photo', () => {
   const buildWithin = maxBytes =>
-    clinic.transact(context =>
+    clinic.runTransaction(context =>
       buildRecordBundle({ ...context, patient }, createDocumentFormat(patient, 'en'), maxBytes),
     );
 

@@ -95,7 +95,7 @@ describe('removeFromCareTeam', () => {
   let visit, colleagueVisit;
 
   const removeTherapist = () =>
-    clinic.transact(async context => {
+    clinic.runTransaction(async context => {
       const storedPatient = await context.store.get('users', patient.id);
       const supportContext = { ...context, actor: { id: 'support' } };
       return removeFromCareTeam(supportContext, storedPatient, therapist.id);
@@ -147,12 +147,14 @@ describe('cancelFutureVisits', () => {
   test('sends each party one push for several visits', async () => {
     await requestVisit(MONDAY_NINE);
     await requestVisit(TUESDAY_NINE);
-    await clinic.transact(context => cancelFutureVisits(context, { therapistId: therapist.id }));
+    await clinic.runTransaction(context =>
+      cancelFutureVisits(context, { therapistId: therapist.id }),
+    );
     expect(await listPushRecipients('visitCancelled')).toEqual([patient.id, therapist.id].sort());
   });
 
   test('throws without a party', async () => {
-    const request = clinic.transact(context => cancelFutureVisits(context, {}));
+    const request = clinic.runTransaction(context => cancelFutureVisits(context, {}));
     await expect(request).rejects.toThrow('patientId or therapistId is required');
   });
 });

@@ -59,7 +59,7 @@ test('listVisitsOnDates returns only the visits on those dates', async () => {
 });
 
 describe('getNextVisit', () => {
-  const getNext = user => clinic.transact(context => getNextVisit(context, user));
+  const getNext = user => clinic.runTransaction(context => getNextVisit(context, user));
 
   test('returns the soonest visit', async () => {
     await requestVisit('2027-04-06T13:00Z');

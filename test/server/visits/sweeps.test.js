@@ -41,7 +41,7 @@ describe('closeOverdueVisits', () => {
   });
 
   test('closes more visits than fit in one page', async () => {
-    await clinic.transact(context => {
+    await clinic.runTransaction(context => {
       for (let index = 1; index <= 100; index += 1) {
         const slot = { startAt: visit.startAt - index * HOUR_MS };
         createVisit(context, `visit${index}`, createBookingInput(therapist, patient, slot));
