@@ -2,20 +2,13 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { Refusal } from '../../functions/domain/Refusal';
 import { invalidateAllQueries } from '../../src/api/queryClient';
 import PlanEditorScreen from '../../src/screens/therapist/PlanEditorScreen';
+import { pressButton } from '../support/jest/interactions';
 import { createPlan, PLAN_DATE } from '../support/jest/plans';
 import { renderScreen } from '../support/jest/renderScreen';
 import { PATIENT, THERAPIST } from '../support/jest/users';
 
 const FIRST_PLAN = createPlan();
 const NEWER_PLAN = createPlan({ activePlan: FIRST_PLAN, exerciseIds: ['mini-squats'] });
-
-// Does not await the handler, which stays pending while a confirmation is open.
-const pressButton = async name => {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => {
-    fireEvent.press(button);
-  });
-};
 
 const typePrecautions = text => fireEvent.changeText(screen.getByLabelText('Precautions'), text);
 

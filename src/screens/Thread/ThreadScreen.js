@@ -7,7 +7,7 @@ import Conversation from './Conversation';
 
 const ThreadScreen = ({ route }) => {
   const { t } = useTranslation();
-  const parties = { patientId: route.params?.patientId, therapistId: route.params?.therapistId };
+  const parties = { patientId: route.params.patientId, therapistId: route.params.therapistId };
   const query = useOpenThread(parties);
 
   if (query.data) {
