@@ -74,7 +74,7 @@ const CHECK_INS = [
     patient: 'ruth',
     daysAgo: 2,
     reviewer: 'pt',
-    note: 'I walked to the mailbox without my cane.',
+    note: 'The stairs are getting easier.',
     answers: { pain: 3, symptoms: ['stiffness', 'swelling'], mobility: 'slightlyHard' },
   },
   {

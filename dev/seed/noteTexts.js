@@ -45,16 +45,36 @@ const PROGRAM_TEXTS = {
 const FIRST_ASSESSMENT =
   'First visit. Safe to train at home by video. Goals agreed and the home program taught.';
 
+// Per course of therapy, in the order of the follow-up visits.
 const FOLLOW_UP_ASSESSMENTS = {
-  improving: 'Clear gains since the last visit, with good technique. On track for the goals.',
-  steady: 'Holding earlier gains. Still needs cues for pace and form.',
-  inPain: 'Pain is limiting progress. The dose needs to come down if it does not settle.',
-  fading: 'Doing less at home than before. We talked through what gets in the way.',
-  lapsed: 'Little change, with few home sessions. Agreed on a fixed time of day to practice.',
+  improving: [
+    'Early gains. Does the home program most days, and still needs cues for form.',
+    'Needs fewer cues than last time, and tires less. Ready for harder work.',
+    'Managing the harder work well, with no setback afterward.',
+    'Clear gains since the last visit, with good technique. On track for the goals.',
+    'Independent with the home program. Two of three goals are met.',
+  ],
+  steady: [
+    'Small gains. Still needs cues for pace and form.',
+    'Holding earlier gains. Form is better, and the dose is about right.',
+  ],
+  inPain: [
+    'Slow gains. Sore the day after exercise, which settles with rest.',
+    'Pain is limiting progress. The dose needs to come down if it does not settle.',
+  ],
+  fading: [
+    'Steady gains, and keeps to the home program.',
+    'Doing less at home than before. We talked through what gets in the way.',
+  ],
+  lapsed: [
+    'Small gains, but finds it hard to fit the exercises in.',
+    'Little change, with few home sessions. Agreed on a fixed time of day to practice.',
+  ],
 };
 
-export const createSections = ({ templateId, course, isFirstVisit }) => {
+export const createSections = ({ templateId, course, visitIndex }) => {
   const [subjective, objective, plan] = PROGRAM_TEXTS[templateId];
-  const assessment = isFirstVisit ? FIRST_ASSESSMENT : FOLLOW_UP_ASSESSMENTS[course];
+  const assessment =
+    visitIndex === 0 ? FIRST_ASSESSMENT : FOLLOW_UP_ASSESSMENTS[course][visitIndex - 1];
   return { subjective, objective, assessment, plan };
 };

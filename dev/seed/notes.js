@@ -22,7 +22,7 @@ export const seed = async (clinic, { patients }) => {
       const sections = createSections({
         templateId,
         course: patient.course,
-        isFirstVisit: visit === visits[0],
+        visitIndex: visits.indexOf(visit),
       });
       clinic.setNow(visit.endAt + SIGNING_DELAY_MS);
 

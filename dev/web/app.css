@@ -59,3 +59,8 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* A phone applies a Switch's `thumbColor` in both states; react-native-web only while it is off. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}

@@ -75,7 +75,7 @@ test('a six-item plan takes at most 5 taps from Patient Detail', async ({
     window.addEventListener('pointerdown', () => (window.tapCount += 1), { capture: true });
   });
 
-  await clickButton(page, 'Edit Plan');
+  await clickButton(page, 'Edit plan');
   await clickButton(page, 'Knee replacement');
   await savePlan(page);
 

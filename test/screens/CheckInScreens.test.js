@@ -50,7 +50,7 @@ describe('CheckInScreen', () => {
 
   test.each([
     [{ therapistIds: [] }, 'Book a visit', 'Booking'],
-    [{ consentData: null }, 'Open Consents', 'Consents'],
+    [{ consentData: null }, 'Review consents', 'Consents'],
   ])('for a patient with %j offers "%s"', (overrides, label, expectedRoute) => {
     const { getCurrentRoute } = renderScreen(CheckInScreen, {
       user: { ...PATIENT, ...overrides },
@@ -219,7 +219,7 @@ describe('CheckInResultScreen', () => {
     const review = { reviewedAt: CHECK_IN.createdAt, reviewerName: THERAPIST.name };
     renderResult({}, { user: THERAPIST, changes: { 'assessments.reviewCheckIn': review } });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Mark as reviewed' }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Mark reviewed' }));
 
     expect(await screen.findByText(/Reviewed by Dana Ruiz/)).toBeOnTheScreen();
   });

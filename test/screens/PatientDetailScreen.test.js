@@ -43,9 +43,9 @@ const renderDetail = responses =>
   });
 
 test.each([
-  ['Edit Plan', 'PlanEditor'],
+  ['Edit plan', 'PlanEditor'],
   ['Message', 'Thread'],
-  ['Record Outcome', 'RecordOutcome'],
+  ['Record outcome', 'RecordOutcome'],
   ['Book visit', 'Booking'],
   ['Plan history', 'PlanHistory'],
 ])('%s opens %s for the patient', async (label, name) => {

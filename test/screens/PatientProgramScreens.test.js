@@ -130,7 +130,7 @@ test('the log form is withheld without data consent', async () => {
 test('the history marks a log that is not uploaded', async () => {
   useLogQueueStore.setState({ entries: [QUEUE_ENTRY] });
   renderWithHome(LogHistoryScreen, { isOnline: false });
-  expect(await screen.findByText('Not uploaded yet')).toBeOnTheScreen();
+  expect(await screen.findByText('Not sent yet')).toBeOnTheScreen();
 });
 
 test('the workout pauses when the app goes to the background', async () => {

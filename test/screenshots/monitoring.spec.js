@@ -41,14 +41,14 @@ test('Caseload and Patient Detail', async ({ sample, openApp }) => {
   await page.setViewportSize({ ...REGULAR_VIEWPORT, height: 3800 });
   for (const key of ['nina', 'ruth', 'gloria']) {
     await openPatient(page, sample.patients[key]);
-    await captureWithText(page, 'Record Outcome', `patient-detail-${key}`);
+    await captureWithText(page, 'Record outcome', `patient-detail-${key}`);
     await page.getByRole('button', { name: 'Back', exact: true }).click();
   }
 
   await page.setViewportSize(NARROW_VIEWPORT);
   await captureWithText(page, 'Most urgent first', 'caseload-320');
   await openPatient(page, sample.patients.frank);
-  await captureWithText(page, 'Record Outcome', 'patient-detail-320');
+  await captureWithText(page, 'Record outcome', 'patient-detail-320');
   await page.getByRole('tab', { name: 'Logs' }).click();
   await captureWithText(page, /^Difficulty/, 'patient-detail-logs-320');
 });

@@ -54,7 +54,7 @@ test('plan editor', async ({ sample, openApp }) => {
   await getButton(page, 'End plan').scrollIntoViewIfNeeded();
   await captureScreen(page, 'plan-editor-details');
   await captureSheet(page, 'Save as template', 'plan-editor-save-template');
-  await getButton(page, 'Version history').click();
+  await getButton(page, 'Plan history').click();
   await captureWhenVisible(page.getByText('Version 3'), 'plan-history');
   await captureSheet(page, 'View 6 exercises', 'plan-history-version');
 });
@@ -65,7 +65,7 @@ test('first plan', async ({ sample, openApp }) => {
   });
   await captureWhenVisible(page.getByText('weeks 6 to 12'), 'plan-editor-empty');
   await page.context().setOffline(true);
-  await getButton(page, 'Version history').click();
+  await getButton(page, 'Plan history').click();
   await captureWhenVisible(page.getByText('No connection').last(), 'plan-history-offline');
   await page.context().setOffline(false);
   await captureWhenVisible(page.getByText('Each time a plan is saved'), 'plan-history-empty');

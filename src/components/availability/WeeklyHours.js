@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { HOUR_MS, toZonedMoment } from '../../../functions/domain/time';
 import { WEEKDAYS } from '../../../functions/domain/visits/availability';
-import { useNow } from '../../hooks/useNow';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { SIZES, SPACING } from '../../theme';
 import { formatWallClockTime, formatWeekday } from '../../utils/formatVisitTime';
+import { formatTimeZone } from '../../utils/formatTimeZone';
 import { Button, IconButton, ListGroup, Row, Stack, Text } from '../ui';
 import WindowSheet from './WindowSheet';
 
@@ -51,7 +50,7 @@ const WeekdayRow = ({ weekday, windows, onEdit }) => {
 const WeeklyHours = ({ availability }) => {
   const { t } = useTranslation();
   const { timeZone } = useTimeFormat();
-  const zone = toZonedMoment(useNow(HOUR_MS), timeZone).zoneAbbr();
+  const zone = formatTimeZone(timeZone);
   const [editedWindow, setEditedWindow] = useState(null);
 
   return (

@@ -1,11 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { EXERCISE_AREAS } from '../../../functions/domain/library/index';
 import { DISCIPLINES } from '../../../functions/domain/people';
 import { listAreas } from '../../../functions/domain/plans/libraryFilters';
-import { SIZES, SPACING } from '../../theme';
-import { Button, Chip, ChipGroup, IconButton, Row, SearchBox, Sheet, Stack, Text } from '../ui';
+import {
+  Button,
+  ChipGroup,
+  ChipStrip,
+  IconButton,
+  Row,
+  SearchBox,
+  Sheet,
+  Stack,
+  Text,
+} from '../ui';
 
 const SOURCES = ['all', 'own', 'archived'];
 
@@ -34,30 +42,21 @@ const LibraryFilters = ({ filters, matchCount, onChange }) => {
         </Stack>
         <IconButton
           icon="tune-variant"
-          variant="filled"
+          variant="tinted"
           isRound
           label={t('library.filters')}
           onPress={() => setIsSheetOpen(true)}
         />
       </Row>
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label={t('library.area')}
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        style={styles.areas}
-        contentContainerStyle={styles.areasContent}
-      >
-        {[null, ...listAreas(filters.discipline)].map(area => (
-          <Chip
-            key={String(area)}
-            label={area ? EXERCISE_AREAS[area][i18n.language] : t('library.allAreas')}
-            isSelected={area === filters.area}
-            onPress={() => updateFilters({ area })}
-          />
-        ))}
-      </ScrollView>
+      <ChipStrip
+        label={t('library.area')}
+        options={[null, ...listAreas(filters.discipline)].map(area => ({
+          value: area,
+          label: area ? EXERCISE_AREAS[area][i18n.language] : t('library.allAreas'),
+        }))}
+        value={filters.area}
+        onChange={area => updateFilters({ area })}
+      />
       <Text aria-live="polite" variant="small" isMuted>
         {summaryParts.filter(Boolean).join(' · ')}
       </Text>
@@ -83,10 +82,5 @@ const LibraryFilters = ({ filters, matchCount, onChange }) => {
     </Stack>
   );
 };
-
-const styles = StyleSheet.create({
-  areas: { marginHorizontal: -SIZES.gutter },
-  areasContent: { gap: SPACING.sm, paddingHorizontal: SIZES.gutter },
-});
 
 export default LibraryFilters;

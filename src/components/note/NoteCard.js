@@ -13,8 +13,8 @@ const STATUS_STYLES = {
 const NoteCard = ({ note, isNameFirst = false }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate, formatTime } = useTimeFormat();
-  const dateText = `${formatDate(note.startAt, 'medium')}, ${formatTime(note.startAt)}`;
+  const { formatDateTime } = useTimeFormat();
+  const dateText = formatDateTime(note.startAt, 'medium');
   const [title, detail] = isNameFirst ? [note.personName, dateText] : [dateText, note.personName];
 
   return (

@@ -1,25 +1,27 @@
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import PrecautionsNotice from '../plan/PrecautionsNotice';
 import { Notice } from '../ui';
 
-/** Each plan's precautions, and its start date while that is still ahead. */
+/** The start date of each plan that has not begun, then the precautions of all `plans`. */
 const PlanNotices = ({ plans, today }) => {
   const { t } = useTranslation();
   const { formatDate } = useTimeFormat();
-  return plans.map(plan => (
-    <Fragment key={plan.id}>
-      {plan.effectiveFrom > today && (
+  const futurePlans = plans.filter(plan => plan.effectiveFrom > today);
+  const precautions = plans.map(plan => plan.precautions).filter(Boolean);
+  return (
+    <>
+      {futurePlans.map(plan => (
         <Notice
+          key={plan.id}
           icon="calendar-start-outline"
           title={t(`disciplines.${plan.discipline}`)}
           message={t('program.startsOn', { date: formatDate(plan.effectiveFrom, 'long') })}
         />
-      )}
-      <PrecautionsNotice text={plan.precautions} />
-    </Fragment>
-  ));
+      ))}
+      <PrecautionsNotice text={precautions.join('\n\n')} />
+    </>
+  );
 };
 
 export default PlanNotices;

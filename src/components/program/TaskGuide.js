@@ -6,8 +6,9 @@ import PrecautionsNotice from '../plan/PrecautionsNotice';
 import { Notice, Stack, Text } from '../ui';
 
 /** Everything a patient needs to do one exercise. `children` go above the steps. */
-const TaskGuide = ({ task: { plan, item }, children }) => {
+const TaskGuide = ({ task: { plan, item }, arePrecautionsFirst = false, children }) => {
   const { t } = useTranslation();
+  const precautions = <PrecautionsNotice text={plan.precautions} />;
   return (
     <>
       <ExercisePicture exercise={item.exercise} isAnimated />
@@ -18,9 +19,10 @@ const TaskGuide = ({ task: { plan, item }, children }) => {
       {Boolean(item.note) && (
         <Notice icon="account-voice" title={t('program.therapistNote')} message={item.note} />
       )}
-      <PrecautionsNotice text={plan.precautions} />
+      {arePrecautionsFirst && precautions}
       {children}
       <ExerciseInstructions exercise={item.exercise} />
+      {!arePrecautionsFirst && precautions}
     </>
   );
 };

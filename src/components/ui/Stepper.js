@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { SIZES } from '../../theme';
+import { SIZES, SPACING } from '../../theme';
 import FieldFrame from './FieldFrame';
 import IconButton from './IconButton';
 import Row from './Row';
@@ -48,7 +48,7 @@ const Stepper = ({
 
 const styles = StyleSheet.create({
   label: { flex: 1 },
-  value: { minWidth: SIZES.touchTarget },
+  value: { minWidth: SIZES.touchTarget, paddingHorizontal: SPACING.sm },
 });
 
 export default Stepper;

@@ -4,6 +4,7 @@ export { default as Card } from './Card';
 export { default as Checkbox } from './Checkbox';
 export { default as Chip } from './Chip';
 export { default as ChipGroup } from './ChipGroup';
+export { default as ChipStrip } from './ChipStrip';
 export { default as ConfirmDialog } from './ConfirmDialog';
 export { default as CountBadge } from './CountBadge';
 export { default as DateField } from './DateField';

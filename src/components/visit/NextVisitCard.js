@@ -10,7 +10,7 @@ import { useIsOnline } from '../../store/connectivityStore';
 import { COLORS, RADII, SPACING } from '../../theme';
 import { formatVisitTime } from '../../utils/formatVisitTime';
 import JoinButton from '../call/JoinButton';
-import { Button, Card, IconWell, Row, Stack, Text } from '../ui';
+import { Button, Card, Icon, IconWell, Row, Stack, Text, Touchable } from '../ui';
 import VisitCountdown from './VisitCountdown';
 import VisitParty from './VisitParty';
 import VisitStatusPill from './VisitStatusPill';
@@ -51,30 +51,36 @@ const PatientVisitCard = ({ visit }) => (
 // Join is left out until the last hour, so that the caseload under this card stays in view.
 const TherapistVisitCard = ({ visit, now }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const timeFormat = useTimeFormat();
 
   return (
     <Card>
-      <Row>
-        <Stack gap="none" style={styles.timeBlock}>
-          <Text variant="bodyStrong" align="center" color={COLORS.actionPressed}>
-            {formatVisitTime(visit, timeFormat)}
-          </Text>
-          <Text variant="caption" align="center" color={COLORS.actionPressed}>
-            {timeFormat.formatRelativeDay(visit.startAt, now)}
-          </Text>
-        </Stack>
-        <Stack gap="none" isFlexible>
-          <Text variant="bodyStrong">{visit.patientName}</Text>
-          {visit.status === 'booked' ? (
-            <Text variant="small" isMuted>
-              {t('visits.nextSummary', { minutes: visit.durationMin })}
+      <Touchable
+        onPress={() => navigation.navigate('PatientDetail', { patientId: visit.patientId })}
+      >
+        <Row>
+          <Stack gap="none" style={styles.timeBlock}>
+            <Text variant="bodyStrong" align="center" color={COLORS.actionPressed}>
+              {formatVisitTime(visit, timeFormat)}
             </Text>
-          ) : (
-            <VisitStatusPill status={visit.status} />
-          )}
-        </Stack>
-      </Row>
+            <Text variant="caption" align="center" color={COLORS.actionPressed}>
+              {timeFormat.formatRelativeDay(visit.startAt, now)}
+            </Text>
+          </Stack>
+          <Stack gap="none" isFlexible>
+            <Text variant="bodyStrong">{visit.patientName}</Text>
+            {visit.status === 'booked' ? (
+              <Text variant="small" isMuted>
+                {t('visits.nextSummary', { minutes: visit.durationMin })}
+              </Text>
+            ) : (
+              <VisitStatusPill status={visit.status} />
+            )}
+          </Stack>
+          <Icon name="chevron-right" color={COLORS.textSecondary} />
+        </Row>
+      </Touchable>
       {visit.startAt - now < HOUR_MS && <JoinButton visit={visit} />}
     </Card>
   );

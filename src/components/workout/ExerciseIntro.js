@@ -5,7 +5,7 @@ import { formatSpokenTask } from '../../utils/formatSpokenTask';
 import TaskGuide from '../program/TaskGuide';
 import { Button, Row, Screen } from '../ui';
 
-const ExerciseIntro = ({ task, screenProps, isVoiceOn, onBegin, onSkip }) => {
+const ExerciseIntro = ({ task, isFirstOfPlan, screenProps, isVoiceOn, onBegin, onSkip }) => {
   const { t, i18n } = useTranslation();
   const isVisible = useIsScreenVisible();
   useSpokenCue(isVoiceOn && isVisible ? formatSpokenTask(task, i18n.language) : null);
@@ -19,7 +19,7 @@ const ExerciseIntro = ({ task, screenProps, isVoiceOn, onBegin, onSkip }) => {
         </Row>
       }
     >
-      <TaskGuide task={task} />
+      <TaskGuide task={task} arePrecautionsFirst={isFirstOfPlan} />
     </Screen>
   );
 };

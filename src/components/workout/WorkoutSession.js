@@ -54,6 +54,7 @@ const WorkoutSession = ({ agenda }) => {
     <WorkoutStep
       key={taskIndex}
       task={task}
+      isFirstOfPlan={tasks[taskIndex - 1]?.plan !== task.plan}
       screenProps={screenProps}
       isVoiceOn={isVoiceOn}
       onSkip={showNextTask}

@@ -26,12 +26,12 @@ const ExercisesScreen = ({ navigation }) => {
     const upcomingDates = UPCOMING_DAY_OFFSETS.map(offset => addDays(home.today, offset));
     return (
       <>
-        <PlanNotices plans={program.plans} today={home.today} />
         <SectionTitle title={t('common.today')} />
         {dueTasks.length === 0 && (
           <Notice icon="weather-night" message={t('home.restDayMessage')} />
         )}
         <TaskList tasks={dueTasks} canLog />
+        <PlanNotices plans={program.plans} today={home.today} />
         {otherTasks.length > 0 && <SectionTitle title={t('program.otherExercises')} />}
         <TaskList tasks={otherTasks} canLog />
         <SectionTitle title={t('program.comingUp')} />

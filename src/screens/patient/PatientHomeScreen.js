@@ -6,10 +6,10 @@ import InsightCard from '../../components/checkIn/InsightCard';
 import GreetingHeader from '../../components/home/GreetingHeader';
 import ShortcutTiles from '../../components/home/ShortcutTiles';
 import TodayCard from '../../components/home/TodayCard';
+import TodayTasks from '../../components/home/TodayTasks';
 import RefusedLogNotices from '../../components/log/RefusedLogNotices';
 import NoPlanState from '../../components/program/NoPlanState';
 import PlanNotices from '../../components/program/PlanNotices';
-import TaskList from '../../components/program/TaskList';
 import { QueryState, Screen } from '../../components/ui';
 import NextVisitCard from '../../components/visit/NextVisitCard';
 import { useNow } from '../../hooks/useNow';
@@ -27,7 +27,7 @@ const PatientHomeScreen = () => {
       <>
         {isVisitFirst && <NextVisitCard key="visit" visit={nextVisit} />}
         {plans.length > 0 ? <TodayCard agenda={agenda} /> : <NoPlanState />}
-        <TaskList tasks={agenda.dueTasks} canLog />
+        <TodayTasks agenda={agenda} />
         <PlanNotices plans={plans} today={home.today} />
         {!isVisitFirst && <NextVisitCard key="visit" visit={nextVisit} />}
         <ShortcutTiles unreadCount={unreadCount} />

@@ -42,7 +42,6 @@ const LibraryScreen = ({ navigation }) => {
       isScrollable={section === 'templates'}
       headerAction={
         <Button
-          variant="tinted"
           icon="plus"
           label={t('library.new')}
           aria-label={t('library.form.newTitle')}

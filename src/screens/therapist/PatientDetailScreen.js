@@ -8,7 +8,7 @@ import NoteList from '../../components/note/NoteList';
 import OutcomeList from '../../components/outcome/OutcomeList';
 import PatientOverview from '../../components/patient/PatientOverview';
 import SectionTabs from '../../components/patient/SectionTabs';
-import { EmptyState, QueryState, Screen } from '../../components/ui';
+import { Button, EmptyState, QueryState, Screen } from '../../components/ui';
 
 const PatientDetailScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
@@ -38,6 +38,14 @@ const PatientDetailScreen = ({ navigation, route }) => {
   }
 
   const { patient } = query.data;
+  const recordOutcomeButton = (
+    <Button
+      variant="tinted"
+      icon="plus"
+      label={t('patientDetail.actions.recordOutcome')}
+      onPress={() => navigation.navigate('RecordOutcome', { patientId })}
+    />
+  );
   return (
     // A push for another patient changes the params in place; the key closes this one's dialogs.
     <Screen key={patientId} title={patient.name} isScrollable={false}>
@@ -45,7 +53,7 @@ const PatientDetailScreen = ({ navigation, route }) => {
       {section === 'overview' && <PatientOverview query={query} onOpenSection={setSection} />}
       {section === 'logs' && <LogList patientId={patientId} timeZone={patient.timezone} />}
       {section === 'checkIns' && <CheckInList patientId={patientId} />}
-      {section === 'outcomes' && <OutcomeList patientId={patientId} />}
+      {section === 'outcomes' && <OutcomeList patientId={patientId} header={recordOutcomeButton} />}
       {section === 'notes' && <NoteList patientId={patientId} />}
     </Screen>
   );
