@@ -1,3 +1,9 @@
-import { closeTestClinics } from './testClinic.js';
+import { closeTestClinics, missingIndexes } from './testClinic.js';
+
+afterEach(() => {
+  const entries = [...missingIndexes];
+  missingIndexes.clear();
+  expect(entries, 'entries missing from firestore.indexes.json').toEqual([]);
+});
 
 afterAll(closeTestClinics);

@@ -1,17 +1,17 @@
 import './environment.js';
 import { randomUUID } from 'node:crypto';
-import { appendFileSync, mkdirSync } from 'node:fs';
 import { createClinic } from '../../dev/clinic/createClinic.js';
 import { observeFirestore } from './firestoreUsage.js';
 import { findMissingIndex } from './indexes.js';
 
 const openClinics = [];
 
+/** As JSON, the entries that firestore.indexes.json lacks for the queries run so far. */
+export const missingIndexes = new Set();
+
 const checkIndex = query => {
   const missingIndex = findMissingIndex(query);
-  if (!missingIndex) return;
-  mkdirSync('out', { recursive: true });
-  appendFileSync('out/missing-indexes.jsonl', `${JSON.stringify(missingIndex)}\n`);
+  if (missingIndex) missingIndexes.add(JSON.stringify(missingIndex));
 };
 
 /** An empty clinic in a project of its own. `usage` counts the documents read and written. */
