@@ -38,12 +38,15 @@ export const addLogs = (history, logs, rollingWindow) => {
   const days = { ...history.days };
   for (const log of logs) days[log.date] = applyLogToDay(days[log.date], log, 1);
 
-  const recentLogs = [...history.recentLogs, ...logs.map(toRecentLog)]
-    .filter(log => log.date >= rollingWindow.firstDate)
-    .sort(compareLogs)
-    .slice(-MAX_RECENT_LOG_COUNT);
-  return { ...history, days, recentLogs };
+  const sortedLogs = [...history.recentLogs, ...logs.map(toRecentLog)].sort(compareLogs);
+  // Cut at one index, not filtered by date: a change of time zone must leave no gap in the tail.
+  const startIndex = sortedLogs.findIndex(log => log.date >= rollingWindow.firstDate);
+  const recentLogs = startIndex === -1 ? [] : sortedLogs.slice(startIndex);
+  return { ...history, days, recentLogs: recentLogs.slice(-MAX_RECENT_LOG_COUNT) };
 };
+
+export const countAllLogs = ({ days }) =>
+  calculateSum(Object.values(days).flatMap(day => Object.values(day).map(({ count }) => count)));
 
 export const removeLog = (history, log) => {
   const day = applyLogToDay(history.days[log.date], log, -1);

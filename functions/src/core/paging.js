@@ -2,10 +2,10 @@ import { FieldPath } from 'firebase-admin/firestore';
 import { Refusal } from '../../domain/Refusal.js';
 import { idField } from '../../domain/fields.js';
 
-const DEFAULT_PAGE_SIZE = 20;
+export const DEFAULT_PAGE_SIZE = 20;
 const SWEEP_PAGE_SIZE = 100;
 
-const encodeCursor = (sortValue, id) =>
+export const encodeCursor = (sortValue, id) =>
   Buffer.from(JSON.stringify([sortValue, id])).toString('base64url');
 
 const decodeCursor = cursor => {
