@@ -3,7 +3,7 @@ import { closeTestClinics, missingIndexes } from './testClinic.js';
 afterEach(() => {
   const entries = [...missingIndexes];
   missingIndexes.clear();
-  expect(entries, 'entries missing from firestore.indexes.json').toEqual([]);
+  if (entries.length > 0) throw new Error(`Add to firestore.indexes.json: ${entries.join(', ')}`);
 });
 
 afterAll(closeTestClinics);
