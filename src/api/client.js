@@ -1,3 +1,4 @@
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
 import { Refusal } from '../../functions/domain/Refusal';
 import { getBackend } from '../config/runtime';
@@ -17,6 +18,13 @@ export const callAction = async (name, input = {}, { timeoutMs = DEFAULT_TIMEOUT
   }
 };
 
+// After a failure, Firestore rejects every server read until its own backoff (up to a minute) ends.
+const resetFirestoreBackoff = async () => {
+  const { db } = getBackend();
+  await disableNetwork(db);
+  await enableNetwork(db);
+};
+
 /**
  * Settles a direct Firestore read or write like `callAction`. Without the timeout, a write would
  * stay pending for as long as the server is away.
@@ -25,8 +33,9 @@ export const awaitFirestore = request =>
   new Promise((resolve, reject) => {
     const timer = setTimeout(() => reject(new Refusal('unreachable')), DEFAULT_TIMEOUT_MS);
     request
-      .then(resolve, error =>
-        reject(new Refusal(error.code === 'permission-denied' ? 'accessDenied' : 'unreachable')),
-      )
+      .then(resolve, error => {
+        if (error.code === 'unavailable') resetFirestoreBackoff();
+        reject(new Refusal(error.code === 'permission-denied' ? 'accessDenied' : 'unreachable'));
+      })
       .finally(() => clearTimeout(timer));
   });

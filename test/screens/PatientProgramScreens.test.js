@@ -75,6 +75,29 @@ test('Home counts a log that is still queued', async () => {
   expect(await screen.findByText('1 of 1 done')).toBeOnTheScreen();
 });
 
+describe('Home with seven exercises due', () => {
+  const otherItems = STARTER_EXERCISES.slice(-6).map(exercise => ({
+    ...PLAN.items[0],
+    id: exercise.id,
+    exerciseId: exercise.id,
+    exercise: { text: exercise.text, drawingId: null, imageId: null },
+  }));
+  const home = { ...HOME, plans: [{ ...PLAN, items: [...PLAN.items, ...otherItems] }] };
+
+  test('lists the remaining exercises in place of a finished one', async () => {
+    useLogQueueStore.setState({ entries: [QUEUE_ENTRY] });
+    renderWithHome(PatientHomeScreen, { home });
+    expect(await screen.findAllByRole('button', { name: /^Log / })).toHaveLength(6);
+    expect(screen.queryByText('Heel slides')).toBeNull();
+  });
+
+  test('leads to the full list', async () => {
+    const { getCurrentRoute } = renderWithHome(PatientHomeScreen, { home, routes: ['Exercises'] });
+    await pressButton('See all 7 exercises');
+    expect(getCurrentRoute().name).toBe('Exercises');
+  });
+});
+
 test('Home shows a log that the server refused', async () => {
   useLogQueueStore.setState({
     entries: [{ ...QUEUE_ENTRY, status: 'refused', reason: 'logInvalid' }],
@@ -102,10 +125,18 @@ test('the exercise screen reads its steps aloud', async () => {
   expect(device.speech.speak.mock.calls[0][0]).toContain(text.en.steps[0]);
 });
 
+test('the exercise screen reads the dose and side aloud', async () => {
+  const home = { ...HOME, plans: [{ ...PLAN, items: [{ ...PLAN.items[0], side: 'right' }] }] };
+  const { device } = renderWithHome(ExerciseScreen, { home });
+  await pressButton('Read aloud');
+  await screen.findByRole('button', { name: 'Read aloud' });
+  expect(device.speech.speak.mock.calls[0][0]).toContain('10 reps. Right side.');
+});
+
 test('the log form preselects no pain or difficulty', async () => {
   renderWithHome(LogExerciseScreen);
   await pressButton('Save');
-  expect(await screen.findAllByText('This is required.')).toHaveLength(2);
+  expect(await screen.findAllByText('Choose a number.')).toHaveLength(2);
 });
 
 test('a log with pain 7 leads to messaging the therapist', async () => {

@@ -108,6 +108,17 @@ describe('NextVisitCard', () => {
     expect(screen.getByText(PATIENT.name)).toBeOnTheScreen();
   });
 
+  test("opens the patient's chart for a therapist", async () => {
+    const { getCurrentRoute } = renderCard(createVisit(), {
+      user: THERAPIST,
+      routes: ['PatientDetail'],
+    });
+
+    await pressButton(new RegExp(PATIENT.name));
+
+    expect(getCurrentRoute().params).toEqual({ patientId: PATIENT.id });
+  });
+
   test('leads to booking without a visit', async () => {
     const { getCurrentRoute } = renderCard(null, { routes: ['Booking'] });
 

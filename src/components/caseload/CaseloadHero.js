@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { COLORS, RADII, SPACING } from '../../theme';
+import { COLORS, RADII, SIZES, SPACING } from '../../theme';
 import { Card, Icon, IconWell, Row, Stack, Text, Touchable } from '../ui';
 
 const CaseloadHero = ({ caseload, onShowAlerts }) => {
@@ -60,7 +60,7 @@ const CaseloadHero = ({ caseload, onShowAlerts }) => {
               key={key}
               aria-label={`${count} ${label}`}
               onPress={onPress}
-              style={styles.chip}
+              style={[styles.chip, chips.length === 1 && styles.singleChip]}
             >
               <Row gap="xs">
                 <Icon name={icon} size={20} color={color} />
@@ -81,11 +81,14 @@ const styles = StyleSheet.create({
   hero: { borderRadius: RADII.hero },
   chip: {
     flexGrow: 1,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: SIZES.touchTarget,
+    padding: SPACING.sm,
     borderRadius: RADII.control,
     backgroundColor: COLORS.card,
   },
+  singleChip: { flexDirection: 'row', gap: SPACING.sm },
 });
 
 export default CaseloadHero;

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { createMessage } from '../../../functions/domain/fields';
 import { MAX_DIFFICULTY, MAX_PAIN, isHighPain } from '../../../functions/domain/logs/rules';
 import { logSchema } from '../../../functions/domain/logs/schema';
 import { getExerciseText } from '../../../functions/domain/plans/exerciseText';
@@ -22,7 +23,11 @@ import {
 
 const MAX_EXTRA_SETS = 10;
 
-const formSchema = logSchema.pick(['setsDone', 'pain', 'difficulty', 'note']);
+const requireRating = name => logSchema.fields[name].required(createMessage('ratingRequired'));
+
+const formSchema = logSchema
+  .pick(['setsDone', 'note'])
+  .shape({ pain: requireRating('pain'), difficulty: requireRating('difficulty') });
 
 /** A whole screen. `completedSetCount` comes from the guided workout, whose work must not be lost. */
 const LogForm = ({ task, completedSetCount, onSaved }) => {

@@ -4,8 +4,8 @@ import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { createTimeFormat } from '../../utils/formatTime';
 import { Card, Row, Stack, StatusPill, Text } from '../ui';
 
-/** `timeZone` is the patient's, when a therapist is looking. `children` go below the log. */
-const LogRow = ({ log, timeZone, children }) => {
+/** `timeZone` is the patient's, when a therapist is looking. `children` are further pills. */
+const LogRow = ({ log, timeZone, action, children }) => {
   const { t } = useTranslation();
   const { language, timeZone: viewerTimeZone } = useTimeFormat();
   const { formatRelativeDay, formatTime } = createTimeFormat({
@@ -20,18 +20,21 @@ const LogRow = ({ log, timeZone, children }) => {
     : t('logRow.sets', { count: log.setsDone });
   return (
     <Card gap="sm">
-      <Stack gap="none">
-        <Text variant="bodyStrong">{log.title[language]}</Text>
-        <Text variant="small" isMuted>
-          {formatRelativeDay(log.loggedAt)} · {formatTime(log.loggedAt)} · {setsLabel}
-        </Text>
-      </Stack>
+      <Row>
+        <Stack gap="none" isFlexible>
+          <Text variant="bodyStrong">{log.title[language]}</Text>
+          <Text variant="small" isMuted>
+            {formatRelativeDay(log.loggedAt)} · {formatTime(log.loggedAt)} · {setsLabel}
+          </Text>
+        </Stack>
+        {action}
+      </Row>
       <Row gap="sm" canWrap>
         <StatusPill label={t('logRow.pain', { pain: log.pain })} {...painStyle} />
         <StatusPill label={t('logRow.difficulty', { difficulty: log.difficulty })} />
+        {children}
       </Row>
       {Boolean(log.note) && <Text>{log.note}</Text>}
-      {children}
     </Card>
   );
 };

@@ -31,13 +31,17 @@ const MessageList = ({ parties, rows, readSequence, otherPartyName, onStartReach
     rows.findIndex(row => !row.isOwn && row.sequence > readSequence),
   );
   const [firstUnreadId] = useState(rows[firstUnreadIndex]?.id);
+  const [initialLastSequence] = useState(() => getLastReceivedSequence(rows));
   const [viewableSequence, setViewableSequence] = useState(0);
   const [openImageId, setOpenImageId] = useState(null);
   const { isAwayFromEnd, scrollToEnd, listProps } = useThreadScroll(rows.at(-1));
   useReadReceipt(parties, { viewableSequence, readSequence });
 
+  const seenSequence = Math.max(viewableSequence, readSequence);
+  // A list that opens at its first row emits no scroll event, so `isAwayFromEnd` stays false.
+  const hasInitialUnreadBelow = viewableSequence > 0 && initialLastSequence > seenSequence;
   const hasUnreadBelow =
-    isAwayFromEnd && getLastReceivedSequence(rows) > Math.max(viewableSequence, readSequence);
+    hasInitialUnreadBelow || (isAwayFromEnd && getLastReceivedSequence(rows) > seenSequence);
 
   const handleViewableItemsChanged = useCallback(
     ({ viewableItems }) =>

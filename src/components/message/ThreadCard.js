@@ -45,12 +45,14 @@ const ThreadCard = ({ thread, onPress }) => {
       <Row align="flex-start">
         <Avatar name={name} size={48} />
         <Stack gap="none" isFlexible>
-          <Row gap="none" justify="space-between" canWrap style={styles.heading}>
-            <Text variant="bodyStrong" style={styles.name}>
-              {name}
-            </Text>
+          <Row gap="sm" align="baseline">
+            <Stack isFlexible>
+              <Text variant="bodyStrong" numberOfLines={3}>
+                {name}
+              </Text>
+            </Stack>
             {timeText && (
-              <Text variant="small" isMuted>
+              <Text variant="small" align="right" isMuted style={styles.time}>
                 {timeText}
               </Text>
             )}
@@ -76,8 +78,7 @@ const ThreadCard = ({ thread, onPress }) => {
 };
 
 const styles = StyleSheet.create({
-  heading: { columnGap: SPACING.sm },
-  name: { flexShrink: 1 },
+  time: { maxWidth: '50%' },
   previewRow: { marginTop: SPACING.xs },
   preview: { flex: 1 },
 });

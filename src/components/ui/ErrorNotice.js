@@ -5,14 +5,14 @@ import Button from './Button';
 import Notice from './Notice';
 
 /** Renders nothing while `error` is null, so pass `mutation.error` directly. */
-const ErrorNotice = ({ error, onRetry }) => {
+const ErrorNotice = ({ error, title, tone = 'danger', onRetry }) => {
   const { t } = useTranslation();
   const message = describeError(error);
   useAnnouncement(message);
   if (!error) return null;
   return (
-    <Notice role="alert" tone="danger" message={message}>
-      {onRetry && <Button variant="danger" label={t('common.retry')} onPress={() => onRetry()} />}
+    <Notice role="alert" tone={tone} title={title} message={message}>
+      {onRetry && <Button variant="outlined" label={t('common.retry')} onPress={() => onRetry()} />}
     </Notice>
   );
 };

@@ -1,13 +1,11 @@
 export { default as Avatar } from './Avatar';
 export { default as Button } from './Button';
 export { default as Card } from './Card';
-export { default as Checkbox } from './Checkbox';
 export { default as Chip } from './Chip';
 export { default as ChipGroup } from './ChipGroup';
 export { default as ChipStrip } from './ChipStrip';
 export { default as ConfirmDialog } from './ConfirmDialog';
 export { default as CountBadge } from './CountBadge';
-export { default as DateField } from './DateField';
 export { default as EmptyState } from './EmptyState';
 export { default as ErrorNotice } from './ErrorNotice';
 export { default as FieldFrame } from './FieldFrame';

@@ -30,7 +30,7 @@ const NoVisitCard = ({ role }) => {
         </Text>
       </Row>
       <Button
-        variant="tinted"
+        variant={role === 'patient' ? 'filled' : 'tinted'}
         label={t(`schedule.empty.action.${role}`)}
         isDisabled={!isOnline}
         onPress={() => navigation.navigate(role === 'patient' ? 'Booking' : 'Availability')}

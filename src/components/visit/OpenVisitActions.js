@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   getCancelRefusalReason,
   getRescheduleRefusalReason,
@@ -7,6 +8,7 @@ import {
 } from '../../../functions/domain/visits/changePolicy';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useIsOnline } from '../../store/connectivityStore';
+import { SPACING } from '../../theme';
 import JoinButton from '../call/JoinButton';
 import MessageTherapistButton from '../message/MessageTherapistButton';
 import { Button, IconButton, Row, Text } from '../ui';
@@ -33,6 +35,7 @@ const OpenVisitActions = ({ visit, now, isExporting, onCancel, onExport }) => {
               variant="outlined"
               label={t('schedule.reschedule')}
               isFlexible
+              style={styles.button}
               isDisabled={!isOnline}
               onPress={() => navigation.navigate('Booking', { appointmentId: visit.id })}
             />
@@ -41,6 +44,7 @@ const OpenVisitActions = ({ visit, now, isExporting, onCancel, onExport }) => {
             variant="danger"
             label={t('common.cancel')}
             isFlexible
+            style={styles.button}
             isDisabled={!isOnline}
             onPress={() => onCancel(visit)}
           />
@@ -63,5 +67,9 @@ const OpenVisitActions = ({ visit, now, isExporting, onCancel, onExport }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  button: { paddingHorizontal: SPACING.sm },
+});
 
 export default OpenVisitActions;

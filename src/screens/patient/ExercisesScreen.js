@@ -5,10 +5,11 @@ import { useHome } from '../../api/services/Home.Service';
 import RefusedLogNotices from '../../components/log/RefusedLogNotices';
 import NoPlanState from '../../components/program/NoPlanState';
 import PlanNotices from '../../components/program/PlanNotices';
-import TaskList from '../../components/program/TaskList';
+import TasksByPlan from '../../components/program/TasksByPlan';
 import UpcomingDay from '../../components/program/UpcomingDay';
 import ShareProgramButton from '../../components/record/ShareProgramButton';
 import { ListGroup, ListRow, Notice, QueryState, Screen, SectionTitle } from '../../components/ui';
+import NextVisitCard from '../../components/visit/NextVisitCard';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useQueuedLogCount } from '../../store/logQueueStore';
 
@@ -21,7 +22,14 @@ const ExercisesScreen = ({ navigation }) => {
   const queuedCount = useQueuedLogCount();
 
   const renderProgram = program => {
-    if (program.plans.length === 0) return <NoPlanState />;
+    if (program.plans.length === 0) {
+      return (
+        <>
+          <NoPlanState />
+          <NextVisitCard visit={program.nextVisit} />
+        </>
+      );
+    }
     const { dueTasks, otherTasks } = getAgenda(program, home.today);
     const upcomingDates = UPCOMING_DAY_OFFSETS.map(offset => addDays(home.today, offset));
     return (
@@ -30,10 +38,10 @@ const ExercisesScreen = ({ navigation }) => {
         {dueTasks.length === 0 && (
           <Notice icon="weather-night" message={t('home.restDayMessage')} />
         )}
-        <TaskList tasks={dueTasks} canLog />
+        <TasksByPlan tasks={dueTasks} />
         <PlanNotices plans={program.plans} today={home.today} />
         {otherTasks.length > 0 && <SectionTitle title={t('program.otherExercises')} />}
-        <TaskList tasks={otherTasks} canLog />
+        <TasksByPlan tasks={otherTasks} />
         <SectionTitle title={t('program.comingUp')} />
         {upcomingDates.map(date => (
           <UpcomingDay key={date} date={date} tasks={getAgenda(program, date).dueTasks} />

@@ -3,7 +3,7 @@ import { canDeleteLog } from '../../../functions/domain/logs/rules';
 import { MINUTE_MS } from '../../../functions/domain/time';
 import { useDeleteLog, useOwnLogs } from '../../api/services/LogQueue.Service';
 import LogRow from '../../components/log/LogRow';
-import { Button, PagedList, QueryState, Row, Screen, StatusPill } from '../../components/ui';
+import { IconButton, PagedList, QueryState, Screen, StatusPill } from '../../components/ui';
 import { useNow } from '../../hooks/useNow';
 import { requestConfirmation, showToast } from '../../store/noticeStore';
 import { describeError } from '../../utils/describeError';
@@ -27,25 +27,16 @@ const LogHistoryScreen = () => {
 
   const renderLog = ({ item: log }) => {
     const isQueued = log.status === 'queued';
+    const deleteButton = (isQueued || canDeleteLog(log, now)) && (
+      <IconButton
+        icon="trash-can-outline"
+        label={t('common.delete')}
+        onPress={() => confirmDeletion(log)}
+      />
+    );
     return (
-      <LogRow log={log}>
-        {(isQueued || canDeleteLog(log, now)) && (
-          <Row justify={isQueued ? 'space-between' : 'flex-end'} canWrap>
-            {isQueued && (
-              <StatusPill
-                tone="neutral"
-                icon="cloud-upload-outline"
-                label={t('logHistory.notUploaded')}
-              />
-            )}
-            <Button
-              variant="text"
-              icon="trash-can-outline"
-              label={t('common.delete')}
-              onPress={() => confirmDeletion(log)}
-            />
-          </Row>
-        )}
+      <LogRow log={log} action={deleteButton}>
+        {isQueued && <StatusPill icon="cloud-upload-outline" label={t('logHistory.notUploaded')} />}
       </LogRow>
     );
   };

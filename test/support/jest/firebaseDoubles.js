@@ -32,7 +32,7 @@ const createSnapshot = ({ path }) => {
 export const firestore = {
   ...createMocks(['collection', 'doc'], createReference),
   ...createMocks(['where', 'orderBy', 'limit', 'limitToLast', 'startAfter', 'startAt']),
-  ...createMocks(['documentId', 'initializeFirestore']),
+  ...createMocks(['documentId', 'initializeFirestore', 'disableNetwork', 'enableNetwork']),
   ...createMocks(['setDoc', 'updateDoc', 'deleteDoc', 'addDoc'], async () => {}),
   ...createMocks(['getDoc', 'getDocs', 'getDocFromServer', 'getDocsFromServer'], async reference =>
     createSnapshot(reference),
