@@ -1,12 +1,13 @@
 import { expect } from '@playwright/test';
 
 // Runs in the page, so it can use nothing from this module.
-const listClippedWords = () => {
+const listClippedWords = ({ allowsEllipsis }) => {
   const TOLERANCE_PIXELS = 1;
 
   const isCutOff = (wordBox, element) => {
     for (let ancestor = element; ancestor; ancestor = ancestor.parentElement) {
-      const { overflowX, overflowY } = getComputedStyle(ancestor);
+      const { overflowX, overflowY, textOverflow } = getComputedStyle(ancestor);
+      if (allowsEllipsis && textOverflow === 'ellipsis') return false;
       if (overflowX === 'auto') return false;
       const box = ancestor.getBoundingClientRect();
       const horizontalOverflow = Math.max(box.left - wordBox.left, wordBox.right - box.right);
@@ -36,11 +37,14 @@ const listClippedWords = () => {
   return clippedWords;
 };
 
-/** The visible words that overflow a container, are truncated, or break across lines. */
-export const findClippedWords = async page => {
+/**
+ * The visible words that overflow a container, are truncated, or break across lines.
+ * `allowsEllipsis` accepts text that `numberOfLines` truncates, such as a message preview.
+ */
+export const findClippedWords = async (page, { allowsEllipsis = false } = {}) => {
   await page.evaluate(() => document.fonts.ready);
-  return page.evaluate(listClippedWords);
+  return page.evaluate(listClippedWords, { allowsEllipsis });
 };
 
-export const expectNoClippedText = async (page, screenName) =>
-  expect.soft(await findClippedWords(page), `clipped words on ${screenName}`).toEqual([]);
+export const expectNoClippedText = async (page, screenName, options) =>
+  expect.soft(await findClippedWords(page, options), `clipped words on ${screenName}`).toEqual([]);
