@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Refusal } from '../../functions/domain/Refusal';
 import { EMPTY_SECTIONS } from '../../functions/domain/notes/sections';
+import { uploadDraftSections } from '../../src/api/services/Note.Service';
 import { getAutosave } from '../../src/api/services/NoteDraft.Service';
 import SessionNoteScreen from '../../src/screens/SessionNote/SessionNoteScreen';
 import VisitNotesScreen from '../../src/screens/patient/VisitNotesScreen';
@@ -60,6 +61,20 @@ test('an autosave never puts the old text back', async () => {
   await fillField('Plan', 'Ice daily.');
   await flushEdits();
   expect(screen.getByLabelText('Plan')).toHaveDisplayValue('Ice daily.');
+});
+
+test('the note loads when a background upload cancels its first fetch', async () => {
+  const getNote = jest
+    .fn(({ appointmentId }) => ({
+      appointmentId,
+      status: 'draft',
+      header: HEADER,
+      sections: EMPTY_SECTIONS,
+    }))
+    .mockReturnValueOnce(new Promise(() => {}));
+  renderNote({ responses: { 'notes.getNote': getNote } });
+  await act(() => uploadDraftSections(`visit-${visitCount}`, { plan: 'Ice.' }));
+  expect(await screen.findByLabelText('Plan')).toBeOnTheScreen();
 });
 
 test('text that conflicts with another device can be added to its section', async () => {

@@ -10,7 +10,9 @@ const READ_ON_DEMAND = { meta: { skipInvalidation: true } };
 const updateCachedNote = async (appointmentId, updateNote) => {
   const { queryKey } = createQueryOptions('notes.getNote', { appointmentId });
   await queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData(queryKey, note => note && updateNote(note));
+  // With nothing cached, the canceled request was a screen's first fetch, so it must run again.
+  if (queryClient.getQueryData(queryKey)) queryClient.setQueryData(queryKey, updateNote);
+  else queryClient.refetchQueries({ queryKey });
 };
 
 export const fetchNoteSections = async appointmentId => {
