@@ -33,7 +33,13 @@ export const toZonedMoment = (value, timeZone) => moment.tz(value, timeZone);
 export const getDateInZone = (instant, timeZone) =>
   toZonedMoment(instant, timeZone).format(DATE_FORMAT);
 
-export const getStartOfDate = (date, timeZone) => toZonedMoment(date, timeZone).valueOf();
+export const getStartOfDate = (date, timeZone) => {
+  const utcMidnight = Date.parse(date);
+  return utcMidnight + moment.tz.zone(timeZone).parse(utcMidnight) * MINUTE_MS;
+};
+
+/** 0 is Sunday. */
+export const getWeekday = date => new Date(date).getUTCDay();
 
 export const addDays = (date, dayCount) =>
   parseDate(date).add(dayCount, 'days').format(DATE_FORMAT);

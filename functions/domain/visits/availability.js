@@ -1,7 +1,7 @@
 // Availability is wall-clock time in the therapist's zone:
 // `{ windows: [{ weekday, start: 'HH:mm', end: 'HH:mm' }], blockedDates: ['YYYY-MM-DD'] }`.
 import { listDates } from '../monitoring/dates.js';
-import { addDays, DAY_MS, HOUR_MS, MINUTE_MS, toZonedMoment } from '../time.js';
+import { addDays, DAY_MS, HOUR_MS, MINUTE_MS, toZonedMoment, getStartOfDate, getWeekday } from '../time.js';
 import { mergeIntervals } from './intervals.js';
 
 /** In display order; 0 is Sunday. */
@@ -42,15 +42,12 @@ const toInstant = (time, { date, startAt, endAt }, timeZone) => {
 /** `{ date, weekday, startAt, endAt }` of each date from `fromDate` to `toDate`. */
 const listDays = ({ fromDate, toDate, timeZone }) => {
   const dates = listDates(fromDate, addDays(toDate, 1));
-  const midnights = dates.map(date => {
-    const [year, month, day] = date.split('-').map(Number);
-    return toZonedMoment([year, month - 1, day], timeZone);
-  });
+  const midnights = dates.map(date => getStartOfDate(date, timeZone));
   return dates.slice(0, -1).map((date, index) => ({
     date,
-    weekday: midnights[index].day(),
-    startAt: midnights[index].valueOf(),
-    endAt: midnights[index + 1].valueOf(),
+    weekday: getWeekday(date),
+    startAt: midnights[index],
+    endAt: midnights[index + 1],
   }));
 };
 

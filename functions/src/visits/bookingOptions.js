@@ -30,24 +30,26 @@ const getFreeIntervals = async (context, therapist, ignoredVisitId) => {
   });
 };
 
-/** The care team first, then `requestedId`, then other therapists by name. */
-const listCandidateTherapists = async (context, discipline, requestedId) => {
-  const { actor, patient, store } = context;
-  const isBookable = user => isBookableTherapist(user, discipline);
-  if (actor.role === 'therapist') return [actor].filter(isBookable);
-
+/** The care team, then `requestedId`. A therapist books only their own time. */
+const listPreferredTherapists = async ({ actor, patient, store }, discipline, requestedId) => {
   const preferredIds = [...new Set([...patient.therapistIds, requestedId])].filter(Boolean);
-  const othersQuery = buildBookableTherapistsQuery(context, discipline)
-    .orderBy('searchName')
-    .limit(SUGGESTION_COUNT + 1);
-  const [preferred, others] = await Promise.all([
-    store.getMany('users', preferredIds),
-    store.query(othersQuery),
-  ]);
-  return [
-    ...preferred.filter(isBookable),
-    ...others.filter(({ id }) => !preferredIds.includes(id)),
-  ];
+  const users = actor.role === 'therapist' ? [actor] : await store.getMany('users', preferredIds);
+  return users.filter(user => isBookableTherapist(user, discipline));
+};
+
+const listFirstTherapistsByName = (context, discipline) => {
+  if (context.actor.role === 'therapist') return [];
+  const query = buildBookableTherapistsQuery(context, discipline).orderBy('searchName');
+  return context.store.query(query.limit(SUGGESTION_COUNT + 1));
+};
+
+/** Waits for the `therapistsByName` promise only when no preferred therapist is bookable. */
+const selectTherapist = async (context, discipline, requestedId, therapistsByName) => {
+  const preferred = await listPreferredTherapists(context, discipline, requestedId);
+  const therapist =
+    preferred.find(({ id }) => id === requestedId) ?? preferred[0] ?? (await therapistsByName)[0];
+  const freeIntervals = therapist ? await getFreeIntervals(context, therapist) : [];
+  return { preferred, therapist, freeIntervals };
 };
 
 const toPatientView = ({ id, name, timezone }) => ({ id, name, timezone });
@@ -65,8 +67,13 @@ export const getBookingOptions = {
     const { patient } = context;
     assertPatientBookable(patient);
     const discipline = input.discipline ?? getDefaultDiscipline(context);
-    const candidates = await listCandidateTherapists(context, discipline, input.therapistId);
-    const therapist = candidates.find(({ id }) => id === input.therapistId) ?? candidates[0];
+    const therapistsByName = listFirstTherapistsByName(context, discipline);
+    const [{ preferred, therapist, freeIntervals }, others] = await Promise.all([
+      selectTherapist(context, discipline, input.therapistId, therapistsByName),
+      therapistsByName,
+    ]);
+    const isPreferred = ({ id }) => preferred.some(user => user.id === id);
+    const candidates = [...preferred, ...others.filter(user => !isPreferred(user))];
     const suggestions = candidates.filter(
       (candidate, index) => index < SUGGESTION_COUNT || candidate === therapist,
     );
@@ -76,7 +83,7 @@ export const getBookingOptions = {
       hasMoreTherapists: candidates.length > SUGGESTION_COUNT,
       therapist: therapist ? toTherapistView(therapist, patient) : null,
       patient: toPatientView(patient),
-      freeIntervals: therapist ? await getFreeIntervals(context, therapist) : [],
+      freeIntervals,
     };
   },
 };
