@@ -1,7 +1,15 @@
 // Availability is wall-clock time in the therapist's zone:
 // `{ windows: [{ weekday, start: 'HH:mm', end: 'HH:mm' }], blockedDates: ['YYYY-MM-DD'] }`.
 import { listDates } from '../monitoring/dates.js';
-import { addDays, DAY_MS, HOUR_MS, MINUTE_MS, toZonedMoment, getStartOfDate, getWeekday } from '../time.js';
+import {
+  addDays,
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  toZonedMoment,
+  getStartOfDate,
+  getWeekday,
+} from '../time.js';
 import { mergeIntervals } from './intervals.js';
 
 /** In display order; 0 is Sunday. */
