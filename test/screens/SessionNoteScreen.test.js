@@ -73,8 +73,9 @@ test('the note loads when a background upload cancels its first fetch', async ()
     }))
     .mockReturnValueOnce(new Promise(() => {}));
   renderNote({ responses: { 'notes.getNote': getNote } });
-  await act(() => uploadDraftSections(`visit-${visitCount}`, { plan: 'Ice.' }));
-  expect(await screen.findByLabelText('Plan')).toBeOnTheScreen();
+  const upload = uploadDraftSections(`visit-${visitCount}`, { plan: 'Ice.' });
+  expect(await screen.findByText('Saves as a draft while you type')).toBeOnTheScreen();
+  await upload;
 });
 
 test('text that conflicts with another device can be added to its section', async () => {

@@ -33,8 +33,12 @@ const getSkeletons = page => page.getByRole('progressbar', { name: 'Loading' });
 const getRetryButtons = page => page.getByRole('button', { name: 'Retry' });
 
 // A chart redraws a few frames after its container is resized.
-const waitForIdle = page =>
-  page.evaluate(() => new Promise(resolve => requestIdleCallback(() => resolve())));
+const REDRAW_FRAME_COUNT = 5;
+
+const waitForRedraw = page =>
+  page.evaluate(async frameCount => {
+    for (let frame = 0; frame < frameCount; frame += 1) await new Promise(requestAnimationFrame);
+  }, REDRAW_FRAME_COUNT);
 
 const captureLayout = async (page, name) => {
   await saveScreenshot(page, name);
@@ -73,7 +77,7 @@ const captureDeviceContent = async (page, { name, url }) => {
 const captureContent = async (page, name) => {
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
-    await waitForIdle(page);
+    await waitForRedraw(page);
     await captureLayout(page, `${name}-${viewport.width}`);
   }
   await expectAccessible(page, name);
