@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EMPTY_FILTERS, filterExercises } from '../../../functions/domain/plans/libraryFilters';
 import { useLibraryExercises } from '../../hooks/useLibrary';
-import { EmptyState, PagedList, SkeletonRows } from '../ui';
+import { EmptyState, PagedList, QueryState } from '../ui';
 import LibraryFilters from './LibraryFilters';
 import OwnLibraryNotice from './OwnLibraryNotice';
 
@@ -34,7 +34,7 @@ const ExerciseBrowser = ({ initialDiscipline, header, renderExercise }) => {
       }
       ListEmptyComponent={
         query.isLoading ? (
-          <SkeletonRows />
+          <QueryState query={query} />
         ) : (
           <EmptyState
             icon="magnify"

@@ -46,7 +46,7 @@ export const ROUTE_TABLE = {
   therapist: [
     ['Caseload', 'caseload', 'server'],
     ['PatientDetail', 'patients/sample-ruth', 'server'],
-    ['Library', 'library', 'both'],
+    ['Library', 'library', 'server'],
     ['LibraryExercise', 'library-exercise?exerciseId=heel-slides', 'device'],
     ['PlanEditor', `plan-editor?${PATIENT_QUERY}`, 'server'],
     ['PlanHistory', `plan-history?${PATIENT_QUERY}`, 'server'],
