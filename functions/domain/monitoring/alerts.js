@@ -26,6 +26,14 @@ export const findAdherenceAlerts = (activity, rollingWindow) =>
     return [{ discipline, therapistId, percent, doneCount, dueCount, newPlanDay }];
   });
 
+/** Today's exercises are still open, so a push requires a low figure for yesterday's window too. */
+export const isAdherencePushDue = (activity, alert, { dates, previousDates }) => {
+  if (alert.newPlanDay !== null) return false;
+  const datesUntilYesterday = [...previousDates.slice(-1), ...dates.slice(0, -1)];
+  const { percent } = calculateAdherence(selectPlans(activity, [alert]), datesUntilYesterday);
+  return isLowAdherence(percent);
+};
+
 const listAdjacentPairs = logs => logs.slice(1).map((log, index) => [logs[index], log]);
 
 export const getPairId = ([first, second]) => `${first.id}:${second.id}`;

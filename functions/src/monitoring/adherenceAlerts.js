@@ -1,19 +1,29 @@
 // Screens derive adherence alerts from the summary, so a badge always agrees with its figure.
 // The records kept here hold the evidence at the time of raising, and make the push happen once.
 import { isResponsibleForPlan } from '../../domain/monitoring/adherence.js';
-import { findAdherenceAlerts, isMonitored } from '../../domain/monitoring/alerts.js';
+import {
+  findAdherenceAlerts,
+  isAdherencePushDue,
+  isMonitored,
+} from '../../domain/monitoring/alerts.js';
 import { DISCIPLINES } from '../../domain/people.js';
 import { queuePush } from '../core/outbox.js';
 
 const toState = alert =>
-  alert ? { therapistId: alert.therapistId, isNewPlan: alert.newPlanDay !== null } : null;
+  alert ? { therapistId: alert.therapistId, isPushDue: alert.isPushDue } : null;
 
 const isSameState = (first, second) =>
-  first?.therapistId === second?.therapistId && first?.isNewPlan === second?.isNewPlan;
+  first?.therapistId === second?.therapistId && first?.isPushDue === second?.isPushDue;
+
+const findAlertsWithPushState = ({ activity }, rollingWindow) =>
+  findAdherenceAlerts(activity, rollingWindow).map(alert => ({
+    ...alert,
+    isPushDue: isAdherencePushDue(activity, alert, rollingWindow),
+  }));
 
 /** `{ discipline, alert }` for each stored alert that is out of date; no `alert` means cleared. */
 export const listAdherenceChanges = (summary, rollingWindow) => {
-  const alerts = isMonitored(summary) ? findAdherenceAlerts(summary.activity, rollingWindow) : [];
+  const alerts = isMonitored(summary) ? findAlertsWithPushState(summary, rollingWindow) : [];
   return DISCIPLINES.map(discipline => ({
     discipline,
     alert: alerts.find(alert => alert.discipline === discipline),
@@ -52,7 +62,7 @@ const applyChange = async (context, summary, { discipline, alert }) => {
     raisedAt: now,
     updatedAt: now,
   });
-  if (newPlanDay === null) await notifyResponsibleTherapists(context, summary, alert);
+  if (alert.isPushDue) await notifyResponsibleTherapists(context, summary, alert);
 };
 
 export const syncAdherenceAlerts = (context, summary, rollingWindow) =>

@@ -15,7 +15,7 @@ const syncPatient = async (context, patientId) => {
   await syncAdherenceAlerts(context, summary, getRollingWindow(context, summary));
 };
 
-/** Catches the patient who has stopped logging, and so causes no write. */
+/** Updates the alerts of patients who have stopped logging, since no upload does. */
 export const sweepAdherence = {
   // UTC: morning in the continental US, when a push can be acted on.
   schedule: 'every day 15:00',

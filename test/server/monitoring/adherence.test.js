@@ -80,6 +80,34 @@ test('a therapist who left the care team gets no push about their old plan', asy
   expect(await fixture.listAlertPushes()).toEqual([]);
 });
 
+describe('a weekly exercise that was done last week and is due again today', () => {
+  let fixture;
+
+  beforeEach(async () => {
+    fixture = await createFixture({ items: createItems(1) });
+    await fixture.addLogs([{}]);
+    fixture.setDate('2027-02-08');
+    await fixture.clinic.runSweep('sweepAdherence');
+  });
+
+  test('shows the literal figure and badge', async () => {
+    expect(await fixture.getCaseloadRow()).toMatchObject({
+      adherencePercent: 0,
+      alertKinds: ['adherence'],
+    });
+  });
+
+  test('causes no push while it can still be done', async () => {
+    expect(await fixture.listAlertPushes()).toEqual([]);
+  });
+
+  test('causes a push the day after it was missed', async () => {
+    fixture.setDate('2027-02-09');
+    await fixture.clinic.runSweep('sweepAdherence');
+    expect(await fixture.listAlertPushes()).toHaveLength(1);
+  });
+});
+
 describe('a patient who has logged nothing for a week', () => {
   let fixture;
   const runSweep = () => fixture.clinic.runSweep('sweepAdherence');
