@@ -10,17 +10,19 @@ import { Refusal } from '../../domain/Refusal.js';
 import { collapseWhitespace } from '../../domain/text.js';
 import { MINUTE_MS } from '../../domain/time.js';
 import { queuePush } from '../core/outbox.js';
-import { consumeRateLimit } from '../core/rateLimit.js';
+import { checkRateLimit, consumeRateLimit } from '../core/rateLimit.js';
 import { storeImage } from '../images/storeImage.js';
 import { loadThread } from './threadAccess.js';
 import { incrementUnreadCount } from './unread.js';
 
 const PREVIEW_LENGTH = 160;
-const RATE_LIMIT = {
+
+const getRateLimit = ({ actor }) => ({
+  key: `messages:${actor.id}`,
   limit: LIMITS.messagesPerMinute,
   windowMs: MINUTE_MS,
   reason: 'messageRateLimited',
-};
+});
 
 const createPreview = ({ senderId, text }) => ({
   senderId,
@@ -28,8 +30,9 @@ const createPreview = ({ senderId, text }) => ({
   text: [...collapseWhitespace(text)].slice(0, PREVIEW_LENGTH).join(''),
 });
 
-const storeAttachment = (context, { patientId, therapistId, clientId, imageBase64 }) => {
+const storeAttachment = async (context, { patientId, therapistId, clientId, imageBase64 }) => {
   if (imageBase64 === undefined) return null;
+  await checkRateLimit(context, getRateLimit(context));
   const viewerIds = [patientId, therapistId];
   return storeImage(context, { id: clientId, base64: imageBase64, patientId, viewerIds });
 };
@@ -60,7 +63,7 @@ export const sendMessage = {
     if (readOnlyReason) throw new Refusal(readOnlyReason);
 
     await Promise.all([
-      consumeRateLimit(context, { key: `messages:${actor.id}`, ...RATE_LIMIT }),
+      consumeRateLimit(context, getRateLimit(context)),
       queuePush(context, { userId: otherParty.id, kind: 'message', targetId: actor.id }),
     ]);
     const sequence = (thread?.lastSequence ?? 0) + 1;

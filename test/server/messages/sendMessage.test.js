@@ -74,6 +74,17 @@ test('the 61st message in a minute is refused', async () => {
   });
 });
 
+test('the rate limit is checked before a photo is decoded', async () => {
+  clinic.setNow(Date.now());
+  await sendAsPatient();
+  const [{ id }] = await clinic.listRecords('rateLimits');
+  await clinic.db.doc(`rateLimits/${id}`).update({ usedAt: Array(60).fill(clinic.getNow()) });
+
+  await expect(sendImage(Buffer.from('not an image'))).rejects.toMatchObject({
+    reason: 'messageRateLimited',
+  });
+});
+
 test('a former therapist cannot be written to', async () => {
   await sendAsPatient();
   await removeTherapist();
