@@ -6,7 +6,7 @@ import { getActivePlans } from '../plans/activePlans.js';
 import { createDocumentFormat } from './documentFormat.js';
 import { buildProgramDocument } from './pdf/program.js';
 import { createPdfFile } from './pdfFile.js';
-import { loadPhotos } from './photos.js';
+import { loadExercisePhotos } from './photos.js';
 
 /** The program is in the patient's language, also when a therapist prints it for them. */
 export const exportProgram = {
@@ -22,7 +22,7 @@ export const exportProgram = {
     const imageIds = plans.flatMap(plan => plan.imageIds);
     const [therapists, photos] = await Promise.all([
       getUsersById(context, therapistIds),
-      loadPhotos(context, imageIds, { size: 'thumbnail' }),
+      loadExercisePhotos(context, imageIds),
     ]);
     const format = createDocumentFormat(patient, patient.language);
     const document = buildProgramDocument({ patient, plans, therapists, photos }, format);

@@ -17,3 +17,10 @@ export const loadPhotos = async ({ store }, imageIds, { size, maxBytes = Infinit
   }
   return photos;
 };
+
+/** A client writes an exercise's `imageId`, so an unknown id or a message's photo is omitted. */
+export const loadExercisePhotos = async (context, imageIds) => {
+  const images = await context.store.getMany('images', imageIds);
+  const exercisePhotoIds = images.filter(image => image?.patientId === null).map(({ id }) => id);
+  return loadPhotos(context, exercisePhotoIds, { size: 'thumbnail' });
+};

@@ -1,4 +1,5 @@
-import { prescribeWithPhoto } from '../../../dev/clinic/images.js';
+import { createSolidImage, prescribeWithPhoto } from '../../../dev/clinic/images.js';
+import { sendMessage } from '../../../dev/clinic/messages.js';
 import { addOwnExercise, prescribe } from '../../../dev/clinic/plans.js';
 import { STARTER_EXERCISES } from '../../../functions/domain/library/index.js';
 import { createDocumentFormat } from '../../../functions/src/records/documentFormat.js';
@@ -29,6 +30,8 @@ const prescribeOwnExercise = async fields => {
 
 const exportProgram = () =>
   clinic.call(therapist, 'records.exportProgram', { patientId: patient.id });
+
+const hasJpeg = ({ base64 }) => Buffer.from(base64, 'base64').includes('/DCTDecode');
 
 test('prints the dose, steps, note and precautions', async () => {
   await prescribeHeelSlides(
@@ -67,8 +70,21 @@ test('uses the patient’s language when the therapist exports it', async () => 
 
 test('embeds the therapist’s photo', async () => {
   await prescribeWithPhoto(clinic, therapist, patient);
-  const { base64 } = await exportProgram();
-  expect(Buffer.from(base64, 'base64').includes('/DCTDecode')).toBe(true);
+  expect(hasJpeg(await exportProgram())).toBe(true);
+});
+
+test('omits a message’s photo that an exercise refers to', async () => {
+  const bytes = await createSolidImage().jpeg().toBuffer();
+  const { image } = await sendMessage(clinic, patient, therapist, {
+    imageBase64: bytes.toString('base64'),
+  });
+  await prescribeOwnExercise({ imageId: image.id });
+  expect(hasJpeg(await exportProgram())).toBe(false);
+});
+
+test('prints an exercise whose photo does not exist', async () => {
+  await prescribeOwnExercise({ title: 'Porch steps', imageId: 'missing' });
+  expect(readPdfText(await exportProgram())).toContain('Porch steps');
 });
 
 test('keeps every step of an exercise that is taller than a page', async () => {

@@ -8,7 +8,7 @@ const PICTURE_GAP = 14;
 const STEP_NUMBER_WIDTH = 26;
 
 const buildPicture = ({ imageId, drawingId }, photos, language) => {
-  if (imageId) {
+  if (photos.has(imageId)) {
     const image = `data:image/jpeg;base64,${photos.get(imageId).toString('base64')}`;
     return { image, fit: [PICTURE_WIDTH, PICTURE_WIDTH] };
   }
