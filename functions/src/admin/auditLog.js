@@ -24,6 +24,10 @@ const buildEventsQuery = ({ db, actor }, { actorId, patientId, outcome, fromDate
 
 const getSolePatientId = ({ patientIds }) => (patientIds.length === 1 ? patientIds[0] : null);
 
+// An alert's id and the action that raised it name its kind, which is chart data.
+const redactAlertKind = event =>
+  event.recordType === 'alert' ? { ...event, action: `${event.verb}Alert`, recordId: null } : event;
+
 const readEventsPage = async (context, { cursor, ...filters }, pageSize) => {
   const { patientId } = filters;
   if (patientId) context.audit.patientIds = [patientId];
@@ -42,7 +46,7 @@ const readEventsPage = async (context, { cursor, ...filters }, pageSize) => {
   const users = await getUsersById(context, userIds.filter(Boolean));
   const getNamedUser = id => (Object.hasOwn(users, id) ? { id, name: users[id].name } : null);
   const items = events.map(event => ({
-    ...event,
+    ...redactAlertKind(event),
     actor: getNamedUser(event.actorId),
     patient: getNamedUser(getSolePatientId(event)),
   }));

@@ -83,3 +83,15 @@ test('the pages of an export join into one file with one header', async () => {
   expect(new Set(rows).size).toBe(1001);
   expect(lastPage.nextCursor).toBeNull();
 });
+
+test('an alert’s events do not name its kind', async () => {
+  await addEvents([
+    { id: 'raised', recordType: 'alert', verb: 'create', action: 'assessments.reportWarningSigns' },
+    { id: 'reviewed', recordType: 'alert', verb: 'update', recordId: 'patient_warningSign' },
+  ]);
+  const { items } = await callAsSupport('listAuditEvents', DATE_FILTERS);
+  expect(items).toMatchObject([
+    { action: 'updateAlert', recordId: null },
+    { action: 'createAlert', recordId: null },
+  ]);
+});
