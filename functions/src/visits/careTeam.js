@@ -19,14 +19,24 @@ const saveCareTeam = async (context, patient, careTeam) => {
   return { ...patient, ...changes };
 };
 
-/** Therapists who were assigned by a booking, and whom cancelling that booking can unassign. */
+/** Therapists who were assigned by a booking, and whom canceling that booking can unassign. */
 export const getProvisionalTherapistIds = patient => patient.provisionalTherapistIds ?? [];
 
 /** Therapists who were ever removed. A first assignment skips the query for dismissed notes. */
 const getFormerTherapistIds = patient => patient.formerTherapistIds ?? [];
 
+const confirmAssignment = (context, patient, therapistId) => {
+  const changes = {
+    provisionalTherapistIds: getProvisionalTherapistIds(patient).filter(id => id !== therapistId),
+  };
+  updateUser(context, patient, changes);
+  return { ...patient, ...changes };
+};
+
 export const addToCareTeam = async (context, patient, therapistId, { isProvisional } = {}) => {
-  if (patient.therapistIds.includes(therapistId)) return patient;
+  if (patient.therapistIds.includes(therapistId)) {
+    return isProvisional ? patient : confirmAssignment(context, patient, therapistId);
+  }
   if (getFormerTherapistIds(patient).includes(therapistId)) {
     await restoreUnsignedNotes(context, { patientId: patient.id, therapistId });
   }

@@ -15,7 +15,7 @@ const MONDAY_NINE = Date.parse('2027-04-05T13:00Z');
 
 let clinic, agent, callAsSupport;
 
-const deactivate = (user, successor) =>
+const deactivateUser = (user, successor) =>
   callAsSupport('deactivateStaff', { userId: user.id, successorId: successor?.id });
 
 beforeEach(async () => {
@@ -25,14 +25,14 @@ beforeEach(async () => {
 
 describe('support agents', () => {
   test('the last active agent cannot be deactivated', async () => {
-    await deactivate(await clinic.addSupportAgent());
-    await expectRefusal(deactivate(agent), 'lastSupportAgent');
+    await deactivateUser(await clinic.addSupportAgent());
+    await expectRefusal(deactivateUser(agent), 'lastSupportAgent');
   });
 
   test('one agent remains when two deactivate each other at once', async () => {
     const colleague = await clinic.addSupportAgent();
     await Promise.allSettled([
-      deactivate(colleague),
+      deactivateUser(colleague),
       clinic.call(colleague, 'admin.deactivateStaff', { userId: agent.id }),
     ]);
     expect(await clinic.listRecords('users', { status: 'active' })).toHaveLength(1);
@@ -41,7 +41,7 @@ describe('support agents', () => {
   test("a deactivated agent's pending invites are revoked", async () => {
     const colleague = await clinic.addSupportAgent();
     await issueInvite(clinic, colleague);
-    await deactivate(colleague);
+    await deactivateUser(colleague);
     expect(await clinic.listRecords('invites')).toMatchObject([{ status: 'revoked' }]);
   });
 });
@@ -50,12 +50,12 @@ describe('therapists', () => {
   let therapist, successor, patient, visit;
 
   const continueHandover = () => callAsSupport('continueHandover', { userId: therapist.id });
-  const reactivate = () => callAsSupport('reactivateStaff', { userId: therapist.id });
+  const reactivateTherapist = () => callAsSupport('reactivateStaff', { userId: therapist.id });
   const getVisit = () => clinic.getRecord('appointments', visit.id);
   const getWorkload = user => callAsSupport('getWorkload', { userId: user.id });
 
   const handOverTo = async recipient => {
-    await deactivate(therapist, recipient);
+    await deactivateUser(therapist, recipient);
     return continueHandover();
   };
 
@@ -84,7 +84,7 @@ describe('therapists', () => {
   });
 
   test('access ends before any patient is handed over', async () => {
-    await deactivate(therapist, successor);
+    await deactivateUser(therapist, successor);
     await expectRefusal(clinic.call(therapist, 'monitoring.getCaseload'), 'accountInactive');
   });
 
@@ -94,6 +94,15 @@ describe('therapists', () => {
       therapistIds: [successor.id],
       primaryTherapistId: successor.id,
     });
+  });
+
+  test('a successor whom the patient had booked stays when that visit is cancelled', async () => {
+    await setAvailability(clinic, successor, createWindows('10:00', '12:00'));
+    const booking = createBookingInput(successor, patient, { startAt: MONDAY_NINE + 2 * HOUR_MS });
+    const { id: appointmentId } = await clinic.call(patient, 'visits.bookVisit', booking);
+    await handOverTo(successor);
+    await clinic.call(patient, 'visits.cancelVisit', { appointmentId });
+    expect((await clinic.getRecord('users', patient.id)).therapistIds).toEqual([successor.id]);
   });
 
   test("a visit in the successor's free hours keeps its time", async () => {
@@ -163,22 +172,22 @@ describe('therapists', () => {
 
   test('a successor of another discipline is refused', async () => {
     const speechTherapist = await clinic.addTherapist({ disciplines: ['SLP'] });
-    await expectRefusal(deactivate(therapist, speechTherapist), 'successorUnqualified');
+    await expectRefusal(deactivateUser(therapist, speechTherapist), 'successorUnqualified');
   });
 
   test('a second deactivation with a different successor is refused', async () => {
-    await deactivate(therapist, successor);
-    await expectRefusal(deactivate(therapist, null), 'staffAlreadyDeactivated');
+    await deactivateUser(therapist, successor);
+    await expectRefusal(deactivateUser(therapist, null), 'staffAlreadyDeactivated');
   });
 
   test('the successor cannot be deactivated during the handover', async () => {
-    await deactivate(therapist, successor);
-    await expectRefusal(deactivate(successor), 'handoverPending');
+    await deactivateUser(therapist, successor);
+    await expectRefusal(deactivateUser(successor), 'handoverPending');
   });
 
   test('the therapist cannot be reactivated during the handover', async () => {
-    await deactivate(therapist, successor);
-    await expectRefusal(reactivate(), 'handoverPending');
+    await deactivateUser(therapist, successor);
+    await expectRefusal(reactivateTherapist(), 'handoverPending');
   });
 
   test('the sweep finishes an interrupted handover of 200 patients', async () => {
@@ -192,7 +201,7 @@ describe('therapists', () => {
   });
 
   test("the sweep's changes are audited as the agent's", async () => {
-    await deactivate(therapist, null);
+    await deactivateUser(therapist, null);
     await clinic.runSweep('finishHandovers');
     expect(
       await clinic.listRecords('auditEvents', { action: 'admin.handOverPatient' }),
@@ -201,14 +210,14 @@ describe('therapists', () => {
 
   test('reactivation does not revive an earlier session', async () => {
     await handOverTo(successor);
-    await reactivate();
+    await reactivateTherapist();
     const staleUser = { ...therapist, login: { auth_time: (NOW - HOUR_MS) / SECOND_MS } };
     await expectRefusal(clinic.call(staleUser, 'monitoring.getCaseload'), 'sessionEnded');
   });
 
   test('a late call takes no patient from a reactivated therapist', async () => {
     await handOverTo(successor);
-    await reactivate();
+    await reactivateTherapist();
     await clinic.assign(therapist, patient);
     await continueHandover();
     expect(await getWorkload(therapist)).toMatchObject({ patientCount: 1 });
