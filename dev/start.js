@@ -38,11 +38,11 @@ if (problem) {
 
 console.log('Starting the Firebase emulators…');
 const emulators = startEmulators();
-const shutDown = async exitCode => {
+const stopStack = async exitCode => {
   await emulators.stop();
   process.exit(exitCode);
 };
-for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => shutDown(0));
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopStack(0));
 
 try {
   const clinic = createClinic();
@@ -58,5 +58,5 @@ try {
   printAddresses();
 } catch (error) {
   console.error(error);
-  await shutDown(1);
+  await stopStack(1);
 }

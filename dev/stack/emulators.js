@@ -20,12 +20,13 @@ const writeConfig = () => {
 const waitUntilReady = child =>
   new Promise((resolve, reject) => {
     const lines = [];
-    const fail = () => reject(new Error(`The emulators did not start:\n${lines.join('\n')}`));
+    const rejectStartup = () =>
+      reject(new Error(`The emulators did not start:\n${lines.join('\n')}`));
     let isReady = false;
     const handleLine = line => {
       if (!isReady) lines.push(line);
       else if (/"severity":"ERROR"|⬢|Error:/.test(line)) console.error(line);
-      if (line.includes('Failed to load function definition')) fail();
+      if (line.includes('Failed to load function definition')) rejectStartup();
       if (line.includes('All emulators ready')) {
         isReady = true;
         resolve();
@@ -33,7 +34,7 @@ const waitUntilReady = child =>
     };
     createInterface({ input: child.stdout }).on('line', handleLine);
     createInterface({ input: child.stderr }).on('line', handleLine);
-    child.once('exit', fail);
+    child.once('exit', rejectStartup);
   });
 
 /** Starts Auth, Firestore and Functions. `stop` may be called before `ready` settles. */

@@ -1,24 +1,24 @@
 import { MUTABLE_GROUPS } from '../../functions/domain/notifications/settings.js';
 import { HOUR_MS } from '../../functions/domain/time.js';
 import { CLIENT_DOCUMENTS } from './documents.js';
-import { THREAD_PATH, createRulesWorld, isAllowed } from './world.js';
+import { THREAD_PATH, createRulesFixture, isAllowed } from './fixture.js';
 
 const DOCUMENT_NAMES = Object.keys(CLIENT_DOCUMENTS);
 const WRITABLE_NAMES = DOCUMENT_NAMES.filter(name => CLIENT_DOCUMENTS[name].allowed.create);
 
-let world;
-beforeEach(async () => (world = await createRulesWorld()));
-afterEach(() => world.close());
+let fixture;
+beforeEach(async () => (fixture = await createRulesFixture()));
+afterEach(() => fixture.close());
 
 const canOwnerCreate = (name, changes) => {
   const { path, data, allowed } = CLIENT_DOCUMENTS[name];
-  return isAllowed(world.clients[allowed.create[0]].doc(path).set({ ...data, ...changes }));
+  return isAllowed(fixture.clients[allowed.create[0]].doc(path).set({ ...data, ...changes }));
 };
 
 const canGet = async (uid, name) => {
   const { path, data } = CLIENT_DOCUMENTS[name];
-  await world.db.doc(path).set(data);
-  return isAllowed(world.clients[uid].doc(path).get());
+  await fixture.db.doc(path).set(data);
+  return isAllowed(fixture.clients[uid].doc(path).get());
 };
 
 test.each(WRITABLE_NAMES)('%s rejects an added role or paid feature', async name => {
@@ -54,21 +54,21 @@ test.each(Object.entries(MUTABLE_GROUPS))(
 );
 
 test('a ticket id that the console could not address is rejected', async () => {
-  const request = world.clients.patient
+  const request = fixture.clients.patient
     .doc('tickets/with space')
     .set(CLIENT_DOCUMENTS.tickets.data);
   expect(await isAllowed(request)).toBe(false);
 });
 
 test('a user cannot change their own role', async () => {
-  const request = world.clients.patient.doc('users/patient').update({ role: 'support' });
+  const request = fixture.clients.patient.doc('users/patient').update({ role: 'support' });
   expect(await isAllowed(request)).toBe(false);
 });
 
 test.each(['exercises', 'templates'])('a colleague cannot take ownership of %s', async name => {
   const { path, data } = CLIENT_DOCUMENTS[name];
-  await world.db.doc(path).set(data);
-  const request = world.clients.otherTherapist
+  await fixture.db.doc(path).set(data);
+  const request = fixture.clients.otherTherapist
     .doc(path)
     .update({ ownerTherapistId: 'otherTherapist' });
   expect(await isAllowed(request)).toBe(false);
@@ -76,30 +76,30 @@ test.each(['exercises', 'templates'])('a colleague cannot take ownership of %s',
 
 test.each(DOCUMENT_NAMES)('a deactivated user with a valid token cannot read %s', async name => {
   const [uid] = CLIENT_DOCUMENTS[name].allowed.get;
-  await world.db.doc(`users/${uid}`).update({ status: 'deactivated' });
+  await fixture.db.doc(`users/${uid}`).update({ status: 'deactivated' });
   expect(await canGet(uid, name)).toBe(false);
 });
 
 test('a token issued before sessionsValidFrom is denied', async () => {
-  await world.db.doc('users/patient').update({ sessionsValidFrom: Date.now() });
+  await fixture.db.doc('users/patient').update({ sessionsValidFrom: Date.now() });
   expect(await canGet('patient', 'settings')).toBe(false);
 });
 
 test.each(['appointments', 'signals', 'threads', 'messages'])(
   'a therapist removed from the care team cannot read %s',
   async name => {
-    await world.db.doc('users/patient').update({ therapistIds: [] });
+    await fixture.db.doc('users/patient').update({ therapistIds: [] });
     expect(await canGet('therapist', name)).toBe(false);
   },
 );
 
 test('messages are denied once the audited open has expired', async () => {
-  await world.db.doc(THREAD_PATH).update({ 'openUntil.patient': Date.now() - 1 });
+  await fixture.db.doc(THREAD_PATH).update({ 'openUntil.patient': Date.now() - 1 });
   expect(await canGet('patient', 'messages')).toBe(false);
 });
 
 test('a party who is not admitted to the room cannot signal', async () => {
-  await world.db.doc('rooms/room').update({ admittedIds: ['therapist'] });
+  await fixture.db.doc('rooms/room').update({ admittedIds: ['therapist'] });
   expect(await canOwnerCreate('signals')).toBe(false);
 });
 
@@ -108,7 +108,7 @@ test.each([
   ['therapist', ['completed'], false],
   ['otherTherapist', ['booked', 'in_progress'], false],
 ])('%s listing the therapist’s %j visits: allowed is %s', async (uid, statuses, expected) => {
-  const query = world.clients[uid]
+  const query = fixture.clients[uid]
     .collection('appointments')
     .where('therapistId', '==', 'therapist')
     .where('status', 'in', statuses);

@@ -1,4 +1,4 @@
-import { PARTIES, THREAD_PATH } from './world.js';
+import { PARTIES, THREAD_PATH } from './fixture.js';
 
 const BOTH = ['patient', 'therapist'];
 

@@ -1,6 +1,6 @@
 import { readFileSync, readdirSync } from 'node:fs';
 import { CLIENT_DOCUMENTS } from './documents.js';
-import { PARTIES, createRulesWorld, isAllowed } from './world.js';
+import { PARTIES, createRulesFixture, isAllowed } from './fixture.js';
 
 // Read from the server's source, so that a new collection is covered at once.
 const listServerCollections = () => {
@@ -31,20 +31,20 @@ const OPERATIONS = {
 describe.each([...Object.values(CLIENT_DOCUMENTS), ...SERVER_DOCUMENTS])(
   '$path',
   ({ path, data, allowed }) => {
-    let world;
-    beforeAll(async () => (world = await createRulesWorld()));
-    afterAll(() => world.close());
+    let fixture;
+    beforeAll(async () => (fixture = await createRulesFixture()));
+    afterAll(() => fixture.close());
 
     test.each(Object.keys(OPERATIONS))(
       '%s is allowed to exactly the expected identities',
       async operation => {
-        const reference = world.db.doc(path);
+        const reference = fixture.db.doc(path);
         const existingData = { ...(await reference.get()).data(), ...data };
         const resetDocument = () =>
           operation === 'create' ? reference.delete() : reference.set(existingData);
         const allowedIdentities = [];
         await resetDocument();
-        for (const [identity, client] of Object.entries(world.clients)) {
+        for (const [identity, client] of Object.entries(fixture.clients)) {
           if (await isAllowed(OPERATIONS[operation](client.doc(path), data))) {
             allowedIdentities.push(identity);
             await resetDocument();

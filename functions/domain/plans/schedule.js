@@ -1,6 +1,5 @@
+import { DAYS_PER_WEEK } from '../monitoring/dates.js';
 import { countDaysBetween } from '../time.js';
-
-const DAYS_PER_WEEK = 7;
 
 // Day offsets from `firstPrescribedDate`, indexed by the sessions left after the daily ones.
 const DAY_OFFSETS = [[], [0], [0, 3], [0, 2, 4], [0, 1, 3, 5], [0, 1, 2, 4, 5], [0, 1, 2, 3, 4, 5]];

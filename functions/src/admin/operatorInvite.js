@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { recordAuditEvent } from '../core/audit.js';
+import { recordSystemEvent } from '../core/audit.js';
 import { createContext } from '../core/context.js';
 import { createInvite } from './inviteRecords.js';
 
@@ -7,13 +7,12 @@ import { createInvite } from './inviteRecords.js';
 export const issueOperatorInvite = (services, email) =>
   createContext(services).runTransaction(async context => {
     const invite = await createInvite(context, { clientId: randomUUID(), email, role: 'support' });
-    const audit = {
+    recordSystemEvent(context, {
       action: 'admin.issueOperatorInvite',
       verb: 'create',
       recordType: 'invite',
       recordId: invite.id,
       patientIds: [],
-    };
-    recordAuditEvent({ ...context, audit }, 'allowed');
+    });
     return invite;
   });

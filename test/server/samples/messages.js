@@ -7,12 +7,12 @@ const createThread = async ({ clinic, patient, therapist }) => {
 };
 
 export default {
-  listThreads: async world => {
-    await createThread(world);
+  listThreads: async fixture => {
+    await createThread(fixture);
     return { filter: 'all', cursor: null };
   },
   openThread: createThread,
-  listOlderMessages: async world => ({ ...(await createThread(world)), beforeSequence: 2 }),
+  listOlderMessages: async fixture => ({ ...(await createThread(fixture)), beforeSequence: 2 }),
   sendMessage: async ({ patient, therapist }) => buildMessageInput(patient, therapist),
-  markRead: async world => ({ ...(await createThread(world)), sequence: 2 }),
+  markRead: async fixture => ({ ...(await createThread(fixture)), sequence: 2 }),
 };

@@ -14,7 +14,7 @@ export const createCallHarness = ({ role = 'patient', isHeld = false } = {}) => 
   let sessionCount = 0;
   const listeners = {};
 
-  const subscribe = (name, listener) => {
+  const addListener = (name, listener) => {
     listeners[name] = listener;
     return () => delete listeners[name];
   };
@@ -30,27 +30,27 @@ export const createCallHarness = ({ role = 'patient', isHeld = false } = {}) => 
     reportConnection: jest.fn(async () => {}),
     leave: jest.fn(async () => {}),
     sendSignal: jest.fn(async () => {}),
-    watchVisit: listener => subscribe('visit', listener),
-    watchSignals: (_target, listener) => subscribe('signals', listener),
+    watchVisit: listener => addListener('visit', listener),
+    watchSignals: (_target, listener) => addListener('signals', listener),
   };
   const webrtc = createWebrtcDouble();
   const machine = createCallMachine({ role, room, webrtc });
 
-  const publish = (name, value) => {
+  const publishEvent = (name, value) => {
     listeners[name](value);
     return advanceTime();
   };
 
   const publishPresence = changes => {
     presence = changePresence(presence, changes);
-    return publish('visit', { status: 'in_progress', presence });
+    return publishEvent('visit', { status: 'in_progress', presence });
   };
 
   const harness = {
     machine,
     room,
     webrtc,
-    publish,
+    publishEvent,
     publishPresence,
     getState: machine.store.getState,
     getConnection: () => webrtc.connections.at(-1),

@@ -23,7 +23,7 @@ afterEach(() => jest.clearAllTimers());
 describe('releasing the camera and microphone', () => {
   test.each([
     ['left', () => call.machine.leave()],
-    ['ended', () => call.publish('visit', { status: 'completed' })],
+    ['ended', () => call.publishEvent('visit', { status: 'completed' })],
     ['replaced', () => call.publishPresence({ sessionIds: { patient: 'other-device' } })],
   ])('happens when the call is %s', async (expectedPhase, finishCall) => {
     await call.connectCall();

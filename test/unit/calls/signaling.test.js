@@ -41,15 +41,15 @@ describe('joining', () => {
 
   test('an offer that arrives before its sender’s presence is answered', async () => {
     await call.startCall();
-    await call.publish('signals', [createOffer('peer-1')]);
+    await call.publishEvent('signals', [createOffer('peer-1')]);
     await call.setPeerSession('peer-1');
     expect(call.getSentSignals()).toMatchObject([{ type: 'answer' }]);
   });
 
   test('a candidate that arrives before the offer is applied after it', async () => {
     await call.connectCall();
-    await call.publish('signals', [CANDIDATE]);
-    await call.publish('signals', [CANDIDATE, createOffer('peer-1')]);
+    await call.publishEvent('signals', [CANDIDATE]);
+    await call.publishEvent('signals', [CANDIDATE, createOffer('peer-1')]);
     expect(call.getConnection().appliedCandidates).toEqual([{ candidate: 'host' }]);
   });
 
@@ -64,7 +64,7 @@ describe('joining', () => {
 
   test('a snapshot from before the join is ignored', async () => {
     await call.startCall();
-    await call.publish('visit', { status: 'booked' });
+    await call.publishEvent('visit', { status: 'booked' });
     expect(call.getState().phase).toBe('waiting');
   });
 
@@ -122,7 +122,7 @@ describe('recovery', () => {
   test('after the peer rejoins, its old signals are ignored', async () => {
     await call.connectCall();
     await call.setPeerSession('peer-2');
-    await call.publish('signals', [createOffer('peer-2'), createOffer('peer-1'), CANDIDATE]);
+    await call.publishEvent('signals', [createOffer('peer-2'), createOffer('peer-1'), CANDIDATE]);
     expect(call.getConnection()).toMatchObject({
       remoteDescription: { sdp: 'peer-2' },
       appliedCandidates: [],

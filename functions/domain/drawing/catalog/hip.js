@@ -12,7 +12,7 @@ import {
   STANDING_FRONT,
 } from './positions.js';
 
-const reachForward = angle => ({
+const extendArmForward = angle => ({
   nearArm: { angle, flexion: 14 },
   farArm: { angle: angle + 6, flexion: 14 },
 });
@@ -26,10 +26,10 @@ export const HIP_DRAWINGS = {
     furniture: [CHAIR_FOR_EDGE_SITTING],
     basePose: { ...SEATED.basePose, nearLeg: plantFoot(31), farLeg: plantFoot(35) },
     keyPoses: [
-      reachForward(-52),
-      { ...reachForward(-36), trunkAngle: 58, neckFlexion: -14 },
-      { ...reachForward(-32), hip: [11, 72], trunkAngle: 56, neckFlexion: -18 },
-      { ...reachForward(-78), hip: [32, 91.2] },
+      extendArmForward(-52),
+      { ...extendArmForward(-36), trunkAngle: 58, neckFlexion: -14 },
+      { ...extendArmForward(-32), hip: [11, 72], trunkAngle: 56, neckFlexion: -18 },
+      { ...extendArmForward(-78), hip: [32, 91.2] },
     ],
     stillProgress: 0.74,
     arrows: [{ path: 'M-28,128 Q-22,154 2,161' }],

@@ -22,7 +22,7 @@ export const THREAD_PATH = 'threads/patient_therapist';
 setLogLevel('silent');
 
 /** One client per identity, whose uid is its key. `therapist` is assigned to `patient`. */
-export const createRulesWorld = async () => {
+export const createRulesFixture = async () => {
   const { db, projectId } = createTestClinic();
   const environment = await initializeTestEnvironment({
     projectId,
