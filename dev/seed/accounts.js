@@ -15,7 +15,7 @@ const seedConsents = (clinic, patients) =>
     }
   });
 
-export const seed = async (clinic, { patients, therapists, now }) => {
+export const seedAccounts = async (clinic, { patients, therapists, now }) => {
   await seedConsents(clinic, patients);
   for (const dayCount of CHART_REVIEW_DAYS_AGO) {
     clinic.setNow(now - dayCount * DAY_MS);

@@ -1,7 +1,7 @@
 import { DAY_MS } from '../../functions/domain/time.js';
 import { issueInvite, PT_CREDENTIALS } from '../clinic/invites.js';
 
-export const seed = async (clinic, { supportAgent, now }) => {
+export const seedAdmin = async (clinic, { supportAgent, now }) => {
   const setDaysAgo = dayCount => clinic.setNow(now - dayCount * DAY_MS);
   const callAsSupport = (action, input) => clinic.call(supportAgent, `admin.${action}`, input);
 

@@ -134,7 +134,7 @@ const seedCheckIns = async (clinic, { patients, therapists, now }) => {
   }
 };
 
-export const seed = async (clinic, sample) => {
+export const seedAssessments = async (clinic, sample) => {
   await seedDiagnoses(clinic, sample);
   await seedOutcomes(clinic, sample);
   await seedCheckIns(clinic, sample);

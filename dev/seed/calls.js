@@ -3,7 +3,7 @@ import { MINUTE_MS } from '../../functions/domain/time.js';
 import { updateCallRecord } from '../../functions/src/calls/callRecord.js';
 
 /** The past visits were completed without a call, so this adds what a video call would record. */
-export const seed = async clinic => {
+export const seedCalls = async clinic => {
   const visits = await clinic.listRecords('appointments', { status: 'completed' });
   await clinic.runTransaction(context => {
     for (const visit of visits) {

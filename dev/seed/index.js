@@ -1,13 +1,13 @@
 import { DAY_MS } from '../../functions/domain/time.js';
-import { seed as seedAccounts } from './accounts.js';
-import { seed as seedAdmin } from './admin.js';
-import { seed as seedAssessments } from './assessments.js';
-import { seed as seedCalls } from './calls.js';
-import { seed as seedMessages } from './messages.js';
-import { seed as seedMonitoring } from './monitoring.js';
-import { seed as seedNotes } from './notes.js';
-import { seed as seedPlans } from './plans.js';
-import { seed as seedVisits } from './visits.js';
+import { seedAccounts } from './accounts.js';
+import { seedAdmin } from './admin.js';
+import { seedAssessments } from './assessments.js';
+import { seedCalls } from './calls.js';
+import { seedMessages } from './messages.js';
+import { seedMonitoring } from './monitoring.js';
+import { seedNotes } from './notes.js';
+import { seedPlans } from './plans.js';
+import { seedVisits } from './visits.js';
 import { seedPeople } from './people.js';
 
 const HISTORY_DAYS = 56;

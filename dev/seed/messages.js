@@ -29,7 +29,7 @@ const seedThread = async (clinic, { patients, therapists, now }, thread) => {
   }
 };
 
-export const seed = async (clinic, sample) => {
+export const seedMessages = async (clinic, sample) => {
   for (const thread of THREADS) await seedThread(clinic, sample, thread);
   const users = { ...sample.patients, ...sample.therapists };
   for (const { userKey, daysAgo, ...ticket } of TICKETS) {

@@ -50,7 +50,7 @@ const NOTES = {
   henry: { 3: 'Tired this week.' },
 };
 
-/** A number from 0 to 1 that depends only on `keys`, so that every seed tells the same story. */
+/** A number from 0 to 1 that depends only on `keys`, so that the sample data is deterministic. */
 const getPseudoRandom = (...keys) => createHash('sha256').update(keys.join()).digest()[0] / 256;
 
 const roundWithin = (value, min, max) => Math.min(max, Math.max(min, Math.round(value)));
@@ -109,7 +109,7 @@ const buildPatientLogs = async (clinic, key, patient, { startedAt, now }) => {
   );
 };
 
-export const seed = async (clinic, sample) => {
+export const seedMonitoring = async (clinic, sample) => {
   const histories = await Promise.all(
     Object.entries(sample.patients).map(async ([key, patient]) => ({
       patient,

@@ -8,7 +8,7 @@ const ADDENDUM_TEXT =
   'Called the surgeon’s office after the visit. Cleared for a stationary bike with no resistance.';
 
 /** Signs every completed visit, except Gloria's last (a draft) and Henry's last (not started). */
-export const seed = async (clinic, { patients }) => {
+export const seedNotes = async (clinic, { patients }) => {
   const completedVisits = await clinic.listRecords('appointments', { status: 'completed' });
   completedVisits.sort((first, second) => first.startAt - second.startAt);
 

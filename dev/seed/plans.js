@@ -87,7 +87,7 @@ const prescribePrograms = async (clinic, patient) => {
   }
 };
 
-export const seed = async (clinic, { therapists, patients, startedAt, now }) => {
+export const seedPlans = async (clinic, { therapists, patients, startedAt, now }) => {
   const allPatients = Object.values(patients);
   const newPatients = allPatients.filter(({ course }) => course === 'newPlan');
   const establishedPatients = allPatients.filter(

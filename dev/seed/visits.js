@@ -84,7 +84,7 @@ const seedCurrentVisits = async (clinic, { patients, therapists, now }) => {
   await applyVisitEvents(clinic, [startedVisit], ['patientJoined']);
 };
 
-export const seed = async (clinic, sample) => {
+export const seedVisits = async (clinic, sample) => {
   const { now } = sample;
   const visits = [];
   for (const therapist of Object.values(sample.therapists)) {

@@ -15,15 +15,15 @@ let activeController = null;
 /** Resolves to the name of the event that ended the utterance. */
 const waitForEnd = (utteranceId, signal) =>
   new Promise(resolve => {
-    const settle = eventName => {
+    const settleUtterance = eventName => {
       subscriptions.forEach(subscription => subscription.remove());
       signal.removeEventListener('abort', handleAbort);
       resolve(eventName);
     };
-    const handleAbort = () => settle('tts-cancel');
+    const handleAbort = () => settleUtterance('tts-cancel');
     const subscriptions = END_EVENTS.map(eventName =>
       Tts.addEventListener(eventName, event => {
-        if (event.utteranceId === utteranceId) settle(eventName);
+        if (event.utteranceId === utteranceId) settleUtterance(eventName);
       }),
     );
     signal.addEventListener('abort', handleAbort);

@@ -12,18 +12,18 @@ export const createPeerSession = ({ connection, localStream, isOfferer, sendSign
   let receivedCount = 0;
   let pendingOperation = Promise.resolve();
 
-  const emit = event => {
+  const emitEvent = event => {
     if (!isClosed) onEvent(event);
   };
 
-  const reportFailure = () => emit({ type: 'failed' });
+  const reportFailure = () => emitEvent({ type: 'failed' });
 
   // Running in order means that a description is always sent and applied before its candidates.
-  const enqueue = operation => {
+  const enqueueOperation = operation => {
     pendingOperation = pendingOperation.then(() => isClosed || operation()).catch(reportFailure);
   };
 
-  const send = (type, body) => {
+  const sendNextSignal = (type, body) => {
     if (isClosed) return;
     sendSignal({ type, payload: JSON.stringify(body), sequence: sentCount }).catch(reportFailure);
     sentCount += 1;
@@ -31,7 +31,7 @@ export const createPeerSession = ({ connection, localStream, isOfferer, sendSign
 
   const sendDescription = async description => {
     await connection.setLocalDescription(description);
-    send(description.type, description);
+    sendNextSignal(description.type, description);
   };
 
   const applySignal = async ({ type, payload }) => {
@@ -45,14 +45,14 @@ export const createPeerSession = ({ connection, localStream, isOfferer, sendSign
   };
 
   connection.addEventListener('icecandidate', ({ candidate }) => {
-    if (candidate) enqueue(() => send('candidate', candidate));
+    if (candidate) enqueueOperation(() => sendNextSignal('candidate', candidate));
   });
   connection.addEventListener('track', ({ streams }) =>
-    emit({ type: 'stream', stream: streams[0] }),
+    emitEvent({ type: 'stream', stream: streams[0] }),
   );
   connection.addEventListener('connectionstatechange', () => {
     const type = connection.connectionState;
-    if (['connected', 'disconnected', 'failed'].includes(type)) emit({ type });
+    if (['connected', 'disconnected', 'failed'].includes(type)) emitEvent({ type });
   });
 
   localStream.getTracks().forEach(track => connection.addTrack(track, localStream));
@@ -62,10 +62,10 @@ export const createPeerSession = ({ connection, localStream, isOfferer, sendSign
   }
 
   const channel = connection.createDataChannel('status', STATUS_CHANNEL_OPTIONS);
-  channel.addEventListener('open', () => emit({ type: 'channelOpen' }));
-  channel.addEventListener('message', ({ data }) => emit({ type: 'message', text: data }));
+  channel.addEventListener('open', () => emitEvent({ type: 'channelOpen' }));
+  channel.addEventListener('message', ({ data }) => emitEvent({ type: 'message', text: data }));
 
-  if (isOfferer) enqueue(async () => sendDescription(await connection.createOffer()));
+  if (isOfferer) enqueueOperation(async () => sendDescription(await connection.createOffer()));
 
   return {
     /** `signals` is every signal from the peer's session so far, in any order. */
@@ -73,7 +73,7 @@ export const createPeerSession = ({ connection, localStream, isOfferer, sendSign
       const signalsBySequence = new Map(signals.map(signal => [signal.sequence, signal]));
       while (signalsBySequence.has(receivedCount)) {
         const signal = signalsBySequence.get(receivedCount);
-        enqueue(() => applySignal(signal));
+        enqueueOperation(() => applySignal(signal));
         receivedCount += 1;
       }
     },

@@ -54,8 +54,8 @@ test.each([
   ['another screen is open', () => navigationRef.navigate('VisitNotes')],
 ])('does not share a record that arrives while %s', async (_state, hideScreen) => {
   let resolveRecord;
-  const response = () => new Promise(resolve => (resolveRecord = resolve));
-  const { device } = renderMyRecord('exportRecord', response, { routes: ['VisitNotes'] });
+  const fetchRecord = () => new Promise(resolve => (resolveRecord = resolve));
+  const { device } = renderMyRecord('exportRecord', fetchRecord, { routes: ['VisitNotes'] });
   await pressButton('Download my record');
   await act(async () => hideScreen());
   await act(async () => resolveRecord(FILE));
