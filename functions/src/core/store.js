@@ -19,6 +19,8 @@ const createStore = (db, reader) => {
     getMany: (collection, ids) => getAll(ids.map(id => [collection, id])),
     get: async (collection, id) => (await getAll([[collection, id]]))[0],
     query: async query => (await reader.get(query)).docs.map(toRecord),
+    /** Takes no range lock. Safe when every writer of the results writes a document already read. */
+    queryWithoutLock: async query => (await query.get()).docs.map(toRecord),
     count: async query => (await reader.get(query.count())).data().count,
     create: bufferWrite((writer, reference, data) => writer.create(reference, data)),
     set: bufferWrite((writer, reference, data) => writer.set(reference, data)),

@@ -1,5 +1,6 @@
 import { compareLogs } from '../../domain/logs/rules.js';
 import { toEpochDay } from '../../domain/monitoring/dates.js';
+import { countAllLogs } from '../../domain/monitoring/history.js';
 import { DAY_MS } from '../../domain/time.js';
 
 // Every exercise is due at least weekly, so one query this wide usually finds every neighbor.
@@ -40,13 +41,14 @@ export const loadNeighbors = async ({ db, store, patient }, history, logs) => {
   const { recentLogs } = history;
   // `recentLogs` is the tail of all logs, so one earlier log of the exercise implies the rest.
   const uncoveredLogs = logs.filter(log => !hasExerciseNeighbor(recentLogs, log, EARLIER));
-  if (uncoveredLogs.length === 0) return recentLogs;
+  if (uncoveredLogs.length === 0 || recentLogs.length === countAllLogs(history)) return recentLogs;
 
   const instants = uncoveredLogs.map(log => log.loggedAt);
   const startAt = Math.min(...instants) - SEARCH_MARGIN_MS;
   const endAt = Math.max(...instants) + SEARCH_MARGIN_MS;
   const patientQuery = db.collection('logs').where('patientId', '==', patient.id);
-  const nearbyLogs = await store.query(
+  // Every upload and deletion writes `history`, which this transaction has read.
+  const nearbyLogs = await store.queryWithoutLock(
     patientQuery.where('loggedAt', '>=', startAt).where('loggedAt', '<=', endAt),
   );
 
@@ -56,6 +58,6 @@ export const loadNeighbors = async ({ db, store, patient }, history, logs) => {
     return buildDistantQueries(patientQuery, isolatedLogs, instant, side);
   };
   const queries = [...listQueries(startAt, EARLIER), ...listQueries(endAt, LATER)];
-  const distantLogs = (await Promise.all(queries.map(query => store.query(query)))).flat();
+  const distantLogs = (await Promise.all(queries.map(query => store.queryWithoutLock(query)))).flat();
   return removeDuplicates([...recentLogs, ...nearbyLogs, ...distantLogs]);
 };

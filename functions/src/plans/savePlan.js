@@ -5,20 +5,18 @@ import { Refusal } from '../../domain/Refusal.js';
 import { getDateInZone } from '../../domain/time.js';
 import { queuePush } from '../core/outbox.js';
 import { recordPlanChange } from '../monitoring/planChanges.js';
+import { getHistory } from '../monitoring/summary.js';
 import { assertOwnDiscipline, confirmReplacement } from './ownership.js';
 import { resolveExercises } from './resolveExercises.js';
 import { updatePlan } from './updatePlan.js';
 
-const getLatestVersion = async ({ db, store, patient }, discipline) => {
-  const [plan = null] = await store.query(
-    db
-      .collection('plans')
-      .where('patientId', '==', patient.id)
-      .where('discipline', '==', discipline)
-      .orderBy('version', 'desc')
-      .limit(1),
-  );
-  return plan;
+// Read by id: a query in the transaction would take a range lock on `plans`.
+const getLatestVersion = async (context, discipline) => {
+  const { periods } = await getHistory(context, context.patient.id);
+  const [latestPeriod] = periods
+    .filter(period => period.discipline === discipline)
+    .sort((first, second) => second.version - first.version);
+  return latestPeriod ? context.store.get('plans', latestPeriod.planId) : null;
 };
 
 const closeVersion = (context, plan, today) => {
