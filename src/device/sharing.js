@@ -1,10 +1,11 @@
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import { MINUTE_MS } from '../../functions/domain/time';
 import { CACHE_DIRECTORY, deleteTemporaryPath, writeBase64File } from './files';
 
 const SHARE_DIRECTORY = `${CACHE_DIRECTORY}/shared`;
 // On Android, Share.open resolves when a target is chosen, before that app has read the file.
-const RETENTION_MS = 5 * MINUTE_MS;
+const ANDROID_RETENTION_MS = 5 * MINUTE_MS;
 
 /** Also deletes the files that an earlier process left behind. */
 export const createSharing = () => {
@@ -19,7 +20,8 @@ export const createSharing = () => {
         await writeBase64File(path, base64);
         await Share.open({ url: `file://${path}`, type: mimeType, failOnCancel: false });
       } finally {
-        setTimeout(() => deleteTemporaryPath(directory), RETENTION_MS);
+        const retentionMs = Platform.OS === 'android' ? ANDROID_RETENTION_MS : 0;
+        setTimeout(() => deleteTemporaryPath(directory), retentionMs);
       }
     },
   };

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 import { createSharing } from '../../../src/device/sharing';
@@ -26,7 +27,15 @@ test('shares a private file under a URL-safe name, and accepts a cancel', async 
   });
 });
 
-test('deletes the file only after the receiving app has had five minutes', async () => {
+test('on iOS, deletes the file when the share sheet closes', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  await createSharing().shareFile(FILE);
+  jest.advanceTimersByTime(0);
+  expect(fs.unlink).toHaveBeenCalledWith('/cache/shared/1000');
+});
+
+test('on Android, deletes the file after the receiving app has had five minutes', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
   await createSharing().shareFile(FILE);
   expect(fs.unlink).not.toHaveBeenCalledWith('/cache/shared/1000');
   jest.advanceTimersByTime(300_000);
