@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
-import { addOwnExercise, prescribe } from './plans.js';
+import { addOwnExercise, prescribePlan } from './plans.js';
 
 /** A single-color sharp pipeline; the caller chooses the output format. */
 export const createSolidImage = ({ width = 64, height = 48, background = 'teal' } = {}) =>
@@ -20,7 +20,7 @@ export const prescribeWithPhoto = async (clinic, therapist, patient) => {
     await createSolidImage().jpeg().toBuffer(),
   );
   const exercise = await addOwnExercise(clinic, therapist, { imageId: photo.id });
-  return prescribe(clinic, therapist, patient, {
+  return prescribePlan(clinic, therapist, patient, {
     items: [{ exerciseId: exercise.id, sets: 1, reps: 4, timesPerWeek: 7 }],
   });
 };

@@ -27,7 +27,7 @@ export const buildPlanInput = (therapist, patient, { templateId, ...overrides })
 };
 
 /** Saves a first plan, or the next version of the active one. Takes `buildPlanInput`'s options. */
-export const prescribe = async (clinic, therapist, patient, options) => {
+export const prescribePlan = async (clinic, therapist, patient, options) => {
   const input = buildPlanInput(therapist, patient, options);
   const { plans } = await clinic.call(therapist, 'plans.listActivePlans', {
     patientId: patient.id,

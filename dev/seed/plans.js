@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, DAY_MS, getDateInZone } from '../../functions/domain/time.js';
-import { addOwnExercise, addUsualDose, prescribe } from '../clinic/plans.js';
+import { addOwnExercise, addUsualDose, prescribePlan } from '../clinic/plans.js';
 
 const OWN_EXERCISES = {
   pt: {
@@ -83,7 +83,7 @@ const seedLibrary = async (clinic, therapist, key) => {
 
 const prescribePrograms = async (clinic, patient) => {
   for (const { therapist, templateId } of patient.programs) {
-    await prescribe(clinic, therapist, patient, { templateId });
+    await prescribePlan(clinic, therapist, patient, { templateId });
   }
 };
 
@@ -106,7 +106,7 @@ export const seedPlans = async (clinic, { therapists, patients, startedAt, now }
       status: 'active',
     });
     clinic.setNow(startedAt + dayOffset * DAY_MS);
-    await prescribe(clinic, therapists.pt, patient, {
+    await prescribePlan(clinic, therapists.pt, patient, {
       items: reviseItems(plan.items),
       precautions: plan.precautions,
       endDate: addDays(getDateInZone(now, patient.timezone), 28),

@@ -1,5 +1,5 @@
 import { expect, test } from '../support/browser/fixtures.js';
-import { prescribe } from '../../dev/clinic/plans.js';
+import { prescribePlan } from '../../dev/clinic/plans.js';
 import { submitLogForm } from '../support/browser/logForm.js';
 import { setAirplaneMode } from '../support/browser/network.js';
 
@@ -22,7 +22,7 @@ const finishSet = async () => {
 test.beforeEach(async ({ clinic, openApp }) => {
   [patient, therapist] = await Promise.all([clinic.addPatient(), clinic.addTherapist()]);
   await clinic.assign(therapist, patient);
-  await prescribe(clinic, therapist, patient, { items: ITEMS });
+  await prescribePlan(clinic, therapist, patient, { items: ITEMS });
   page = await openApp(patient);
   await expect(getVisibleText('0 of 2 done')).toBeVisible();
 });

@@ -1,13 +1,13 @@
 import { expect, test } from '../support/browser/fixtures.js';
 import { logExercises } from '../../dev/clinic/logs.js';
-import { prescribe } from '../../dev/clinic/plans.js';
+import { prescribePlan } from '../../dev/clinic/plans.js';
 
 const createCase = async clinic => {
   const therapist = await clinic.addTherapist();
   const patient = await clinic.addPatient({ name: 'José Rivera' });
   await clinic.assign(therapist, patient);
   const items = [{ exerciseId: 'heel-slides', timesPerWeek: 4 }];
-  return { therapist, patient, plan: await prescribe(clinic, therapist, patient, { items }) };
+  return { therapist, patient, plan: await prescribePlan(clinic, therapist, patient, { items }) };
 };
 
 const getPatientCard = page => page.getByRole('button', { name: /^José Rivera/ });

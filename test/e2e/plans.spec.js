@@ -1,5 +1,5 @@
 import { createSolidImage, prescribeWithPhoto } from '../../dev/clinic/images.js';
-import { prescribe } from '../../dev/clinic/plans.js';
+import { prescribePlan } from '../../dev/clinic/plans.js';
 import { expect, test as base } from '../support/browser/fixtures.js';
 import { setAirplaneMode } from '../support/browser/network.js';
 
@@ -26,9 +26,20 @@ const savePlan = async page => {
   await expect(page.getByText('Plan saved')).toBeVisible();
 };
 
+// The sortable list ignores touches until it has measured its items and positioned each absolutely.
+const isItemDraggable = handle => {
+  let element = handle;
+  while (element?.querySelectorAll('[data-testid^="drag-handle-"]').length <= 1) {
+    if (getComputedStyle(element).position === 'absolute') return true;
+    element = element.parentElement;
+  }
+  return false;
+};
+
 const dragItemBelow = async (page, exerciseId, targetExerciseId) => {
   const handle = page.getByTestId(`drag-handle-${exerciseId}`);
   const target = page.getByTestId(`drag-handle-${targetExerciseId}`);
+  await expect.poll(() => handle.evaluate(isItemDraggable)).toBe(true);
   await handle.hover();
   const { x, y, width, height } = await target.boundingBox();
   await page.mouse.down();
@@ -46,7 +57,7 @@ test('check 5: a saved plan reaches the patient and supersedes the old version',
   openApp,
   openEditor,
 }) => {
-  await prescribe(clinic, therapist, patient, { items: ITEMS.slice(0, 1) });
+  await prescribePlan(clinic, therapist, patient, { items: ITEMS.slice(0, 1) });
   const [patientPage, therapistPage] = await Promise.all([openApp(patient), openEditor()]);
   await expect(patientPage.getByText(ITEM_TITLES)).toHaveCount(1);
 
@@ -91,7 +102,7 @@ test('the patient sees the order that the therapist dragged', async ({
   openApp,
   openEditor,
 }) => {
-  await prescribe(clinic, therapist, patient, { items: ITEMS });
+  await prescribePlan(clinic, therapist, patient, { items: ITEMS });
   const page = await openEditor();
 
   await dragItemBelow(page, 'heel-slides', 'straight-leg-raise');

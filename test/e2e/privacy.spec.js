@@ -11,7 +11,7 @@ import { createCompletedVisit } from '../../dev/clinic/calls.js';
 import { logExercises } from '../../dev/clinic/logs.js';
 import { sendMessage } from '../../dev/clinic/messages.js';
 import { signNote } from '../../dev/clinic/notes.js';
-import { addOwnExercise, prescribe } from '../../dev/clinic/plans.js';
+import { addOwnExercise, prescribePlan } from '../../dev/clinic/plans.js';
 import { getField, pressButton } from '../support/browser/accountSteps.js';
 import { submitLogForm } from '../support/browser/logForm.js';
 
@@ -24,7 +24,7 @@ const createMarkedFields = (...names) => Object.fromEntries(names.map(name => [n
 const createMarkedChart = async (clinic, therapist, patient) => {
   const textFields = createMarkedFields('title', 'instructions', 'stopWhen', 'words');
   const exercise = await addOwnExercise(clinic, therapist, textFields);
-  const plan = await prescribe(clinic, therapist, patient, {
+  const plan = await prescribePlan(clinic, therapist, patient, {
     precautions: MARKER,
     items: [{ exerciseId: exercise.id, sets: 1, reps: 4, timesPerWeek: 7, note: MARKER }],
   });

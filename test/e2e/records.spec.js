@@ -2,7 +2,7 @@ import { expect, test } from '../support/browser/fixtures.js';
 import { readFile } from 'node:fs/promises';
 import { createCompletedVisit } from '../../dev/clinic/calls.js';
 import { SAMPLE_SECTIONS, signNote } from '../../dev/clinic/notes.js';
-import { prescribe } from '../../dev/clinic/plans.js';
+import { prescribePlan } from '../../dev/clinic/plans.js';
 import { pressButton } from '../support/browser/accountSteps.js';
 import { readPdfText } from '../support/pdfText.js';
 
@@ -20,7 +20,7 @@ let therapist, patient;
 test.beforeEach(async ({ clinic }) => {
   [therapist, patient] = await Promise.all([clinic.addTherapist(), clinic.addPatient()]);
   await clinic.assign(therapist, patient);
-  await prescribe(clinic, therapist, patient, { templateId: 'knee-replacement' });
+  await prescribePlan(clinic, therapist, patient, { templateId: 'knee-replacement' });
 });
 
 test('a patient prints the home program', async ({ openApp }) => {

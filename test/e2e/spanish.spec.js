@@ -1,5 +1,5 @@
 import { expect, test } from '../support/browser/fixtures.js';
-import { prescribe } from '../../dev/clinic/plans.js';
+import { prescribePlan } from '../../dev/clinic/plans.js';
 import { getField, NEW_PASSWORD, pressButton } from '../support/browser/accountSteps.js';
 import { expectNoClippedText, findClippedWords } from '../support/browser/clippedText.js';
 import { choosePainAndDifficulty } from '../support/browser/logForm.js';
@@ -48,7 +48,7 @@ test('a Spanish phone, 320 wide, goes from sign-up to a logged exercise', async 
   const [patient] = await clinic.listRecords('users', { role: 'patient' });
   const therapist = await clinic.addTherapist();
   await clinic.assign(therapist, patient);
-  await prescribe(clinic, therapist, patient, { templateId: 'knee-replacement' });
+  await prescribePlan(clinic, therapist, patient, { templateId: 'knee-replacement' });
   await page.reload();
   await expectScreen('Ejercicios de hoy');
 

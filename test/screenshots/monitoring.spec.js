@@ -1,7 +1,7 @@
 import { expect, sampleTest as test } from '../support/browser/fixtures.js';
 import { recordOutcome } from '../../dev/clinic/assessments.js';
 import { logExercises } from '../../dev/clinic/logs.js';
-import { prescribe } from '../../dev/clinic/plans.js';
+import { prescribePlan } from '../../dev/clinic/plans.js';
 import { DAY_MS } from '../../functions/domain/time.js';
 import { captureScreen } from '../support/browser/captureScreen.js';
 
@@ -22,7 +22,7 @@ const addPatientWithHistory = async (clinic, dayCount) => {
   clinic.setNow(now - (dayCount - 1) * DAY_MS);
   const [therapist, patient] = [await clinic.addTherapist(), await clinic.addPatient()];
   await clinic.assign(therapist, patient);
-  const plan = await prescribe(clinic, therapist, patient, {
+  const plan = await prescribePlan(clinic, therapist, patient, {
     items: [{ exerciseId: 'heel-slides', timesPerWeek: 8 }],
   });
   clinic.setNow(null);

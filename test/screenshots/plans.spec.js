@@ -1,4 +1,4 @@
-import { prescribe } from '../../dev/clinic/plans.js';
+import { prescribePlan } from '../../dev/clinic/plans.js';
 import { captureScreen } from '../support/browser/captureScreen.js';
 import { expect, sampleTest as test } from '../support/browser/fixtures.js';
 
@@ -75,7 +75,7 @@ test('stale save in Spanish on a small phone', async ({ clinic, openApp }) => {
   const therapist = await clinic.addTherapist({ language: 'es', boardCertified: false });
   const patient = await clinic.addPatient({ language: 'es' });
   await clinic.assign(therapist, patient);
-  const plan = await prescribe(clinic, therapist, patient, { templateId: 'balance' });
+  const plan = await prescribePlan(clinic, therapist, patient, { templateId: 'balance' });
   const page = await openApp(therapist, {
     path: `/plan-editor?patientId=${patient.id}`,
     viewport: SMALL_PHONE,
@@ -83,7 +83,7 @@ test('stale save in Spanish on a small phone', async ({ clinic, openApp }) => {
   await captureWhenVisible(getButton(page, /^Subir/), 'plan-editor-es-320');
   await captureSheet(page, 'segundos', 'plan-editor-item-es-320');
   await getButton(page, /^Subir/).click();
-  await prescribe(clinic, therapist, patient, {
+  await prescribePlan(clinic, therapist, patient, {
     templateId: 'balance',
     items: plan.items.slice(1),
   });

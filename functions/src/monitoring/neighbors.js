@@ -58,6 +58,8 @@ export const loadNeighbors = async ({ db, store, patient }, history, logs) => {
     return buildDistantQueries(patientQuery, isolatedLogs, instant, side);
   };
   const queries = [...listQueries(startAt, EARLIER), ...listQueries(endAt, LATER)];
-  const distantLogs = (await Promise.all(queries.map(query => store.queryWithoutLock(query)))).flat();
+  const distantLogs = (
+    await Promise.all(queries.map(query => store.queryWithoutLock(query)))
+  ).flat();
   return removeDuplicates([...recentLogs, ...nearbyLogs, ...distantLogs]);
 };

@@ -1,6 +1,6 @@
 import { setConsent, verifyPhone } from '../../../dev/clinic/accounts.js';
 import { buildLog } from '../../../dev/clinic/logs.js';
-import { prescribe } from '../../../dev/clinic/plans.js';
+import { prescribePlan } from '../../../dev/clinic/plans.js';
 import { bookVisit } from '../../../dev/clinic/visits.js';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../functions/domain/time.js';
 import { createTestClinic } from '../../support/testClinic.js';
@@ -33,7 +33,9 @@ describe('consents', () => {
   });
 
   test('withdrawing data consent stops logs', async () => {
-    const plan = await prescribe(clinic, therapist, patient, { templateId: 'knee-replacement' });
+    const plan = await prescribePlan(clinic, therapist, patient, {
+      templateId: 'knee-replacement',
+    });
     await setConsent(clinic, patient, 'data', false);
     const logs = [buildLog(plan, { loggedAt: NOW })];
     const { results } = await clinic.call(patient, 'monitoring.uploadLogs', { logs });
@@ -140,7 +142,7 @@ describe('deleteAccount', () => {
   });
 
   test('keeps the chart', async () => {
-    await prescribe(clinic, therapist, patient, { templateId: 'knee-replacement' });
+    await prescribePlan(clinic, therapist, patient, { templateId: 'knee-replacement' });
     await deleteAccount(patient);
     expect(await clinic.listRecords('plans', { patientId: patient.id })).toHaveLength(1);
   });

@@ -1,5 +1,5 @@
 import { issueInvite } from '../../../dev/clinic/invites.js';
-import { prescribe } from '../../../dev/clinic/plans.js';
+import { prescribePlan } from '../../../dev/clinic/plans.js';
 import {
   bookVisit,
   createBookingInput,
@@ -148,7 +148,7 @@ describe('therapists', () => {
   describe('with a plan that the patient has stopped following', () => {
     beforeEach(async () => {
       clinic.setNow(NOW - 10 * DAY_MS);
-      await prescribe(clinic, therapist, patient, { templateId: 'knee-replacement' });
+      await prescribePlan(clinic, therapist, patient, { templateId: 'knee-replacement' });
       clinic.setNow(NOW);
       await handOverTo(successor);
     });

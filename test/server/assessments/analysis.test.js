@@ -3,7 +3,7 @@ import {
   submitAndAnalyzeCheckIn,
   submitCheckIn,
 } from '../../../dev/clinic/assessments.js';
-import { prescribe } from '../../../dev/clinic/plans.js';
+import { prescribePlan } from '../../../dev/clinic/plans.js';
 import { PENDING_TIMEOUT_MS } from '../../../functions/domain/checkIns/status.js';
 import { callModel } from '../../../functions/src/assessments/modelCall.js';
 import { MODEL_REPLY, NOW, setUpCareTeam } from './setup.js';
@@ -64,7 +64,7 @@ describe('a valid reply', () => {
   });
 
   test('never changes the plan', async () => {
-    await prescribe(clinic, therapist, patient, { templateId: 'knee-replacement' });
+    await prescribePlan(clinic, therapist, patient, { templateId: 'knee-replacement' });
     const expectedPlans = await clinic.listRecords('plans');
     generateReply.mockResolvedValue(HIGH_RISK_REPLY);
 

@@ -4,7 +4,7 @@ import {
   submitCheckIn,
 } from '../../../dev/clinic/assessments.js';
 import { logExercises } from '../../../dev/clinic/logs.js';
-import { prescribe } from '../../../dev/clinic/plans.js';
+import { prescribePlan } from '../../../dev/clinic/plans.js';
 import { HOUR_MS, MINUTE_MS } from '../../../functions/domain/time.js';
 import { getLatestCheckIn } from '../../../functions/src/assessments/latestCheckIn.js';
 import { NOW, setUpCareTeam } from './setup.js';
@@ -69,7 +69,9 @@ describe('submitCheckIn', () => {
   });
 
   test('gives medium risk while a pain alert is open', async () => {
-    const plan = await prescribe(clinic, therapist, patient, { templateId: 'knee-replacement' });
+    const plan = await prescribePlan(clinic, therapist, patient, {
+      templateId: 'knee-replacement',
+    });
     await logExercises(clinic, patient, plan, [{ pain: 8 }, { pain: 8 }]);
 
     expect(await submitCheckIn(clinic, patient)).toMatchObject({

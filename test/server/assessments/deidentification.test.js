@@ -5,7 +5,7 @@ import {
   submitAndAnalyzeCheckIn,
 } from '../../../dev/clinic/assessments.js';
 import { logExercises } from '../../../dev/clinic/logs.js';
-import { addOwnExercise, prescribe } from '../../../dev/clinic/plans.js';
+import { addOwnExercise, prescribePlan } from '../../../dev/clinic/plans.js';
 import { setUpCareTeam } from './setup.js';
 
 const listLeafValues = value =>
@@ -45,7 +45,7 @@ const captureModelRequest = async () => {
     stopWhen: longText,
     words: 'Zenobia',
   });
-  const plan = await prescribe(clinic, therapist, patient, {
+  const plan = await prescribePlan(clinic, therapist, patient, {
     precautions: longText,
     items: [{ exerciseId: exercise.id, sets: 2, reps: 10, timesPerWeek: 7, note: longText }],
   });

@@ -1,5 +1,5 @@
 import { submitCheckIn } from '../../../dev/clinic/assessments.js';
-import { prescribe } from '../../../dev/clinic/plans.js';
+import { prescribePlan } from '../../../dev/clinic/plans.js';
 import { bookVisitNow } from '../../../dev/clinic/visits.js';
 import { createTestClinic } from '../../support/testClinic.js';
 
@@ -13,7 +13,7 @@ beforeEach(async () => {
 });
 
 const prescribeUntil = endDate =>
-  prescribe(clinic, therapist, patient, { templateId: 'knee-replacement', endDate });
+  prescribePlan(clinic, therapist, patient, { templateId: 'knee-replacement', endDate });
 
 test.each([
   ['visits', 'closeOverdueVisits', () => bookVisitNow(clinic, therapist, patient)],

@@ -1,5 +1,5 @@
 import { logExercises } from '../../../dev/clinic/logs.js';
-import { prescribe } from '../../../dev/clinic/plans.js';
+import { prescribePlan } from '../../../dev/clinic/plans.js';
 import { createTestClinic } from '../../support/testClinic.js';
 
 // 17:00 on February 9 in Los Angeles.
@@ -25,7 +25,7 @@ beforeEach(async () => {
   const therapist = await clinic.addTherapist();
   await clinic.assign(therapist, patient);
   // Due on February 9, 11 and 13.
-  plan = await prescribe(clinic, therapist, patient, {
+  plan = await prescribePlan(clinic, therapist, patient, {
     items: [{ exerciseId: 'heel-slides', timesPerWeek: 3 }],
   });
   await saveReminderHour(17);

@@ -1,4 +1,4 @@
-import { prescribe } from '../../../dev/clinic/plans.js';
+import { prescribePlan } from '../../../dev/clinic/plans.js';
 import { STARTER_EXERCISES } from '../../../functions/domain/library/index.js';
 import { listDates } from '../../../functions/domain/monitoring/dates.js';
 import { createFixture, createItems } from './fixture.js';
@@ -6,7 +6,7 @@ import { createFixture, createItems } from './fixture.js';
 const SPEECH_EXERCISE_ID = STARTER_EXERCISES.find(({ discipline }) => discipline === 'SLP').id;
 
 const saveVersion = ({ clinic, therapist, patient }, timesPerWeek) =>
-  prescribe(clinic, therapist, patient, { items: createItems(timesPerWeek) });
+  prescribePlan(clinic, therapist, patient, { items: createItems(timesPerWeek) });
 
 describe('figures', () => {
   test('1 of 4 on a new plan is 25% with a badge and no push', async () => {
@@ -62,7 +62,7 @@ describe('figures', () => {
   test('each therapist gets the figure of their own plan, and the patient that of all', async () => {
     const fixture = await createFixture({ items: createItems(2) });
     const colleague = await fixture.addColleague('SLP');
-    await prescribe(fixture.clinic, colleague, fixture.patient, {
+    await prescribePlan(fixture.clinic, colleague, fixture.patient, {
       items: [{ exerciseId: SPEECH_EXERCISE_ID, timesPerWeek: 6 }],
     });
     await fixture.addLogs([{}, {}]);

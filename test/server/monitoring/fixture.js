@@ -1,5 +1,5 @@
 import { logExercises } from '../../../dev/clinic/logs.js';
-import { prescribe } from '../../../dev/clinic/plans.js';
+import { prescribePlan } from '../../../dev/clinic/plans.js';
 import { updateUser } from '../../../functions/src/core/users.js';
 import { createTestClinic } from '../../support/testClinic.js';
 
@@ -24,7 +24,7 @@ export const createFixture = async ({
     clinic.addPatient({ timezone: 'America/Los_Angeles' }),
   ]);
   await clinic.assign(therapist, patient);
-  const plan = await prescribe(clinic, therapist, patient, { items });
+  const plan = await prescribePlan(clinic, therapist, patient, { items });
   return {
     clinic,
     therapist,

@@ -1,5 +1,5 @@
 import { buildLog } from '../../../dev/clinic/logs.js';
-import { prescribe } from '../../../dev/clinic/plans.js';
+import { prescribePlan } from '../../../dev/clinic/plans.js';
 import { DAY_MS, MINUTE_MS } from '../../../functions/domain/time.js';
 import { getRecentLogs } from '../../../functions/src/monitoring/recentLogs.js';
 import { createFixture, createItems, getNoon } from './fixture.js';
@@ -56,7 +56,7 @@ describe('uploadLogs', () => {
   });
 
   test('accepts a log on a superseded item', async () => {
-    await prescribe(clinic, therapist, patient, { items: createItems(3) });
+    await prescribePlan(clinic, therapist, patient, { items: createItems(3) });
     expect(await uploadBatch([createLog()])).toMatchObject([{ status: 'saved' }]);
   });
 

@@ -1,7 +1,7 @@
 // Runs random operations through the real actions, then recounts from the raw logs and plans.
 import fc from 'fast-check';
 import { buildLog } from '../../../dev/clinic/logs.js';
-import { prescribe } from '../../../dev/clinic/plans.js';
+import { prescribePlan } from '../../../dev/clinic/plans.js';
 import { addDays, DAY_MS, HOUR_MS } from '../../../functions/domain/time.js';
 import { createTestClinic } from '../../support/testClinic.js';
 import { createFixture } from './fixture.js';
@@ -37,7 +37,7 @@ const OPERATIONS = {
       { exerciseId: 'heel-slides', timesPerWeek: 1 + (index % 14) },
       { exerciseId: 'quad-sets', note: `Version ${plans.length + 1}` },
     ];
-    plans.push(await prescribe(clinic, therapist, patient, { items }));
+    plans.push(await prescribePlan(clinic, therapist, patient, { items }));
   },
   endPlan: async ({ clinic, therapist, patient }) => {
     const [plan] = await clinic.listRecords('plans', { patientId: patient.id, status: 'active' });

@@ -1,7 +1,7 @@
 import { createCompletedVisit, startVisit } from '../../../dev/clinic/calls.js';
 import { logExercises } from '../../../dev/clinic/logs.js';
 import { signNote } from '../../../dev/clinic/notes.js';
-import { prescribe } from '../../../dev/clinic/plans.js';
+import { prescribePlan } from '../../../dev/clinic/plans.js';
 import { bookVisitNow } from '../../../dev/clinic/visits.js';
 import { STARTER_EXERCISES } from '../../../functions/domain/library/index.js';
 import { countUnsignedNotes } from '../../../functions/src/notes/unsigned.js';
@@ -115,7 +115,7 @@ describe('insertions', () => {
   test('the summary covers the days since the last visit', async () => {
     await completeVisitOn('2027-02-01');
     const exercise = STARTER_EXERCISES.find(({ discipline }) => discipline === 'PT');
-    const plan = await prescribe(clinic, therapist, patient, {
+    const plan = await prescribePlan(clinic, therapist, patient, {
       items: [{ exerciseId: exercise.id, timesPerWeek: 7 }],
     });
     const visit = await completeVisitOn('2027-02-05');

@@ -1,4 +1,4 @@
-import { prescribe } from '../../../dev/clinic/plans.js';
+import { prescribePlan } from '../../../dev/clinic/plans.js';
 import { createTestClinic } from '../../support/testClinic.js';
 
 const FEBRUARY_PLAN = {
@@ -23,7 +23,7 @@ beforeEach(async () => {
   therapist = await clinic.addTherapist();
   patient = await clinic.addPatient({ timezone: 'America/Los_Angeles' });
   await clinic.assign(therapist, patient);
-  plan = await prescribe(clinic, therapist, patient, FEBRUARY_PLAN);
+  plan = await prescribePlan(clinic, therapist, patient, FEBRUARY_PLAN);
   clinic.setNow('2027-02-10T20:00:00Z');
 });
 
@@ -53,7 +53,7 @@ describe('a plan for February 1 to 14 in Los Angeles', () => {
 
   test('is marked ended, not superseded, by a new plan on the 15th', async () => {
     clinic.setNow(EXPIRY);
-    await prescribe(clinic, therapist, patient, { templateId: 'balance' });
+    await prescribePlan(clinic, therapist, patient, { templateId: 'balance' });
     expect(await getStoredStatus()).toBe('ended');
   });
 });
@@ -74,7 +74,7 @@ describe('endPlan', () => {
   });
 
   test('refuses a superseded version', async () => {
-    await prescribe(clinic, therapist, patient, { templateId: 'balance' });
+    await prescribePlan(clinic, therapist, patient, { templateId: 'balance' });
     await expect(endPlan()).rejects.toThrow('planOutdated');
   });
 
@@ -87,14 +87,14 @@ describe('endPlan', () => {
   test('makes an edit of the ended version stale', async () => {
     await endPlan();
     await expect(
-      prescribe(clinic, therapist, patient, { ...FEBRUARY_PLAN, baseVersion: 1 }),
+      prescribePlan(clinic, therapist, patient, { ...FEBRUARY_PLAN, baseVersion: 1 }),
     ).rejects.toThrow('planOutdated');
   });
 
   test('the next plan continues the version numbers', async () => {
     await endPlan();
-    expect((await prescribe(clinic, therapist, patient, { templateId: 'balance' })).version).toBe(
-      2,
-    );
+    expect(
+      (await prescribePlan(clinic, therapist, patient, { templateId: 'balance' })).version,
+    ).toBe(2);
   });
 });

@@ -1,4 +1,4 @@
-import { addOwnExercise, buildPlanInput, prescribe } from '../../../dev/clinic/plans.js';
+import { addOwnExercise, buildPlanInput, prescribePlan } from '../../../dev/clinic/plans.js';
 import { STARTER_TEMPLATES } from '../../../functions/domain/library/index.js';
 import { createTestClinic } from '../../support/testClinic.js';
 
@@ -17,7 +17,10 @@ const listPushKinds = async user =>
   (await clinic.listRecords('outbox', { userId: user.id })).map(entry => entry.kind);
 
 const prescribeExercise = (author, exercise, options) =>
-  prescribe(clinic, author, patient, { items: [{ exerciseId: exercise.id, ...DOSE }], ...options });
+  prescribePlan(clinic, author, patient, {
+    items: [{ exerciseId: exercise.id, ...DOSE }],
+    ...options,
+  });
 
 beforeEach(async () => {
   clinic = createTestClinic();
@@ -28,9 +31,9 @@ beforeEach(async () => {
 
 describe('versions', () => {
   test('an edit supersedes the previous version as of yesterday', async () => {
-    const firstPlan = await prescribe(clinic, therapist, patient, KNEE_PLAN);
+    const firstPlan = await prescribePlan(clinic, therapist, patient, KNEE_PLAN);
     clinic.setNow('2027-02-11T15:00:00Z');
-    const secondPlan = await prescribe(clinic, therapist, patient, { templateId: 'balance' });
+    const secondPlan = await prescribePlan(clinic, therapist, patient, { templateId: 'balance' });
 
     expect(secondPlan).toMatchObject({ version: 2, status: 'active', effectiveFrom: '2027-02-11' });
     expect(await clinic.getRecord('plans', firstPlan.id)).toEqual({
@@ -42,7 +45,7 @@ describe('versions', () => {
 
   test('saving every starter template leaves one active plan per discipline', async () => {
     for (const { id } of STARTER_TEMPLATES)
-      await prescribe(clinic, therapist, patient, { templateId: id });
+      await prescribePlan(clinic, therapist, patient, { templateId: id });
 
     const { plans } = await clinic.call(patient, 'plans.listActivePlans', {
       patientId: patient.id,
@@ -60,11 +63,11 @@ describe('versions', () => {
   });
 
   test('a stale baseVersion is refused with the current version', async () => {
-    await prescribe(clinic, therapist, patient, KNEE_PLAN);
-    await prescribe(clinic, therapist, patient, KNEE_PLAN);
+    await prescribePlan(clinic, therapist, patient, KNEE_PLAN);
+    await prescribePlan(clinic, therapist, patient, KNEE_PLAN);
 
     await expect(
-      prescribe(clinic, therapist, patient, { ...KNEE_PLAN, baseVersion: 1 }),
+      prescribePlan(clinic, therapist, patient, { ...KNEE_PLAN, baseVersion: 1 }),
     ).rejects.toMatchObject({ reason: 'planOutdated', details: { version: 2 } });
   });
 
@@ -85,29 +88,29 @@ describe('colleagues', () => {
 
   beforeEach(async () => {
     colleague = await addAssignedTherapist({ disciplines: ['PT'] });
-    plan = await prescribe(clinic, therapist, patient, KNEE_PLAN);
+    plan = await prescribePlan(clinic, therapist, patient, KNEE_PLAN);
   });
 
   test('replacing a plan requires a confirmation', async () => {
-    await expect(prescribe(clinic, colleague, patient, KNEE_PLAN)).rejects.toThrow(
+    await expect(prescribePlan(clinic, colleague, patient, KNEE_PLAN)).rejects.toThrow(
       'planReplacementUnconfirmed',
     );
   });
 
   test('a confirmed replacement notifies the author', async () => {
-    await prescribe(clinic, colleague, patient, { ...KNEE_PLAN, isReplacementConfirmed: true });
+    await prescribePlan(clinic, colleague, patient, { ...KNEE_PLAN, isReplacementConfirmed: true });
     expect(await listPushKinds(therapist)).toEqual(['planReplaced']);
   });
 
   test('a plan outside the caller’s disciplines is refused', async () => {
-    await expect(prescribe(clinic, colleague, patient, { templateId: 'voice' })).rejects.toThrow(
-      'planOutsideDiscipline',
-    );
+    await expect(
+      prescribePlan(clinic, colleague, patient, { templateId: 'voice' }),
+    ).rejects.toThrow('planOutsideDiscipline');
   });
 
   test('the clientId of another author’s plan is denied', async () => {
     await expect(
-      prescribe(clinic, colleague, patient, { ...KNEE_PLAN, clientId: plan.id }),
+      prescribePlan(clinic, colleague, patient, { ...KNEE_PLAN, clientId: plan.id }),
     ).rejects.toThrow('accessDenied');
   });
 

@@ -1,6 +1,6 @@
 import { createSolidImage, prescribeWithPhoto } from '../../../dev/clinic/images.js';
 import { sendMessage } from '../../../dev/clinic/messages.js';
-import { addOwnExercise, prescribe } from '../../../dev/clinic/plans.js';
+import { addOwnExercise, prescribePlan } from '../../../dev/clinic/plans.js';
 import { STARTER_EXERCISES } from '../../../functions/domain/library/index.js';
 import { createDocumentFormat } from '../../../functions/src/records/documentFormat.js';
 import { buildWeekGrid } from '../../../functions/src/records/pdf/weekGrid.js';
@@ -16,14 +16,14 @@ beforeEach(async () => {
 });
 
 const prescribeHeelSlides = (item, plan) =>
-  prescribe(clinic, therapist, patient, {
+  prescribePlan(clinic, therapist, patient, {
     items: [{ exerciseId: HEEL_SLIDES.id, ...item }],
     ...plan,
   });
 
 const prescribeOwnExercise = async fields => {
   const exercise = await addOwnExercise(clinic, therapist, fields);
-  await prescribe(clinic, therapist, patient, {
+  await prescribePlan(clinic, therapist, patient, {
     items: [{ exerciseId: exercise.id, sets: 1, reps: 4, timesPerWeek: 7 }],
   });
 };

@@ -9,7 +9,7 @@ import { createCompletedVisit } from '../../../dev/clinic/calls.js';
 import { logExercises } from '../../../dev/clinic/logs.js';
 import { sendMessage } from '../../../dev/clinic/messages.js';
 import { SAMPLE_SECTIONS } from '../../../dev/clinic/notes.js';
-import { prescribe } from '../../../dev/clinic/plans.js';
+import { prescribePlan } from '../../../dev/clinic/plans.js';
 import { removeFromCareTeam } from '../../../functions/src/visits/careTeam.js';
 import {
   listResources,
@@ -26,8 +26,8 @@ const addFullChart = async pair => {
   const { clinic, therapist, patient } = pair;
   await addDiagnosis(clinic, therapist, patient, 'Z96.651');
   await addSignedNote(pair, { addenda: ['Rodilla izquierda, según 李.'] });
-  await prescribe(clinic, therapist, patient, { templateId: 'knee-replacement' });
-  const plan = await prescribe(clinic, therapist, patient, {
+  await prescribePlan(clinic, therapist, patient, { templateId: 'knee-replacement' });
+  const plan = await prescribePlan(clinic, therapist, patient, {
     items: [{ exerciseId: 'heel-slides' }],
   });
   await logExercises(clinic, patient, plan, [{ pain: 0, note: 'Felt fine.' }]);

@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { createSolidImage } from '../../../dev/clinic/images.js';
 import { logExercises } from '../../../dev/clinic/logs.js';
 import { sendMessage } from '../../../dev/clinic/messages.js';
-import { prescribe } from '../../../dev/clinic/plans.js';
+import { prescribePlan } from '../../../dev/clinic/plans.js';
 import { getMessagesPath } from '../../../functions/domain/messages/thread.js';
 import { createDocumentFormat } from '../../../functions/src/records/documentFormat.js';
 import { buildRecordBundle } from '../../../functions/src/records/exportRecord.js';
@@ -33,7 +33,7 @@ const duplicateRecord = async (collection, count) => {
 
 test('exports two years of logs and 5,000 messages whole, in half of a response', async () => {
   const logCount = 730 * 5;
-  const plan = await prescribe(clinic, therapist, patient, { templateId: 'knee-replacement' });
+  const plan = await prescribePlan(clinic, therapist, patient, { templateId: 'knee-replacement' });
   await logExercises(clinic, patient, plan, [{ note: 'Stiff at first, then easier.' }]);
   await sendMessage(clinic, patient, therapist, {
     text: 'My knee is swollen after walking. '.repeat(4),

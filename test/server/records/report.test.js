@@ -1,7 +1,7 @@
 import { setConsent } from '../../../dev/clinic/accounts.js';
 import { addDiagnosis, recordOutcome } from '../../../dev/clinic/assessments.js';
 import { logExercises } from '../../../dev/clinic/logs.js';
-import { prescribe } from '../../../dev/clinic/plans.js';
+import { prescribePlan } from '../../../dev/clinic/plans.js';
 import { bookVisit, completeVisits } from '../../../dev/clinic/visits.js';
 import { readPdfText } from '../../support/pdfText.js';
 import { createCarePair } from './fixture.js';
@@ -27,7 +27,9 @@ const exportReportText = async input => {
 };
 
 const prescribeHeelSlides = timesPerWeek =>
-  prescribe(clinic, therapist, patient, { items: [{ exerciseId: 'heel-slides', timesPerWeek }] });
+  prescribePlan(clinic, therapist, patient, {
+    items: [{ exerciseId: 'heel-slides', timesPerWeek }],
+  });
 
 test('says so in every section of an empty chart', async () => {
   expect((await exportReportText()).match(/None in this period/g)).toHaveLength(5);

@@ -1,8 +1,8 @@
 import { buildLog, logExercises } from '../../../dev/clinic/logs.js';
-import { prescribe } from '../../../dev/clinic/plans.js';
+import { prescribePlan } from '../../../dev/clinic/plans.js';
 
 const createPlan = ({ clinic, therapist, patient }) =>
-  prescribe(clinic, therapist, patient, { items: [{ exerciseId: 'heel-slides' }] });
+  prescribePlan(clinic, therapist, patient, { items: [{ exerciseId: 'heel-slides' }] });
 
 const createLogs = async (fixture, entries) =>
   logExercises(fixture.clinic, fixture.patient, await createPlan(fixture), entries);

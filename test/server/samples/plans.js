@@ -1,16 +1,16 @@
-import { buildPlanInput, prescribe } from '../../../dev/clinic/plans.js';
+import { buildPlanInput, prescribePlan } from '../../../dev/clinic/plans.js';
 
 const KNEE_PLAN = { templateId: 'knee-replacement' };
 
 const createListInput = async ({ clinic, therapist, patient }) => {
-  await prescribe(clinic, therapist, patient, KNEE_PLAN);
+  await prescribePlan(clinic, therapist, patient, KNEE_PLAN);
   return { patientId: patient.id };
 };
 
 export default {
   savePlan: async ({ therapist, patient }) => buildPlanInput(therapist, patient, KNEE_PLAN),
   endPlan: async ({ clinic, therapist, patient }) => {
-    const plan = await prescribe(clinic, therapist, patient, KNEE_PLAN);
+    const plan = await prescribePlan(clinic, therapist, patient, KNEE_PLAN);
     return { planId: plan.id };
   },
   listActivePlans: createListInput,

@@ -1,6 +1,6 @@
 import { createCompletedVisit } from '../../../dev/clinic/calls.js';
 import { signNote } from '../../../dev/clinic/notes.js';
-import { prescribe } from '../../../dev/clinic/plans.js';
+import { prescribePlan } from '../../../dev/clinic/plans.js';
 
 export default {
   exportNote: async ({ clinic, therapist, patient }) => {
@@ -9,7 +9,7 @@ export default {
     return { appointmentId: visit.id };
   },
   exportProgram: async ({ clinic, therapist, patient }) => {
-    await prescribe(clinic, therapist, patient, { items: [{ exerciseId: 'heel-slides' }] });
+    await prescribePlan(clinic, therapist, patient, { items: [{ exerciseId: 'heel-slides' }] });
     return { patientId: patient.id };
   },
   exportRecord: async () => ({}),
