@@ -1,23 +1,27 @@
+import DataLoader from 'dataloader';
+
 const toRecord = snapshot => (snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null);
 
 // Firestore allows no read after a write in a transaction. Buffering the writes lets handlers call
 // each other in any order.
-const createStore = (db, reader) => {
+const createStore = (db, reader, { canCacheReads }) => {
   const writes = [];
   const getReference = (collection, id) => db.collection(collection).doc(id);
   const bufferWrite = applyWrite => (collection, id, data) => {
     writes.push(writer => applyWrite(writer, getReference(collection, id), data));
   };
-  const getAll = async keys => {
-    if (keys.length === 0) return [];
-    const snapshots = await reader.getAll(...keys.map(key => getReference(...key)));
-    return snapshots.map(toRecord);
-  };
+  // Reads that start in the same tick share one round trip.
+  const loader = new DataLoader(references => reader.getAll(...references), {
+    cache: canCacheReads,
+    cacheKeyFn: reference => reference.path,
+  });
+  const get = async (collection, id) => toRecord(await loader.load(getReference(collection, id)));
+  const getAll = keys => Promise.all(keys.map(key => get(...key)));
   const store = {
     /** Reads `[collection, id]` pairs in one round trip. */
     getAll,
     getMany: (collection, ids) => getAll(ids.map(id => [collection, id])),
-    get: async (collection, id) => (await getAll([[collection, id]]))[0],
+    get,
     query: async query => (await reader.get(query)).docs.map(toRecord),
     /** Takes no range lock. Safe when every writer of the results writes a document already read. */
     queryWithoutLock: async query => (await query.get()).docs.map(toRecord),
@@ -34,7 +38,7 @@ const createStore = (db, reader) => {
 /** Runs `work(store)` in a transaction. Firestore repeats `work` after a conflict. */
 export const runInTransaction = (db, work) =>
   db.runTransaction(async transaction => {
-    const { store, flushWrites } = createStore(db, transaction);
+    const { store, flushWrites } = createStore(db, transaction, { canCacheReads: true });
     const result = await work(store);
     flushWrites(transaction);
     return result;
@@ -42,10 +46,12 @@ export const runInTransaction = (db, work) =>
 
 /** Runs `work(store)` without locks, then commits its writes atomically. */
 export const runInBatch = async (db, work) => {
-  const { store, flushWrites } = createStore(db, {
+  const reader = {
     getAll: (...references) => db.getAll(...references),
     get: query => query.get(),
-  });
+  };
+  // A sweep keeps its store for minutes, so a cached read could be stale.
+  const { store, flushWrites } = createStore(db, reader, { canCacheReads: false });
   const result = await work(store);
   const batch = db.batch();
   flushWrites(batch);

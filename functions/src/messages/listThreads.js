@@ -5,6 +5,9 @@ import { getUsersById } from '../core/users.js';
 import { getOtherPartyId } from '../visits/parties.js';
 import { getUnreadCounts } from './unread.js';
 
+// Each row costs two reads, and a phone shows about eight.
+const PAGE_SIZE = 12;
+
 const compareByRecency = (first, second) =>
   (second.lastMessageAt ?? 0) - (first.lastMessageAt ?? 0);
 
@@ -50,6 +53,7 @@ const listTherapistThreads = async (context, cursor) => {
   const page = await queryPage(context, query, {
     orderBy: 'lastMessageAt',
     direction: 'desc',
+    pageSize: PAGE_SIZE,
     cursor,
   });
   const items = await buildRows(context, page.items);

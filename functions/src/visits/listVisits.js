@@ -8,7 +8,7 @@ import { getOtherPartyId } from './parties.js';
 import { buildVisitsQuery, getPartyFilter } from './queries.js';
 import { toVisitView } from './visitView.js';
 
-const PAGE_SIZE = 12;
+const PAGE_SIZE = 8;
 
 const PERIODS = {
   upcoming: { statuses: OPEN_STATUSES, direction: 'asc' },
