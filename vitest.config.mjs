@@ -8,7 +8,8 @@ export default defineConfig({
     setupFiles: 'test/support/serverSetup.js',
     // Each test has its own Firebase project, so files can share a process and its loaded modules.
     isolate: false,
-    maxWorkers: 2,
+    // More workers than two cores have: tests spend much of their time waiting on the emulator.
+    maxWorkers: 3,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     coverage: {
