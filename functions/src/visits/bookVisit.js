@@ -8,9 +8,11 @@ import { buildVisitsQuery } from './queries.js';
 import { assertPatientBookable, assertSlotBookable } from './slotChecks.js';
 
 // Counted outside the transaction: a query inside it would lock out other patients' bookings.
-const countOpenVisits = async (context, patientId) => {
+const assertVisitLimit = async (context, patientId) => {
   const snapshot = await buildVisitsQuery(context, { patientId }).count().get();
-  return snapshot.data().count;
+  if (snapshot.data().count >= LIMITS.futureVisitCount) {
+    throw new Refusal('tooManyVisits', { max: LIMITS.futureVisitCount });
+  }
 };
 
 export const bookVisit = {
@@ -24,10 +26,7 @@ export const bookVisit = {
     assertActorIsParty(context, booking);
     context.audit.recordId = clientId;
 
-    const [existingVisit, openVisitCount] = await Promise.all([
-      context.store.get('appointments', clientId),
-      countOpenVisits(context, patientId),
-    ]);
+    const existingVisit = await context.store.get('appointments', clientId);
     if (existingVisit) {
       const isRetry =
         existingVisit.patientId === patientId && existingVisit.therapistId === therapistId;
@@ -36,14 +35,16 @@ export const bookVisit = {
     }
 
     assertPatientBookable(context.patient);
-    if (openVisitCount >= LIMITS.futureVisitCount) {
-      throw new Refusal('tooManyVisits', { max: LIMITS.futureVisitCount });
-    }
-    await assertSlotBookable(context, { id: clientId, ...booking });
+    const request = { id: clientId, ...booking };
+    // Started together to share a round trip. A refusal discards the buffered push.
+    await Promise.all([
+      assertVisitLimit(context, patientId),
+      assertSlotBookable(context, request),
+      notifyParties(context, [request], 'visitBooked'),
+    ]);
 
     const visit = createVisit(context, clientId, booking);
     await addToCareTeam(context, context.patient, therapistId, { isProvisional: true });
-    await notifyParties(context, [visit], 'visitBooked');
     return visit;
   },
 };

@@ -49,10 +49,10 @@ export const findOverlappingReservations = async (context, userIds, intervals) =
   );
 };
 
-export const listUpcomingReservations = async (context, userId) => {
+export const listUpcomingReservations = async (context, userIds) => {
   const query = context.db
     .collection('bookingDays')
-    .where('userId', '==', userId)
+    .where('userId', 'in', userIds)
     .where('date', '>=', getDateInZone(context.now, 'UTC'))
     .select('intervals');
   return listReservations(await context.store.query(query));

@@ -15,17 +15,19 @@ import { toVisitView } from './visitView.js';
 
 const SUGGESTION_COUNT = 3;
 
-/** The time that `therapist` and the patient both have free, counting `ignoredVisitId` as free. */
-const getFreeIntervals = async (context, therapist, ignoredVisitId) => {
-  const [availability, ...reservations] = await Promise.all([
-    getAvailability(context, therapist.id),
-    listUpcomingReservations(context, therapist.id),
-    listUpcomingReservations(context, context.patient.id),
+/** The time that the therapist and the patient both have free, counting `ignoredVisitId` as free. */
+const getFreeIntervals = async (context, therapistId, ignoredVisitId) => {
+  if (!therapistId) return [];
+  const [therapist, availability, reservations] = await Promise.all([
+    context.store.get('users', therapistId),
+    getAvailability(context, therapistId),
+    listUpcomingReservations(context, [therapistId, context.patient.id]),
   ]);
+  if (!therapist) return [];
   return listFreeIntervals({
     availability,
     timeZone: therapist.timezone,
-    busyIntervals: reservations.flat().filter(({ visitId }) => visitId !== ignoredVisitId),
+    busyIntervals: reservations.filter(({ visitId }) => visitId !== ignoredVisitId),
     now: context.now,
   });
 };
@@ -43,15 +45,6 @@ const listFirstTherapistsByName = (context, discipline) => {
   return context.store.query(query.limit(SUGGESTION_COUNT + 1));
 };
 
-/** Waits for the `therapistsByName` promise only when no preferred therapist is bookable. */
-const selectTherapist = async (context, discipline, requestedId, therapistsByName) => {
-  const preferred = await listPreferredTherapists(context, discipline, requestedId);
-  const therapist =
-    preferred.find(({ id }) => id === requestedId) ?? preferred[0] ?? (await therapistsByName)[0];
-  const freeIntervals = therapist ? await getFreeIntervals(context, therapist) : [];
-  return { preferred, therapist, freeIntervals };
-};
-
 const toPatientView = ({ id, name, timezone }) => ({ id, name, timezone });
 
 const getDefaultDiscipline = ({ actor, patient }) =>
@@ -64,16 +57,20 @@ export const getBookingOptions = {
   audit: { verb: 'read', recordType: 'availability' },
   schema: bookingOptionsSchema,
   run: async (context, input) => {
-    const { patient } = context;
+    const { actor, patient } = context;
     assertPatientBookable(patient);
     const discipline = input.discipline ?? getDefaultDiscipline(context);
-    const therapistsByName = listFirstTherapistsByName(context, discipline);
-    const [{ preferred, therapist, freeIntervals }, others] = await Promise.all([
-      selectTherapist(context, discipline, input.therapistId, therapistsByName),
-      therapistsByName,
+    // Nearly always the one selected, so their free time loads without waiting for the candidates.
+    const expectedId =
+      actor.role === 'therapist' ? actor.id : (input.therapistId ?? patient.primaryTherapistId);
+    const [preferred, others, expectedIntervals] = await Promise.all([
+      listPreferredTherapists(context, discipline, input.therapistId),
+      listFirstTherapistsByName(context, discipline),
+      getFreeIntervals(context, expectedId),
     ]);
     const isPreferred = ({ id }) => preferred.some(user => user.id === id);
     const candidates = [...preferred, ...others.filter(user => !isPreferred(user))];
+    const therapist = candidates.find(({ id }) => id === expectedId) ?? candidates[0];
     const suggestions = candidates.filter(
       (candidate, index) => index < SUGGESTION_COUNT || candidate === therapist,
     );
@@ -83,7 +80,10 @@ export const getBookingOptions = {
       hasMoreTherapists: candidates.length > SUGGESTION_COUNT,
       therapist: therapist ? toTherapistView(therapist, patient) : null,
       patient: toPatientView(patient),
-      freeIntervals,
+      freeIntervals:
+        therapist?.id === expectedId
+          ? expectedIntervals
+          : await getFreeIntervals(context, therapist?.id),
     };
   },
 };
@@ -103,7 +103,7 @@ export const getRescheduleOptions = {
       discipline: visit.discipline,
       therapist: toTherapistView(therapist, patient),
       patient: toPatientView(patient),
-      freeIntervals: await getFreeIntervals(context, therapist, visit.id),
+      freeIntervals: await getFreeIntervals(context, therapist.id, visit.id),
     };
   },
 };
