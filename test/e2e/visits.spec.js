@@ -48,7 +48,7 @@ const addPair = (clinic, patientProfile) =>
 test('check 2: a booked Monday 09:00 slot shows on both sides', async ({ clinic, openApp }) => {
   const [therapist, patient] = await addPair(clinic);
   const therapistPage = await openSchedule(openApp, therapist);
-  await therapistPage.getByRole('button', { name: 'Availability' }).click();
+  await therapistPage.getByRole('button', { name: /^Availability/ }).click();
   await getButton(therapistPage, 'Add hours on Monday').click();
   await getButton(therapistPage, 'End time, 5:00 PM').click();
   await therapistPage.getByLabel('End time', { exact: true }).fill('10:00');

@@ -109,9 +109,9 @@ describe('listThreads', () => {
     expect((await listThreads(therapist)).items).toEqual([]);
   });
 
-  test('the oldest of 21 threads is on the second page', async () => {
+  test('the oldest of 13 threads is on the second page', async () => {
     await sendAsPatient();
-    await addPatientsWithMessage(20);
+    await addPatientsWithMessage(12);
     const { nextCursor } = await listThreads(therapist);
 
     expect(await listThreads(therapist, { cursor: nextCursor })).toMatchObject({
@@ -122,7 +122,7 @@ describe('listThreads', () => {
 
   test('a page of only former patients is skipped', async () => {
     await sendAsPatient();
-    for (const { id } of await addPatientsWithMessage(20)) await removeTherapist(id);
+    for (const { id } of await addPatientsWithMessage(12)) await removeTherapist(id);
 
     expect((await listThreads(therapist)).items).toMatchObject([parties]);
   });
