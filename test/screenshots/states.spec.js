@@ -61,7 +61,8 @@ const captureLoadingAndFailure = async (page, { name, url, source }) => {
   await captureLayout(page, `${name}-server-down`);
 
   await setServerDown(page, false);
-  await getRetryButtons(page).click();
+  // A background refetch can recover first and remove the button, so this does not wait for it.
+  await getRetryButtons(page).evaluateAll(buttons => buttons.forEach(button => button.click()));
   await expect(getRetryButtons(page).or(getSkeletons(page))).toHaveCount(0);
 };
 

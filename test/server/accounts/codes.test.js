@@ -30,16 +30,15 @@ const signInByCode = async address => submitCode(await requestSignInCode(clinic,
 
 const getTokenUid = ({ token }) => JSON.parse(Buffer.from(token.split('.')[1], 'base64url')).uid;
 
-/** Starts `count` requests at once, and resolves to 'ok' or the refusal reason of each. */
-const runConcurrently = (count, sendRequest) =>
-  Promise.all(
-    Array.from({ length: count }, () =>
-      sendRequest().then(
-        () => 'ok',
-        error => error.reason,
-      ),
-    ),
+/** Resolves to 'ok' or the refusal reason. A request that lost every lock conflict is sent again. */
+const sendUntilProcessed = sendRequest =>
+  sendRequest().then(
+    () => 'ok',
+    error => (error.reason === 'busy' ? sendUntilProcessed(sendRequest) : error.reason),
   );
+
+const runConcurrently = (count, sendRequest) =>
+  Promise.all(Array.from({ length: count }, () => sendUntilProcessed(sendRequest)));
 
 describe('requesting a code', () => {
   test('gives known and unknown addresses the same reply', async () => {
