@@ -32,9 +32,11 @@ const setVisibility = (page, state) =>
   }, state);
 
 test('the tab badge counts a message until it is read', async ({ clinic, openApp }) => {
-  const page = await openApp(patient);
   await sendMessage(clinic, therapist, patient);
-  await page.getByRole('tab', { name: 'Messages, 1 unread' }).click();
+  const page = await openApp(patient);
+  await expect(page.getByRole('tab', { name: 'Messages, 1 unread' })).toBeVisible();
+  await sendMessage(clinic, therapist, patient);
+  await page.getByRole('tab', { name: 'Messages, 2 unread' }).click();
   await getButton(page, /^Terry Okafor/).click();
   await expect.poll(async () => (await clinic.call(patient, 'home.getHome')).unreadCount).toBe(0);
   await getButton(page, 'Back').click();

@@ -6,6 +6,7 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useActionPages } from '../hooks';
 import { invalidateAllQueries, queryClient } from '../queryClient';
 
+const LISTENER_RETRY_MS = 5000;
 const INBOX_ACTIONS = ['messages.listThreads', 'home.getHome', 'monitoring.getCaseload'];
 
 /** Messages are frequent, so they invalidate only the queries with an unread count or a preview. */
@@ -18,6 +19,7 @@ export const useThreadPages = filter => useActionPages('messages.listThreads', {
 export const useLiveUnreadCount = () => {
   const userId = useCurrentUser().id;
   const [unreadCount, setUnreadCount] = useState(0);
+  const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(() => {
     let isFirstSnapshot = true;
@@ -26,11 +28,19 @@ export const useLiveUnreadCount = () => {
       if (!isFirstSnapshot) invalidateInboxQueries();
       isFirstSnapshot = false;
     };
-    // The listener fails when the account loses access. The refetch reports the reason.
-    return onSnapshot(doc(getBackend().db, 'inboxes', userId), handleSnapshot, () =>
-      invalidateAllQueries(),
-    );
-  }, [userId]);
+    let retryTimer;
+    // Firestore does not restart a failed listener. The refetch reports a loss of access.
+    const handleError = () => {
+      invalidateAllQueries();
+      retryTimer = setTimeout(() => setAttemptCount(attemptCount + 1), LISTENER_RETRY_MS);
+    };
+    const inboxReference = doc(getBackend().db, 'inboxes', userId);
+    const unsubscribe = onSnapshot(inboxReference, handleSnapshot, handleError);
+    return () => {
+      clearTimeout(retryTimer);
+      unsubscribe();
+    };
+  }, [userId, attemptCount]);
 
   return unreadCount;
 };
